@@ -1,0 +1,24 @@
+import type { Adapters } from '../src/dependencies.ts';
+import { createLogger } from '../src/logging/logger.ts';
+import type { Mailer } from '../src/mail/mailer.ts';
+import { createOutboundClient } from '../src/outbound/outboundClient.ts';
+import { systemClock } from '../src/time/clock.ts';
+import { DEV_CONFIG } from './devConfig.ts';
+
+const consoleMailer: Mailer = {
+  sendMail({ to, subject, text }) {
+    console.log(`\nMail to ${to}: ${subject}\n\n${text}\n`);
+    return Promise.resolve();
+  },
+};
+
+export function createDevAdapters(): Adapters {
+  return {
+    clock: systemClock,
+    logger: createLogger(DEV_CONFIG.LOG_LEVEL),
+    mailer: consoleMailer,
+    outboundClient: createOutboundClient(['127.0.0.1']),
+    // The dev web app is opened by host name and by LAN IP address alike.
+    corsOrigins: [/^http:\/\//],
+  };
+}

@@ -1,0 +1,225 @@
+CREATE TABLE "mail_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"purpose" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"display_name" text NOT NULL,
+	"email" text,
+	"email_verified_at" timestamp (3) with time zone,
+	"auth_provider" text NOT NULL,
+	"password_hash" text,
+	"locale" text NOT NULL,
+	"terms_accepted_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "classes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"school_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"school_year" text NOT NULL,
+	"invite_code" text NOT NULL,
+	"parent_invite_code" text NOT NULL,
+	"joining_closed" boolean DEFAULT false NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "classes_inviteCode_unique" UNIQUE("invite_code"),
+	CONSTRAINT "classes_parentInviteCode_unique" UNIQUE("parent_invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"display_name" text NOT NULL,
+	"role" text NOT NULL,
+	"status" text NOT NULL,
+	CONSTRAINT "members_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"user_id" uuid NOT NULL,
+	"class_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "memberships_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "school_free_days" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"class_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "week_rotations" (
+	"id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"mode" text NOT NULL,
+	"anchor_date" date NOT NULL,
+	"anchor_week_type" text NOT NULL,
+	CONSTRAINT "week_rotations_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "schools" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"name" text NOT NULL,
+	"federal_state" text NOT NULL,
+	"town" text,
+	"lat" double precision,
+	"lon" double precision,
+	"school_code" text NOT NULL,
+	CONSTRAINT "schools_schoolCode_unique" UNIQUE("school_code")
+);
+--> statement-breakpoint
+CREATE TABLE "subject_selections" (
+	"id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"hidden_subject_ids" uuid[] NOT NULL,
+	CONSTRAINT "subject_selections_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "subjects" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"class_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"short_name" text NOT NULL,
+	"color_index" integer NOT NULL,
+	"icon" text NOT NULL,
+	"teacher" text DEFAULT '' NOT NULL,
+	"room" text DEFAULT '' NOT NULL,
+	"feed_names" text[] DEFAULT '{}' NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"sort_index" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"key" uuid NOT NULL,
+	"collection" text NOT NULL,
+	"record_scope_id" uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"version" integer,
+	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "scopes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "task_statuses" (
+	"id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"done" boolean NOT NULL,
+	CONSTRAINT "task_statuses_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"purged" boolean DEFAULT false NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"class_id" uuid NOT NULL,
+	"visibility" text NOT NULL,
+	"type" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"details" text NOT NULL,
+	"due_date" date NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "mail_tokens" ADD CONSTRAINT "mail_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "classes" ADD CONSTRAINT "classes_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "classes" ADD CONSTRAINT "classes_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "classes" ADD CONSTRAINT "classes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "school_free_days" ADD CONSTRAINT "school_free_days_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "week_rotations" ADD CONSTRAINT "week_rotations_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schools" ADD CONSTRAINT "schools_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subject_selections" ADD CONSTRAINT "subject_selections_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subjects" ADD CONSTRAINT "subjects_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_scopes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_statuses" ADD CONSTRAINT "task_statuses_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "mail_tokens_user_id_index" ON "mail_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_scope_id_revision_index" ON "users" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "classes_scope_id_revision_index" ON "classes" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "classes_school_id_index" ON "classes" USING btree ("school_id");--> statement-breakpoint
+CREATE INDEX "classes_created_by_index" ON "classes" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "members_scope_id_revision_index" ON "members" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "memberships_scope_id_revision_index" ON "memberships" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_class_id_index" ON "memberships" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "school_free_days_scope_id_revision_index" ON "school_free_days" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "week_rotations_scope_id_revision_index" ON "week_rotations" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "schools_scope_id_revision_index" ON "schools" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "subject_selections_scope_id_revision_index" ON "subject_selections" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "subjects_scope_id_revision_index" ON "subjects" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "task_statuses_scope_id_revision_index" ON "task_statuses" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "tasks_scope_id_revision_index" ON "tasks" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "tasks_created_by_index" ON "tasks" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "tasks_updated_by_index" ON "tasks" USING btree ("updated_by");

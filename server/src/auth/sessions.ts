@@ -1,0 +1,85 @@
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
+import { and, eq, gt, inArray, not, type SQL } from 'drizzle-orm';
+import type { Request } from 'express';
+import { generateToken, hashToken } from '../crypto/tokens.ts';
+import type { Queryable } from '../database/database.ts';
+import type { Dependencies, RequestContext } from '../dependencies.ts';
+import { UnauthorizedError } from '../http/errors.ts';
+import { getIpAddress, parseInput } from '../http/requestInput.ts';
+import { idSchema } from '../http/schemas.ts';
+import { defineCronJob } from '../jobs/job.ts';
+import { sessions } from './tables.ts';
+
+const SESSION_IDLE_DAYS = 90;
+// Limits the sliding expiry to one write per session and hour.
+const RENEWAL_INTERVAL_HOURS = 1;
+
+const idempotencyKeySchema = idSchema.optional();
+
+type SessionRow = typeof sessions.$inferSelect;
+
+function matchActiveSessions(now: Date): SQL {
+  return gt(sessions.lastUsedAt, subDays(now, SESSION_IDLE_DAYS));
+}
+
+/** Returns the new session's token. Only its hash is stored. */
+export async function createSession(db: Queryable, userId: string, now: Date): Promise<string> {
+  const token = generateToken();
+  await db.insert(sessions).values({ userId, tokenHash: hashToken(token), createdAt: now, lastUsedAt: now });
+  return token;
+}
+
+export function parseBearerToken(authorizationHeader: string | undefined): string | undefined {
+  return authorizationHeader?.match(/^Bearer (\S+)$/i)?.[1];
+}
+
+/** Looks up an active session and extends its expiry. */
+export async function findSession(
+  { db, clock }: Dependencies,
+  token: string | undefined,
+): Promise<SessionRow | undefined> {
+  if (token === undefined) {
+    return undefined;
+  }
+  const now = clock.now();
+  const [session] = await db
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.tokenHash, hashToken(token)), matchActiveSessions(now)));
+  if (session && session.lastUsedAt < subHours(now, RENEWAL_INTERVAL_HOURS)) {
+    await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, session.id));
+  }
+  return session;
+}
+
+export async function authenticateRequest(dependencies: Dependencies, request: Request): Promise<RequestContext> {
+  const session = await findSession(dependencies, parseBearerToken(request.headers.authorization));
+  if (!session) {
+    throw new UnauthorizedError();
+  }
+  return {
+    ...dependencies,
+    userId: session.userId,
+    sessionId: session.id,
+    ipAddress: getIpAddress(request),
+    idempotencyKey: parseInput('Idempotency-Key', idempotencyKeySchema, request.get('Idempotency-Key')),
+  };
+}
+
+export async function selectActiveSessionIds({ db, clock }: Dependencies, sessionIds: string[]): Promise<Set<string>> {
+  const rows = await db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(and(inArray(sessions.id, sessionIds), matchActiveSessions(clock.now())));
+  return new Set(rows.map(({ id }) => id));
+}
+
+export async function signOut({ db, changeBus, sessionId, userId }: RequestContext): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+  changeBus.invalidateScope(userId);
+}
+
+export const purgeSessionsJob = defineCronJob('purge-sessions', '10 3 * * *', async ({ db, clock }) => {
+  await db.delete(sessions).where(not(matchActiveSessions(clock.now())));
+});

@@ -1,0 +1,37 @@
+import type { PgBoss } from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Config } from './config.ts';
+import type { Database } from './database/database.ts';
+import type { Registry } from './feature.ts';
+import type { Mailer } from './mail/mailer.ts';
+import type { OutboundClient } from './outbound/outboundClient.ts';
+import type { ChangeBus } from './sync/changeBus.ts';
+import type { Clock } from './time/clock.ts';
+
+/** Everything external. The production entry passes real adapters; the dev entry and tests pass fakes. */
+export interface Adapters {
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+  outboundClient: OutboundClient;
+  /** Browser origins that may call the API. */
+  corsOrigins: (string | RegExp)[];
+}
+
+export interface Dependencies extends Adapters {
+  config: Config;
+  db: Database;
+  jobQueue: PgBoss;
+  changeBus: ChangeBus;
+  registry: Registry;
+}
+
+export interface UserContext extends Dependencies {
+  userId: string;
+  idempotencyKey?: string;
+}
+
+export interface RequestContext extends UserContext {
+  sessionId: string;
+  ipAddress: string;
+}

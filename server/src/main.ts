@@ -1,0 +1,23 @@
+import { parseConfig } from './config.ts';
+import { createLogger } from './logging/logger.ts';
+import { createSmtpMailer } from './mail/mailer.ts';
+import { createOutboundClient } from './outbound/outboundClient.ts';
+import { startServer } from './server.ts';
+import { systemClock } from './time/clock.ts';
+
+const config = parseConfig(process.env);
+const logger = createLogger(config.LOG_LEVEL);
+
+const server = await startServer(config, {
+  clock: systemClock,
+  logger,
+  mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+  outboundClient: createOutboundClient(),
+  corsOrigins: [config.APP_URL],
+});
+await server.startBackgroundWork();
+logger.info({ host: config.HOST, port: config.PORT }, 'Server started');
+
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  process.once(signal, () => void server.stop().then(() => logger.info({ signal }, 'Server stopped')));
+}

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { textSchema } from '../http/schemas.ts';
+import { syncedRecordSchema } from '../sync/collection.ts';
+import { federalStateSchema } from './federalStates.ts';
+
+export const schoolNameSchema = textSchema.trim().min(1).max(100);
+export const townSchema = textSchema.trim().min(1).max(100);
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+
+export const schoolSchema = syncedRecordSchema
+  .extend({
+    name: z.string(),
+    federalState: federalStateSchema,
+    town: z.string().nullable(),
+    lat: z.number().nullable(),
+    lon: z.number().nullable(),
+    schoolCode: z.string().nullable().describe('Null unless the caller is an admin of a linked class'),
+  })
+  .meta({ id: 'School' });

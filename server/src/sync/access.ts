@@ -1,0 +1,93 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { ROLES, type Role } from '../classes/roles.ts';
+import { classes, memberships } from '../classes/tables.ts';
+import type { Queryable } from '../database/database.ts';
+import { ForbiddenError, NotFoundError } from '../http/errors.ts';
+import type { Collection, Row, SyncedFields, SyncedTable } from './collection.ts';
+
+/** A user's view of one scope. */
+export interface Viewer {
+  userId: string;
+  /** `owner` in the user's own scope. In a school, the user's highest role among its classes. */
+  role: Role | 'owner';
+  /** Changes whenever the viewer's rights may have changed, which invalidates their cursor. */
+  accessTag: string;
+}
+
+export interface ClassAccess {
+  userId: string;
+  classId: string;
+  schoolId: string;
+  role: Role;
+  revision: number;
+}
+
+/** A user's current memberships: the input of every permission check. */
+export interface Access {
+  userId: string;
+  classes: ClassAccess[];
+}
+
+export function selectClassAccess(db: Queryable, userIds: string[]): Promise<ClassAccess[]> {
+  const { userId, classId, role, revision } = memberships;
+  return db
+    .select({ userId, classId, role, revision, schoolId: classes.schoolId })
+    .from(memberships)
+    .innerJoin(classes, eq(classes.id, classId))
+    .where(and(inArray(userId, userIds), eq(memberships.deleted, false)));
+}
+
+export async function loadAccess(db: Queryable, userId: string): Promise<Access> {
+  return { userId, classes: await selectClassAccess(db, [userId]) };
+}
+
+export function createOwnerViewer(userId: string): Viewer {
+  return { userId, role: 'owner', accessTag: 'owner' };
+}
+
+export function findViewer({ userId, classes }: Access, scopeId: string): Viewer | undefined {
+  if (scopeId === userId) {
+    return createOwnerViewer(userId);
+  }
+  const classAccess = classes.find(({ classId }) => classId === scopeId);
+  if (classAccess) {
+    return { userId, role: classAccess.role, accessTag: String(classAccess.revision) };
+  }
+  const schoolRoles = classes.filter(({ schoolId }) => schoolId === scopeId).map(({ role }) => role);
+  const highestRole = ROLES.find((role) => schoolRoles.includes(role));
+  return highestRole && { userId, role: highestRole, accessTag: highestRole };
+}
+
+/** Throws 404 for a non-member of `classId`, and 403 for a member whose role is not in `allowedRoles`. */
+export function requireRole(access: Access, classId: string, allowedRoles: readonly Role[]): ClassAccess {
+  const classAccess = access.classes.find((candidate) => candidate.classId === classId);
+  if (!classAccess) {
+    throw new NotFoundError('Class');
+  }
+  if (!allowedRoles.includes(classAccess.role)) {
+    throw new ForbiddenError(`role is ${classAccess.role}, expected ${allowedRoles.join(' or ')}`);
+  }
+  return classAccess;
+}
+
+export function findVisibleRecord<Table extends SyncedTable, ApiRecord extends SyncedFields>(
+  access: Access,
+  collection: Collection<Table, ApiRecord>,
+  row: Row<Table>,
+): ApiRecord | null {
+  const viewer = findViewer(access, row.scopeId);
+  return viewer ? collection.toRecord(row, viewer) : null;
+}
+
+/** Returns what the user may see of `row`, and throws 404 if that is nothing. */
+export function requireVisibleRecord<Table extends SyncedTable, ApiRecord extends SyncedFields>(
+  access: Access,
+  collection: Collection<Table, ApiRecord>,
+  row: Row<Table>,
+): ApiRecord {
+  const record = findVisibleRecord(access, collection, row);
+  if (!record) {
+    throw new NotFoundError('Record');
+  }
+  return record;
+}

@@ -1,0 +1,100 @@
+import { classCollection, membershipCollection } from '../classes/collections.ts';
+import type { Dependencies } from '../dependencies.ts';
+import { findVisibleRecord } from './access.ts';
+import type { RowReference } from './changeBus.ts';
+import { selectRowsById } from './collection.ts';
+import { CloseCode, refreshSubscribers, sendMessage, type Subscriber } from './subscriber.ts';
+import { isChangeOf, type Change } from './trigger.ts';
+
+const REFRESH_BATCH_SIZE = 250;
+
+export interface Broadcaster {
+  subscribers: ReadonlySet<Subscriber>;
+  addSubscriber(subscriber: Subscriber): void;
+  removeSubscriber(subscriber: Subscriber): void;
+  refreshAll(): Promise<void>;
+}
+
+function changesAccess(change: Change, { classId, scopeIds }: Subscriber): boolean {
+  if (isChangeOf(change, membershipCollection)) {
+    return change.row.classId === classId;
+  }
+  return isChangeOf(change, classCollection) && !scopeIds.includes(change.row.schoolId);
+}
+
+/** Delivers the change bus's events to the sockets of this process. */
+export function createBroadcaster(dependencies: Dependencies): Broadcaster {
+  const { changeBus, db, logger, registry } = dependencies;
+  const subscribers = new Set<Subscriber>();
+  const subscribersByScope = new Map<string, Set<Subscriber>>();
+
+  function logFailure(error: unknown): void {
+    logger.warn({ error }, 'Broadcast failed; the next heartbeat reports the missed revision');
+  }
+
+  async function refreshInBatches(targets: Iterable<Subscriber>): Promise<void> {
+    const remainingTargets = [...targets];
+    while (remainingTargets.length > 0) {
+      await refreshSubscribers(dependencies, remainingTargets.splice(0, REFRESH_BATCH_SIZE));
+    }
+  }
+
+  function refreshScope(scopeId: string): void {
+    refreshInBatches(subscribersByScope.get(scopeId) ?? []).catch(logFailure);
+  }
+
+  function broadcastChange(change: Change): void {
+    const { collection, row } = change;
+    for (const subscriber of subscribersByScope.get(row.scopeId) ?? []) {
+      const record = findVisibleRecord(subscriber.access, collection, row);
+      if (record) {
+        sendMessage(subscriber, { type: collection.eventType, collection: collection.name, record });
+      }
+      if (changesAccess(change, subscriber)) {
+        subscriber.socket.close(CloseCode.accessChanged);
+      }
+    }
+    if (collection === membershipCollection) {
+      // A role in one class also decides the school role on the user's other sockets.
+      refreshScope(row.scopeId);
+    }
+  }
+
+  async function broadcastRemoteChange(reference: RowReference): Promise<void> {
+    const collection = registry.collections.find(({ name }) => name === reference.collection);
+    if (!collection || !subscribersByScope.has(reference.scopeId)) {
+      return;
+    }
+    for (const row of await selectRowsById(db, collection, reference.scopeId, [reference.id])) {
+      broadcastChange({ collection, row });
+    }
+  }
+
+  changeBus.events.on('localChange', broadcastChange);
+  changeBus.events.on('remoteChange', (reference) => void broadcastRemoteChange(reference).catch(logFailure));
+  changeBus.events.on('scopeInvalidated', refreshScope);
+  changeBus.events.on('reconnect', () => void refreshInBatches(subscribers).catch(logFailure));
+
+  return {
+    subscribers,
+    refreshAll: () => refreshInBatches(subscribers),
+    addSubscriber(subscriber) {
+      subscribers.add(subscriber);
+      for (const scopeId of subscriber.scopeIds) {
+        subscribersByScope.set(scopeId, (subscribersByScope.get(scopeId) ?? new Set<Subscriber>()).add(subscriber));
+      }
+      // Catches a removal or sign-out that committed during the handshake.
+      refreshInBatches([subscriber]).catch(logFailure);
+    },
+    removeSubscriber(subscriber) {
+      subscribers.delete(subscriber);
+      for (const scopeId of subscriber.scopeIds) {
+        const scopeSubscribers = subscribersByScope.get(scopeId);
+        scopeSubscribers?.delete(subscriber);
+        if (scopeSubscribers?.size === 0) {
+          subscribersByScope.delete(scopeId);
+        }
+      }
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { inArray, sql } from 'drizzle-orm';
+import type { Queryable } from '../database/database.ts';
+import type { Dependencies, UserContext } from '../dependencies.ts';
+import { loadAccess, requireVisibleRecord, type Access } from './access.ts';
+import type { Collection, Row, SyncedFields, SyncedTable } from './collection.ts';
+import { findReplayedRow, saveIdempotencyKey } from './idempotency.ts';
+import { scopes } from './tables.ts';
+import { Write } from './write.ts';
+
+/** Locks in id order, so that concurrent writes cannot deadlock and each scope's revisions commit in order. */
+async function lockScopes(tx: Queryable, scopeIds: string[]): Promise<Map<string, number>> {
+  const rows = await tx
+    .select()
+    .from(scopes)
+    .where(inArray(scopes.id, scopeIds))
+    .orderBy(scopes.id)
+    .for('no key update');
+  return new Map(rows.map(({ id, revision }) => [id, revision]));
+}
+
+async function incrementRevisions(write: Write): Promise<void> {
+  const changedScopeIds = [...new Set(write.changes.map(({ row }) => row.scopeId))];
+  await write.tx
+    .update(scopes)
+    .set({ revision: sql`${scopes.revision} + 1` })
+    .where(inArray(scopes.id, changedScopeIds));
+}
+
+/**
+ * Runs every write to a synced table: locks `scopeIds`, runs `work`, commits and broadcasts.
+ * `scopeIds` must name each scope that `work` writes to, and each class whose roles it checks.
+ * `work` must query through `write.tx` only: waiting for a second pool connection can deadlock.
+ */
+export async function runWrite<Result>(
+  dependencies: Dependencies,
+  scopeIds: string[],
+  work: (write: Write) => Promise<Result>,
+): Promise<Result> {
+  const { changes, result } = await dependencies.db.transaction(async (tx) => {
+    const write = new Write(dependencies, tx, await lockScopes(tx, scopeIds));
+    const result = await work(write);
+    await incrementRevisions(write);
+    return { changes: write.changes, result };
+  });
+  dependencies.changeBus.publishChanges(changes);
+  return result;
+}
+
+/** Runs a user's write of one record at most once per idempotency key, and returns the record as that user sees it. */
+export function writeRecord<Table extends SyncedTable, ApiRecord extends SyncedFields>(
+  context: UserContext,
+  collection: Collection<Table, ApiRecord>,
+  scopeIds: string[],
+  work: (write: Write, access: Access) => Promise<Row<Table>>,
+): Promise<ApiRecord> {
+  return runWrite(context, scopeIds, async (write) => {
+    const access = await loadAccess(write.tx, context.userId);
+    const replayedRow = await findReplayedRow(write.tx, context, collection);
+    if (replayedRow) {
+      return requireVisibleRecord(access, collection, replayedRow);
+    }
+    const row = await work(write, access);
+    await saveIdempotencyKey(write.tx, context, collection, row);
+    const hasCreatedScope = !scopeIds.includes(row.scopeId);
+    return requireVisibleRecord(hasCreatedScope ? await loadAccess(write.tx, context.userId) : access, collection, row);
+  });
+}

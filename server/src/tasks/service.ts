@@ -1,0 +1,39 @@
+import { STUDENT_ROLES } from '../classes/roles.ts';
+import type { UserContext } from '../dependencies.ts';
+import { requireSubjectsInClass } from '../subjects/service.ts';
+import { requireRole, requireVisibleRecord } from '../sync/access.ts';
+import { getRow } from '../sync/collection.ts';
+import { applyEdit, buildAuthorship, type Deletion } from '../sync/editable.ts';
+import { writeRecord } from '../sync/runWrite.ts';
+import { taskCollection, taskStatusCollection } from './collections.ts';
+import type { NewTask, Task, TaskPatch, TaskStatus } from './schemas.ts';
+
+export function createTask(context: UserContext, input: NewTask): Promise<Task> {
+  const scopeId = input.visibility === 'private' ? context.userId : input.classId;
+  return writeRecord(context, taskCollection, [input.classId, scopeId], async (write, access) => {
+    requireRole(access, input.classId, STUDENT_ROLES);
+    await requireSubjectsInClass(write.tx, input.classId, [input.subjectId]);
+    return write.insert(taskCollection, { ...input, scopeId, ...buildAuthorship(context.userId, write.now) });
+  });
+}
+
+export async function editTask(context: UserContext, taskId: string, edit: TaskPatch | Deletion): Promise<Task> {
+  // A row never changes its class or scope, so both can be read before the lock.
+  const { classId, scopeId } = await getRow(context.db, taskCollection, taskId);
+  return writeRecord(context, taskCollection, [classId, scopeId], async (write, access) => {
+    requireRole(access, classId, STUDENT_ROLES);
+    const task = await getRow(write.tx, taskCollection, taskId);
+    const editedTask = await applyEdit(write, access, taskCollection, task, edit);
+    await requireSubjectsInClass(write.tx, classId, [editedTask.subjectId]);
+    return editedTask;
+  });
+}
+
+export async function setTaskDone(context: UserContext, taskId: string, done: boolean): Promise<TaskStatus> {
+  const task = await getRow(context.db, taskCollection, taskId);
+  return writeRecord(context, taskStatusCollection, [task.classId, context.userId], async (write, access) => {
+    requireVisibleRecord(access, taskCollection, task);
+    requireRole(access, task.classId, STUDENT_ROLES);
+    return write.upsert(taskStatusCollection, { id: taskId, scopeId: context.userId, done });
+  });
+}
