@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { createURL } from 'expo-linking';
+import { systemClock } from './clock';
+import { credentialStorage } from './credentials/credentialStorage';
+import { createNetworkMonitor } from './network';
+import type { ServerUrls } from './serverUrls';
+import type { Services } from './services';
+import { textSharing } from './sharing/textSharing';
+import { openWebSocket } from './socket/openWebSocket';
+import { createSocketFactory } from './socket/socketFactory';
+import { createTabCoordinator } from './tabs/tabCoordinator';
+
+export function createServices(serverUrls: ServerUrls): Services {
+  return {
+    ...serverUrls,
+    deepLinkPrefix: createURL(''),
+    fetch: (request, init) => fetch(request, init),
+    socket: createSocketFactory(serverUrls.apiUrl, openWebSocket),
+    storage: AsyncStorage,
+    credentialStorage,
+    clock: systemClock,
+    createId: randomUUID,
+    network: createNetworkMonitor(),
+    tabs: createTabCoordinator(),
+    textSharing,
+    signInShortcuts: [],
+  };
+}

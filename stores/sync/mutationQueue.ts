@@ -1,0 +1,77 @@
+import type { Clock } from '@/services/clock';
+import { getUserPrefix, listKeys, readJsonValues, type KeyValueStorage } from '@/services/storage';
+import type { TabCoordinator } from '@/services/tabs/types';
+import type { CacheWriter } from './cacheWriter';
+import { createMutex } from './concurrency';
+import type { Mutation, MutationInput } from './types';
+
+interface MutationQueueOptions {
+  userId: string;
+  storage: KeyValueStorage;
+  clock: Clock;
+  tabs: TabCoordinator;
+  createId: () => string;
+  cacheWriter: CacheWriter;
+  onChange: () => void;
+}
+
+/** The user's unsent writes. Each has its own storage key, so tabs never overwrite each other's. */
+export class MutationQueue {
+  mutations: readonly Mutation[] = [];
+  private readonly runExclusively = createMutex();
+  private readonly keyPrefix: string;
+
+  constructor(private readonly options: MutationQueueOptions) {
+    this.keyPrefix = `${getUserPrefix(options.userId)}queue/`;
+  }
+
+  load(): Promise<void> {
+    const { storage } = this.options;
+    return this.runExclusively(async () =>
+      this.setMutations(await readJsonValues<Mutation>(storage, await listKeys(storage, this.keyPrefix))),
+    );
+  }
+
+  /** Resolves once the mutation is stored. Only then does it show on screen. */
+  enqueue(input: MutationInput): Promise<void> {
+    const { clock, createId } = this.options;
+    return this.runExclusively(() => {
+      // The time orders mutations across tabs; the increment keeps their order when the clock goes back.
+      const sequence = Math.max(clock.now().getTime(), (this.mutations.at(-1)?.sequence ?? 0) + 1);
+      return this.storeMutation({ ...input, formatVersion: 1, id: createId(), idempotencyKey: createId(), sequence });
+    });
+  }
+
+  update(id: string, patch: Partial<Mutation>): Promise<void> {
+    return this.runExclusively(async () => {
+      const mutation = this.mutations.find((candidate) => candidate.id === id);
+      if (mutation) {
+        await this.storeMutation({ ...mutation, ...patch });
+      }
+    });
+  }
+
+  remove(id: string): Promise<void> {
+    return this.runExclusively(async () => {
+      await this.options.storage.removeItem(this.keyPrefix + id);
+      this.setMutations(this.mutations.filter((mutation) => mutation.id !== id));
+      this.options.tabs.publish('queueChanged');
+    });
+  }
+
+  waitUntilIdle(): Promise<void> {
+    return this.runExclusively(() => Promise.resolve());
+  }
+
+  private async storeMutation(mutation: Mutation): Promise<void> {
+    const { cacheWriter, storage, tabs } = this.options;
+    await cacheWriter.writeWithEviction(() => storage.setItem(this.keyPrefix + mutation.id, JSON.stringify(mutation)));
+    this.setMutations([...this.mutations.filter(({ id }) => id !== mutation.id), mutation]);
+    tabs.publish('queueChanged');
+  }
+
+  private setMutations(mutations: Mutation[]): void {
+    this.mutations = mutations.sort((first, second) => first.sequence - second.sequence);
+    this.options.onChange();
+  }
+}

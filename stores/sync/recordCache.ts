@@ -1,0 +1,81 @@
+import type { ChangesPage, SyncedRecord } from '@/services/api/types';
+import type { KeyValueStorage } from '@/services/storage';
+import { EMPTY_SCOPE, getShardName, readScopes } from './cacheStorage';
+import { CacheWriter } from './cacheWriter';
+import type { ScopeData, ScopesById } from './types';
+
+/** The records that the server has confirmed, by scope. */
+export class RecordCache {
+  scopes: ScopesById = {};
+  /** Increments whenever a scope is cleared. A response requested in an earlier epoch must be discarded. */
+  epoch = 0;
+  readonly writer: CacheWriter;
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    userId: string,
+    private readonly onChange: () => void,
+  ) {
+    this.writer = new CacheWriter(storage, userId, () => this.scopes);
+  }
+
+  async load({ isLeader }: { isLeader: boolean }): Promise<void> {
+    this.scopes = await readScopes(this.storage);
+    this.epoch += 1;
+    if (isLeader) {
+      this.writer.enable();
+    }
+    this.onChange();
+  }
+
+  getScope(scopeId: string): ScopeData {
+    return this.scopes[scopeId] ?? EMPTY_SCOPE;
+  }
+
+  /** Only a pull advances the cursor. */
+  applyPage(scopeId: string, { cursor, revision, hasMore, reset, ...recordsByCollection }: ChangesPage): void {
+    if (reset) {
+      this.dropScope(scopeId);
+    }
+    const scope = this.getScope(scopeId);
+    this.mergeRecords(
+      scopeId,
+      { ...scope, cursor, revision, isComplete: scope.isComplete || !hasMore },
+      recordsByCollection,
+    );
+  }
+
+  applyRecords(scopeId: string, collection: string, records: SyncedRecord[]): void {
+    this.mergeRecords(scopeId, this.getScope(scopeId), { [collection]: records });
+  }
+
+  clearScope(scopeId: string): void {
+    this.dropScope(scopeId);
+    this.onChange();
+  }
+
+  private dropScope(scopeId: string): void {
+    this.scopes = Object.fromEntries(Object.entries(this.scopes).filter(([id]) => id !== scopeId));
+    this.epoch += 1;
+    this.writer.markCleared(scopeId);
+  }
+
+  private mergeRecords(scopeId: string, scope: ScopeData, recordsByCollection: Record<string, SyncedRecord[]>): void {
+    const collections = { ...scope.collections };
+    const changedShardNames = new Set<string>();
+    for (const [collection, records] of Object.entries(recordsByCollection)) {
+      const cachedRecords = collections[collection];
+      const currentRecords = records.filter(({ id, revision }) => revision >= (cachedRecords?.[id]?.revision ?? 0));
+      if (currentRecords.length > 0) {
+        collections[collection] = {
+          ...cachedRecords,
+          ...Object.fromEntries(currentRecords.map((record) => [record.id, record])),
+        };
+        currentRecords.forEach(({ id }) => changedShardNames.add(getShardName(collection, id)));
+      }
+    }
+    this.scopes = { ...this.scopes, [scopeId]: { ...scope, collections } };
+    this.writer.markChanged(scopeId, changedShardNames);
+    this.onChange();
+  }
+}
