@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/common/Button';
+import { TextField } from '@/components/common/TextField';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Hint } from '@/components/ui/Hint';
+import { unwrapData } from '@/services/api/apiClient';
+import { usePublicApi, useServices } from '@/stores/services';
+import { startSession } from '@/stores/session';
+import { showToast } from '@/stores/toast';
+import { useAsyncAction } from '../shell/useAsyncAction';
+import { useFormSubmission } from '../shell/useFormSubmission';
+import { EmailField, NewPasswordField } from './CredentialFields';
+
+function CodeRequestForm({ onRequested }: { onRequested: (email: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const api = usePublicApi();
+  const form = useForm({ defaultValues: { email: '' } });
+  const submission = useFormSubmission(form, async (body) => {
+    await api.POST('/auth/password-reset-requests', { body });
+    onRequested(body.email.trim());
+  });
+  return (
+    <FormScreen title={t('auth.resetTitle')} submitLabel={t('auth.sendCode')} {...submission}>
+      <Hint text={t('auth.resetIntro')} />
+      <EmailField
+        control={form.control}
+        name="email"
+        autoFocus
+        returnKeyType="send"
+        onSubmitEditing={submission.onSubmit}
+      />
+    </FormScreen>
+  );
+}
+
+function NewPasswordForm({ email }: { email: string }): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const api = usePublicApi();
+  const form = useForm({ defaultValues: { code: '', password: '' } });
+  const submission = useFormSubmission(
+    form,
+    async (values) =>
+      startSession(services, await unwrapData(api.POST('/auth/password-resets', { body: { ...values, email } }))),
+    { invalid_code: 'code' },
+  );
+  const resendAction = useAsyncAction(async () => {
+    await api.POST('/auth/password-reset-requests', { body: { email } });
+    showToast({ message: t('auth.mailSent') });
+  });
+  return (
+    <FormScreen title={t('auth.resetTitle')} submitLabel={t('auth.savePassword')} {...submission}>
+      <Hint text={t('auth.codeSent', { email })} />
+      <TextField
+        control={form.control}
+        name="code"
+        label={t('auth.code')}
+        requiredMessage={t('auth.codeRequired')}
+        autoFocus
+        autoComplete="one-time-code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        onNext={() => form.setFocus('password')}
+      />
+      <NewPasswordField
+        control={form.control}
+        name="password"
+        label={t('auth.newPassword')}
+        returnKeyType="go"
+        onSubmitEditing={submission.onSubmit}
+      />
+      <Button
+        variant="plain"
+        label={t('auth.sendCodeAgain')}
+        onPress={resendAction.run}
+        isLoading={resendAction.isPending}
+        isCompact
+      />
+    </FormScreen>
+  );
+}
+
+export function PasswordResetScreen(): ReactElement {
+  const [email, setEmail] = useState<string>();
+  return email === undefined ? <CodeRequestForm onRequested={setEmail} /> : <NewPasswordForm email={email} />;
+}

@@ -1,0 +1,35 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/common/Button';
+import { requestConfirmation } from '@/stores/dialog';
+import { useServices } from '@/stores/services';
+import { signOut, useSession } from '@/stores/session';
+import { useAsyncAction } from '../shell/useAsyncAction';
+
+export function SignOutButton({ hidesLabel }: { hidesLabel?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const session = useSession();
+  const signOutAction = useAsyncAction(async () => {
+    const unsentCount = session.sync.store.getState().mutations.length;
+    const isConfirmed = await requestConfirmation({
+      title: t('auth.signOutTitle'),
+      message: t('auth.signOutMessage', { count: unsentCount }),
+      confirmLabel: t('auth.signOut'),
+      isDestructive: unsentCount > 0,
+    });
+    if (isConfirmed) {
+      await signOut(services, session);
+    }
+  });
+  return (
+    <Button
+      variant="outline"
+      icon={LogOut}
+      label={t('auth.signOut')}
+      hidesLabel={hidesLabel}
+      onPress={signOutAction.run}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/common/Icon';
+import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
+import { ROW_GAP, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { useActiveClass } from '@/stores/classes';
+import { setPreferences } from '@/stores/preferences';
+import { useTheme } from '@/stores/theme';
+import { AddClassButtons } from './AddClassButtons';
+import { ClassList } from './ClassList';
+
+const MAX_WIDTH = 132;
+
+export function ClassSwitcher({ tone = 'text' }: { tone?: 'text' | 'onSummaryCard' }): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { outline } = useSurfaceStyles();
+  const { classId, schoolClass } = useActiveClass();
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+
+  function handleSelect(activeClassId: string): void {
+    closeSheet();
+    setPreferences({ activeClassId });
+  }
+
+  return (
+    <>
+      <Touchable
+        label={t('classes.switchClass', { name: schoolClass.name })}
+        onPress={() => setIsOpen(true)}
+        style={[outline, styles.trigger, { borderColor: theme[tone] }]}
+      >
+        <Text weight="medium" tone={tone} numberOfLines={1}>
+          {schoolClass.name}
+        </Text>
+        <Icon icon={ChevronDown} size={16} tone={tone} />
+      </Touchable>
+      {isOpen && (
+        <Sheet
+          title={t('classes.pickerTitle')}
+          onClose={closeSheet}
+          actions={<AddClassButtons onNavigate={closeSheet} />}
+        >
+          <ClassList selectedClassId={classId} onSelect={handleSelect} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  trigger: {
+    minHeight: TOUCH_TARGET_SIZE,
+    maxWidth: MAX_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: ROW_GAP,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
+  },
+});

@@ -1,0 +1,117 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { openURL } from 'expo-linking';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Button } from '@/components/common/Button';
+import { ErrorText } from '@/components/common/ErrorText';
+import { VStack } from '@/components/common/Stack';
+import { useGoBack } from '@/components/ui/BackButton';
+import { EmptyState, ErrorState, LoadingState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { unwrapData } from '@/services/api/apiClient';
+import { hasErrorCode } from '@/services/api/errors';
+import { setPreferences } from '@/stores/preferences';
+import { usePublicApi } from '@/stores/services';
+import { useIsSignedIn } from '../navigation/conditions';
+import { getErrorMessage, showErrorToast } from '../shell/errorMessages';
+import { useAsyncAction } from '../shell/useAsyncAction';
+import { useRequest } from '../shell/useRequest';
+import { useJoinClass } from './useJoinClass';
+
+function JoinButton({ code }: { code: string }): ReactElement {
+  const { t } = useTranslation();
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const joinAction = useAsyncAction(useJoinClass(), (error) => setErrorMessage(getErrorMessage(error)));
+  return (
+    <>
+      <ErrorText message={errorMessage} />
+      <Button label={t('classes.join')} onPress={() => joinAction.run(code)} isLoading={joinAction.isPending} />
+    </>
+  );
+}
+
+function AuthButtons({ code }: { code: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function openScreen(screen: 'SignUp' | 'SignIn'): void {
+    setPreferences({ pendingInviteCode: code });
+    navigation.navigate(screen);
+  }
+
+  return (
+    <>
+      <Button label={t('auth.signUp')} onPress={() => openScreen('SignUp')} />
+      <Button variant="outline" label={t('auth.signIn')} onPress={() => openScreen('SignIn')} />
+    </>
+  );
+}
+
+function InviteContent({ code }: { code: string }): ReactElement {
+  const { t } = useTranslation();
+  const api = usePublicApi();
+  const isSignedIn = useIsSignedIn();
+  const {
+    data: invite,
+    error,
+    isLoading,
+    retry,
+  } = useRequest(code, () => unwrapData(api.POST('/invite-previews', { body: { code } })));
+  const openInstalledApp = (): void => void openURL(`ranzen://join/${encodeURIComponent(code)}`).catch(showErrorToast);
+
+  if (isLoading) {
+    return <LoadingState />;
+  }
+  if (hasErrorCode(error, 'code_not_found')) {
+    return (
+      <EmptyState
+        icon={KeyRound}
+        showsSubjects={false}
+        title={getErrorMessage(error)}
+        message={t('classes.inviteNotFoundMessage')}
+      />
+    );
+  }
+  if (!invite) {
+    return <ErrorState message={getErrorMessage(error)} onRetry={retry} />;
+  }
+  return (
+    <>
+      <EmptyState
+        title={t('classes.invitedTitle', { name: invite.className })}
+        message={t(invite.role === 'parent' ? 'classes.invitedAsParent' : 'classes.invitedAsMember', {
+          schoolName: invite.schoolName,
+        })}
+      >
+        {Platform.OS === 'web' && (
+          <Button variant="plain" icon={Smartphone} label={t('classes.openInApp')} onPress={openInstalledApp} />
+        )}
+      </EmptyState>
+      <VStack gap="sm">{isSignedIn ? <JoinButton code={code} /> : <AuthButtons code={code} />}</VStack>
+    </>
+  );
+}
+
+/** The target of an invite link or QR code, for signed-in and signed-out users alike. */
+export function InviteScreen({ route }: StaticScreenProps<{ code: string }>): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+
+  function handleDecline(): void {
+    setPreferences({ pendingInviteCode: null });
+    goBack();
+  }
+
+  return (
+    <Screen isNarrow>
+      <ScrollContent>
+        <InviteContent code={route.params.code} />
+        <Button variant="plain" label={t('classes.notNow')} onPress={handleDecline} isCompact />
+      </ScrollContent>
+    </Screen>
+  );
+}

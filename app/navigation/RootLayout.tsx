@@ -1,0 +1,28 @@
+import type { Route } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsWideLayout } from '@/components/common/useLayout';
+import { SessionEffects } from '../shell/SessionEffects';
+import { useHasActiveClass, useIsSignedIn } from './conditions';
+import { Sidebar } from './Sidebar';
+
+/** Holds the sidebar outside the stack, so that it stays beside every screen. */
+export function RootLayout({ routes, children }: { routes: Route<string>[]; children: ReactNode }): ReactElement {
+  const isWide = useIsWideLayout();
+  const isSignedIn = useIsSignedIn();
+  const hasActiveClass = useHasActiveClass();
+  return (
+    <View style={styles.layout}>
+      {isWide && hasActiveClass && <Sidebar routes={routes} />}
+      <View role="main" style={styles.content}>
+        {children}
+      </View>
+      {isSignedIn && <SessionEffects />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1, flexDirection: 'row' },
+  content: { flex: 1 },
+});

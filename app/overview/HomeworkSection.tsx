@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyRow } from '@/components/ui/EmptyRow';
+import { Section } from '@/components/ui/Section';
+import { listHomeworkDue } from '@/domain/tasks';
+import { useDateFormat } from '@/locales/useDateFormat';
+import { useDoneLookup, useTasks } from '@/stores/tasks';
+import { useIsStudent } from '../navigation/conditions';
+import { HomeworkRow } from '../tasks/HomeworkRow';
+import { useOpenTask } from '../tasks/useOpenTask';
+
+export function HomeworkSection({ date }: { date: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatDate = useDateFormat();
+  const isStudent = useIsStudent();
+  const isDone = useDoneLookup();
+  const openTask = useOpenTask();
+  const homework = listHomeworkDue(useTasks(), date);
+
+  const progress = t('overview.doneCount', {
+    doneCount: homework.filter(({ id }) => isDone(id)).length,
+    totalCount: homework.length,
+  });
+  const addAction = {
+    label: t('common.add'),
+    onPress: () => navigation.navigate('NewTask', { type: 'homework', dueDate: date }),
+  };
+  return (
+    <Section title={t('overview.homeworkDue')} note={isStudent && homework.length > 0 ? progress : undefined}>
+      {homework.map((task) => (
+        <HomeworkRow key={task.id} task={task} onOpen={openTask} />
+      ))}
+      {homework.length === 0 && (
+        <EmptyRow
+          icon={SquareCheckBig}
+          message={t('overview.nothingDue', { weekday: formatDate(date, 'weekday') })}
+          action={isStudent ? addAction : undefined}
+        />
+      )}
+    </Section>
+  );
+}

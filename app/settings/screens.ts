@@ -1,0 +1,6 @@
+import { useIsSignedIn } from '../navigation/conditions';
+import { LanguageScreen } from './LanguageScreen';
+
+export const settingsScreens = {
+  Language: { screen: LanguageScreen, if: useIsSignedIn, linking: 'settings/language' },
+};

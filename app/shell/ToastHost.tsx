@@ -1,0 +1,49 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '@/components/ui/Banner';
+import { FORM_MAX_WIDTH, SPACING } from '@/constants/layout';
+import { useServices } from '@/stores/services';
+import { hideToast, useToastStore } from '@/stores/toast';
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
+// Clears the tab bar, the action bar and a row of filter chips.
+const BOTTOM_OFFSET = 184;
+
+export function ToastHost(): ReactElement | null {
+  const { clock } = useServices();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(
+    () => toast && clock.startTimer(hideToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS),
+    [clock, toast],
+  );
+
+  function handleActionPress(): void {
+    hideToast();
+    toast?.action?.onPress();
+  }
+
+  if (!toast) {
+    return null;
+  }
+  return (
+    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <View style={styles.toast}>
+        <Banner
+          key={toast.message}
+          message={toast.message}
+          action={toast.action && { ...toast.action, onPress: handleActionPress }}
+        />
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', width: '100%', maxWidth: FORM_MAX_WIDTH, alignSelf: 'center' },
+  toast: { paddingHorizontal: SPACING.md },
+});

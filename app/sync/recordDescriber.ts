@@ -1,0 +1,13 @@
+export type Fields = Record<string, unknown>;
+
+export interface FieldDescription {
+  label: string;
+  text: string;
+}
+
+/** Puts the fields of one collection into the user's words, for the conflict and rejection sheets. */
+export interface RecordDescriber {
+  titleField: string;
+  /** Returns undefined for a field that the user does not see, such as an id. */
+  describeField: (name: string, record: Fields) => FieldDescription | undefined;
+}

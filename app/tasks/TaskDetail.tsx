@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ValueRow } from '@/components/common/FormRow';
+import { Text } from '@/components/common/Text';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { BackButton } from '@/components/ui/BackButton';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Section } from '@/components/ui/Section';
+import type { Schemas } from '@/services/api/types';
+import { useTask } from '@/stores/tasks';
+import { useIsStudent } from '../navigation/conditions';
+import { AuthorshipRows } from '../sync/AuthorshipRows';
+import { TaskActions } from './TaskActions';
+import { TaskCard } from './TaskCard';
+import { UnavailableTaskState } from './UnavailableTaskState';
+
+interface TaskDetailProps {
+  taskId: string;
+  showsBackButton?: boolean;
+  onDeleted: () => void;
+}
+
+function TaskContent({ task }: { task: Schemas['Task'] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TaskCard task={task}>{task.details !== '' && <Text selectable>{task.details}</Text>}</TaskCard>
+      <Section title={t('tasks.about')}>
+        <ValueRow
+          label={t('tasks.visibleTo')}
+          value={t(task.visibility === 'private' ? 'tasks.onlyMe' : 'tasks.wholeClass')}
+        />
+        <AuthorshipRows record={task} />
+      </Section>
+    </>
+  );
+}
+
+/** A task with its action bar: a screen's body on a phone, the pane beside the list in the wide layout. */
+export function TaskDetail({ taskId, showsBackButton, onDeleted }: TaskDetailProps): ReactElement {
+  const task = useTask(taskId);
+  const isStudent = useIsStudent();
+  const isAvailable = task !== undefined && !task.deleted;
+  const actions = isAvailable && isStudent && <TaskActions task={task} onDeleted={onDeleted} />;
+  return (
+    <>
+      <ScrollContent>{isAvailable ? <TaskContent task={task} /> : <UnavailableTaskState task={task} />}</ScrollContent>
+      {(showsBackButton || actions) && (
+        <ActionBar>
+          {showsBackButton && <BackButton />}
+          {actions}
+        </ActionBar>
+      )}
+    </>
+  );
+}

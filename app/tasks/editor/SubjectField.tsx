@@ -1,0 +1,43 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/common/Chip';
+import { ErrorText } from '@/components/common/ErrorText';
+import { HStack } from '@/components/common/Stack';
+import { Section } from '@/components/ui/Section';
+import { SubjectChip } from '@/components/ui/SubjectChip';
+import { useOwnSubjects, useSubjectsById } from '@/stores/subjects';
+import { NewSubjectSheet } from './NewSubjectSheet';
+import type { TaskFormValues } from './taskFormValues';
+
+export function SubjectField({ control, note }: { control: Control<TaskFormValues>; note?: string }): ReactElement {
+  const { t } = useTranslation();
+  const [isAddingSubject, setIsAddingSubject] = useState(false);
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: 'subjectId', rules: { required: t('tasks.subjectRequired') } });
+  const ownSubjects = useOwnSubjects();
+  const selectedSubject = useSubjectsById()[value];
+  // A task keeps its subject after that was archived or hidden.
+  const subjects =
+    selectedSubject && !ownSubjects.includes(selectedSubject) ? [...ownSubjects, selectedSubject] : ownSubjects;
+  return (
+    <Section title={t('tasks.subject')} note={note}>
+      <ErrorText message={fieldState.error?.message} />
+      <HStack gap="row" wraps>
+        {subjects.map((subject) => (
+          <SubjectChip
+            key={subject.id}
+            subject={subject}
+            isSelected={subject.id === value}
+            onPress={() => onChange(subject.id)}
+          />
+        ))}
+        <Chip icon={Plus} label={t('tasks.addSubject')} onPress={() => setIsAddingSubject(true)} />
+      </HStack>
+      {isAddingSubject && <NewSubjectSheet onCreated={onChange} onClose={() => setIsAddingSubject(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormRow } from '@/components/common/FormRow';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { TextField } from '@/components/common/TextField';
+import { useGoBack } from '@/components/ui/BackButton';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Section } from '@/components/ui/Section';
+import { MAX_TASK_DETAILS_LENGTH, MAX_TASK_TITLE_LENGTH } from '@/constants/limits';
+import type { Schemas } from '@/services/api/types';
+import { useActiveClass } from '@/stores/classes';
+import { useDiscardGuard } from '../../shell/useDiscardGuard';
+import { useFormSubmission } from '../../shell/useFormSubmission';
+import { DueDateField } from './DueDateField';
+import { ExistingTasksNotice } from './ExistingTasksNotice';
+import { SubjectField } from './SubjectField';
+import type { TaskContent, TaskFormValues } from './taskFormValues';
+import { useDueDateSuggestions } from './useDueDateSuggestions';
+
+interface TaskFormProps {
+  taskId: string;
+  type: Schemas['Task']['type'];
+  isNew: boolean;
+  defaultValues: TaskFormValues;
+  onSave: (content: TaskContent) => Promise<void>;
+}
+
+export function TaskForm({ taskId, type, isNew, defaultValues, onSave }: TaskFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { schoolClass } = useActiveClass();
+  const goBack = useGoBack();
+  const form = useForm({ defaultValues });
+  const { control } = form;
+  const [subjectId, chosenDueDate, visibility] = useWatch({ control, name: ['subjectId', 'dueDate', 'visibility'] });
+  const suggestions = useDueDateSuggestions();
+  const dueDate = chosenDueDate ?? suggestions[0].date;
+
+  const markSaved = useDiscardGuard(form.formState.isDirty);
+  const submission = useFormSubmission(form, async (values) => {
+    await onSave({ ...values, title: values.title.trim(), dueDate });
+    markSaved();
+    goBack();
+  });
+
+  return (
+    <FormScreen
+      title={t(isNew ? `tasks.newTitle.${type}` : `tasks.editTitle.${type}`)}
+      caption={t('classes.className', { name: schoolClass.name })}
+      submitLabel={t('common.save')}
+      {...submission}
+    >
+      <TextField
+        control={control}
+        name="title"
+        variant="headline"
+        label={t('tasks.title')}
+        placeholder={t(`tasks.titlePlaceholder.${type}`)}
+        requiredMessage={t('tasks.titleRequired')}
+        maxLength={MAX_TASK_TITLE_LENGTH}
+        autoFocus={isNew}
+        returnKeyType="done"
+      />
+      <SubjectField control={control} />
+      <DueDateField
+        label={t(`tasks.dueDate.${type}`)}
+        suggestions={suggestions}
+        value={dueDate}
+        onChange={(date) => form.setValue('dueDate', date, { shouldDirty: true })}
+      />
+      <ExistingTasksNotice subjectId={subjectId} dueDate={dueDate} editedTaskId={taskId} />
+      <Section title={t('common.optional')}>
+        <TextField
+          control={control}
+          name="details"
+          label={t(`tasks.details.${type}`)}
+          maxLength={MAX_TASK_DETAILS_LENGTH}
+          multiline
+        />
+        {/* A record stays in one scope for life, so only a new task chooses its visibility. */}
+        {isNew && (
+          <FormRow label={t('tasks.visibleTo')} isPadded>
+            <SegmentedControl
+              label={t('tasks.visibleTo')}
+              options={[
+                { value: 'class', label: t('tasks.wholeClass') },
+                { value: 'private', label: t('tasks.onlyMe') },
+              ]}
+              value={visibility}
+              onChange={(value) => form.setValue('visibility', value, { shouldDirty: true })}
+              isCompact
+            />
+          </FormRow>
+        )}
+      </Section>
+    </FormScreen>
+  );
+}

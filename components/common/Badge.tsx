@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, ROW_GAP } from '@/constants/layout';
+import { useTheme } from '@/stores/theme';
+import { Text } from './Text';
+
+const MAX_SHOWN_COUNT = 99;
+
+interface BadgeProps {
+  label: string;
+  tone?: 'primary' | 'success' | 'warning' | 'danger';
+}
+
+export function Badge({ label, tone = 'primary' }: BadgeProps): ReactElement {
+  return (
+    <View style={[styles.badge, { backgroundColor: useTheme()[tone] }]}>
+      <Text variant="caption" weight="semibold" tone="onPrimary" numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function CountBadge({ count }: { count: number }): ReactElement {
+  return <Badge label={count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count)} />;
+}
+
+const styles = StyleSheet.create({
+  badge: { paddingHorizontal: ROW_GAP, paddingVertical: 2, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const MARKER_SIZE = 8;
+
+/** A small shape beside a label. The diamond means urgent. */
+export function Marker({ shape, color }: { shape: 'square' | 'diamond' | 'circle'; color: string }): ReactElement {
+  return <View style={[styles.square, styles[shape], { backgroundColor: color }]} />;
+}
+
+const styles = StyleSheet.create({
+  square: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: 2 },
+  diamond: { transform: [{ rotate: '45deg' }] },
+  circle: { borderRadius: MARKER_SIZE / 2 },
+});

@@ -1,0 +1,104 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BORDER_WIDTH, DURATION_MS, FORM_MAX_WIDTH, RADIUS, ROW_GAP, SPACING } from '@/constants/layout';
+import { createThemedStyles } from '@/stores/theme';
+import { IconButton } from './Button';
+import { Overlay } from './overlay/Overlay';
+import { HStack, VStack } from './Stack';
+import { Text } from './Text';
+import { useIsWideLayout } from './useLayout';
+
+interface SheetProps {
+  title: string;
+  description?: string;
+  onClose: () => void;
+  /** Scrolls when it is taller than the screen. */
+  children?: ReactNode;
+  /** Buttons that stay visible below the content. */
+  actions?: ReactNode;
+}
+
+/** A bottom sheet on phones and a centered dialog in the wide layout. It is open while it is mounted. */
+export function Sheet({ title, description, onClose, children, actions }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Animated.View entering={FadeIn.duration(DURATION_MS.fast)} style={styles.backdrop}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, isWide && styles.wideContainer, { paddingTop: insets.top + SPACING.xl }]}
+        >
+          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, isWide && styles.widePanel, { paddingBottom: insets.bottom + SPACING.lg }]}
+          >
+            <HStack style={styles.header}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              <IconButton variant="plain" icon={X} label={t('common.close')} onPress={onClose} isCompact />
+            </HStack>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scrollView}
+              contentContainerStyle={styles.content}
+            >
+              {description !== undefined && (
+                <Text variant="secondary" tone="textMuted" style={styles.description}>
+                  {description}
+                </Text>
+              )}
+              {children}
+            </ScrollView>
+            {actions && (
+              <VStack gap="sm" style={styles.actions}>
+                {actions}
+              </VStack>
+            )}
+          </View>
+        </KeyboardAvoidingView>
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  backdrop: { flex: 1, backgroundColor: theme.backdrop },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  wideContainer: { justifyContent: 'center' },
+  panel: {
+    width: '100%',
+    maxWidth: FORM_MAX_WIDTH,
+    flexShrink: 1,
+    backgroundColor: theme.surfaceRaised,
+    borderColor: theme.primary,
+    borderTopWidth: BORDER_WIDTH,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  widePanel: {
+    borderWidth: BORDER_WIDTH,
+    borderRadius: RADIUS.sheet,
+    paddingHorizontal: SPACING.sm,
+    marginBottom: SPACING.xl,
+  },
+  header: {
+    justifyContent: 'space-between',
+    paddingTop: SPACING.sm,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+  },
+  scrollView: { flexGrow: 0 },
+  content: { gap: ROW_GAP, paddingHorizontal: SPACING.md },
+  description: { paddingBottom: ROW_GAP },
+  actions: { paddingTop: SPACING.lg, paddingHorizontal: SPACING.md },
+}));

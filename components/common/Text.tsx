@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import type { ThemeColors } from '@/constants/palettes';
+import { FONT_FAMILY, TEXT_VARIANTS } from '@/constants/typography';
+import { useTheme } from '@/stores/theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TEXT_VARIANTS;
+  weight?: keyof typeof FONT_FAMILY;
+  tone?: keyof ThemeColors;
+  /** Overrides `tone`, for subject colors. */
+  color?: string;
+  align?: 'center' | 'right';
+  isStruck?: boolean;
+}
+
+// Display sizes are already large, and would otherwise break words apart on a narrow phone.
+const MAX_DISPLAY_FONT_SCALE = 1.2;
+
+export function Text({
+  variant = 'body',
+  weight,
+  tone = 'text',
+  color,
+  align,
+  isStruck,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const theme = useTheme();
+  const isDisplaySize = variant === 'display' || variant === 'hero';
+  return (
+    <NativeText
+      maxFontSizeMultiplier={isDisplaySize ? MAX_DISPLAY_FONT_SCALE : undefined}
+      {...props}
+      style={[
+        styles.base,
+        styles[variant],
+        weight && styles[weight],
+        align && styles[align],
+        isStruck && styles.struck,
+        { color: color ?? theme[tone] },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TEXT_VARIANTS,
+  base: { flexShrink: 1 },
+  regular: { fontFamily: FONT_FAMILY.regular },
+  medium: { fontFamily: FONT_FAMILY.medium },
+  semibold: { fontFamily: FONT_FAMILY.semibold },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  struck: { textDecorationLine: 'line-through' },
+});
