@@ -1,0 +1,57 @@
+import { chooseOption, fillField, pressButton } from '../support/pageActions';
+import { expect, test } from '../support/screenshotFixtures';
+import { createTestClass, createTestTask } from '../support/testData';
+
+for (const role of ['admin', 'parent']) {
+  test(`Overview of the ${role}`, async ({ openApp, getDemoUser, captureScreen }) => {
+    const page = await openApp(await getDemoUser(role));
+    await expect(page.getByText('Vokabeln Unit 3')).toBeVisible();
+    await captureScreen(page, `overview-${role}`);
+  });
+}
+
+test('task lists', async ({ openApp, getDemoUser, captureScreen, t }) => {
+  const page = await openApp(await getDemoUser('admin'), '/tasks');
+  await expect(page.getByText(t('tasks.overdue'))).toBeVisible();
+  await captureScreen(page, 'tasks');
+  await chooseOption(page, t('tasks.segments.exam'));
+  await captureScreen(page, 'exams');
+  await pressButton(page, t('common.search'));
+  await page.getByRole('searchbox').fill('Xylofon');
+  await captureScreen(page, 'tasks-no-results');
+  await page.goto('/recently-deleted');
+  await expect(page.getByText('Seite 42 (doppelt eingetragen)')).toBeVisible();
+  await captureScreen(page, 'recently-deleted');
+});
+
+test('task detail', async ({ openApp, getDemoUser, captureScreen }) => {
+  const page = await openApp(await getDemoUser('admin'), '/tasks');
+  await pressButton(page, /^S\. 42/);
+  await captureScreen(page, 'task-detail');
+});
+
+test('task editor', async ({ openApp, getDemoUser, captureScreen, t }) => {
+  const page = await openApp(await getDemoUser('admin'), '/tasks');
+  await pressButton(page, t('tasks.add.homework'));
+  await fillField(page, t('tasks.title'), 'Arbeitsblatt zur Bruchrechnung');
+  await chooseOption(page, 'Mathe');
+  await captureScreen(page, 'task-editor');
+  await page.context().setOffline(true);
+  await pressButton(page, t('common.save'));
+  await expect(page.getByText(t('sync.offline', { count: 1 }))).toBeVisible();
+  await captureScreen(page, 'tasks-offline');
+});
+
+test('conflict', async ({ server, openApp, captureScreen, t }) => {
+  const testClass = await createTestClass(server);
+  const { id } = await createTestTask(testClass.admin, testClass);
+  const page = await openApp(testClass.admin, `/tasks/${id}/edit`);
+  await fillField(page, t('tasks.title'), 'p. 42, no. 3 to 5');
+  await testClass.member.api.PATCH('/tasks/{id}', {
+    params: { path: { id } },
+    body: { version: 1, title: 'p. 42, no. 3 and 4' },
+  });
+  await pressButton(page, t('common.save'));
+  await expect(page.getByText(t('sync.applyMine'))).toBeVisible();
+  await captureScreen(page, 'task-conflict');
+});

@@ -1,0 +1,40 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+function findChromium(): string {
+  const { PATH = '', CHROMIUM_PATH }: Record<string, string | undefined> = process.env;
+  const candidates = PATH.split(delimiter).map((directory) => join(directory, 'chromium'));
+  const executablePath = CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+  if (!executablePath) {
+    throw new Error('chromium is not on PATH: install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}
+
+if (existsSync('server/.env')) {
+  process.loadEnvFile('server/.env');
+}
+
+export default defineConfig({
+  testDir: 'e2e',
+  // Each worker runs a server and a browser of its own.
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    actionTimeout: 30_000,
+  },
+  projects: [
+    { name: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'screenshots-de', testDir: 'e2e/screenshots', use: { locale: 'de-DE' }, timeout: 600_000 },
+    { name: 'screenshots-en', testDir: 'e2e/screenshots', timeout: 600_000 },
+  ],
+});
