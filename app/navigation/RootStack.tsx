@@ -1,10 +1,25 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { authScreens, verifyEmailScreens } from '../auth/screens';
+import { calendarScreens } from '../calendar/screens';
+import { calendarExchangeScreens } from '../calendarExchange/screens';
 import { classScreens } from '../classes/screens';
+import { classSettingsScreens } from '../classSettings/screens';
+import { gradesScreens } from '../grades/screens';
+import { holidaysScreens } from '../holidays/screens';
+import { lettersScreens } from '../letters/screens';
+import { nextcloudScreens } from '../nextcloud/screens';
+import { notesScreens } from '../notes/screens';
+import { notificationsScreens } from '../notifications/screens';
+import { remindersScreens } from '../reminders/screens';
 import { settingsScreens } from '../settings/screens';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { subjectsScreens } from '../subjects/screens';
+import { substitutionsScreens } from '../substitutions/screens';
 import { taskScreens } from '../tasks/screens';
+import { timetableScreens } from '../timetable/screens';
+import { timetableImportScreens } from '../timetableImport/screens';
 import { trashScreens } from '../trash/screens';
+import { weatherScreens } from '../weather/screens';
 import { useHasActiveClass } from './conditions';
 import { RootLayout } from './RootLayout';
 import { ScreenFrame } from './ScreenFrame';
@@ -23,6 +38,21 @@ export const RootStack = createNativeStackNavigator({
     ...settingsScreens,
     ...taskScreens,
     ...trashScreens,
+    ...timetableScreens,
+    ...subjectsScreens,
+    ...timetableImportScreens,
+    ...substitutionsScreens,
+    ...calendarScreens,
+    ...holidaysScreens,
+    ...calendarExchangeScreens,
+    ...weatherScreens,
+    ...classSettingsScreens,
+    ...nextcloudScreens,
+    ...lettersScreens,
+    ...remindersScreens,
+    ...notificationsScreens,
+    ...gradesScreens,
+    ...notesScreens,
     NotFound: { screen: NotFoundScreen, linking: '*' },
   },
 });

@@ -1,7 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { calendarTab } from '../calendar/tab';
+import { chatTab } from '../chat/tab';
 import { MoreScreen } from '../more/MoreScreen';
 import { OverviewScreen } from '../overview/OverviewScreen';
 import { TasksScreen } from '../tasks/TasksScreen';
+import { timetableTab } from '../timetable/tab';
 import { TabBar } from './TabBar';
 import { TabFrame } from './TabFrame';
 
@@ -11,7 +14,10 @@ export const Tabs = createBottomTabNavigator({
   screenLayout: ({ children }) => <TabFrame>{children}</TabFrame>,
   screens: {
     Overview: { screen: OverviewScreen, linking: '' },
+    ...timetableTab,
     Tasks: { screen: TasksScreen, linking: 'tasks' },
+    ...calendarTab,
+    ...chatTab,
     More: { screen: MoreScreen, linking: 'more' },
   },
 });

@@ -1,8 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { en } from '@/locales/en';
+import { useIsStudent } from './conditions';
 
 export interface TabItem {
   name: keyof typeof en.shell.tabs;
@@ -12,9 +16,13 @@ export interface TabItem {
 
 /** The tabs that the user has in the active class, in order. */
 export function useTabItems(): TabItem[] {
+  const chatItems: TabItem[] = useIsStudent() ? [{ name: 'Chat', icon: MessageSquare }] : [];
   return [
     { name: 'Overview', icon: Sunrise },
+    { name: 'Timetable', icon: LayoutGrid },
     { name: 'Tasks', icon: SquareCheckBig },
+    { name: 'Calendar', icon: CalendarDays },
+    ...chatItems,
     { name: 'More', icon: Ellipsis },
   ];
 }

@@ -1,0 +1,5 @@
+import type { MenuItem } from '../more/menuItem';
+
+export function useNotesMenuItems(): MenuItem[] {
+  return [];
+}

@@ -1,0 +1,5 @@
+import type { MenuItem } from '../more/menuItem';
+
+export function useRemindersMenuItems(): MenuItem[] {
+  return [];
+}

@@ -1,0 +1,3 @@
+import type { DemoClass } from './demoClass.ts';
+
+export async function seedEvents(_demoClass: DemoClass): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { DemoClass } from './demoClass.ts';
+
+export async function seedNotes(_demoClass: DemoClass): Promise<void> {}
