@@ -140,6 +140,30 @@ CREATE TABLE "subjects" (
 	"sort_index" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "substitutions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"class_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"period" integer NOT NULL,
+	"kind" text NOT NULL,
+	"subject_id" uuid,
+	"replacement_subject_id" uuid,
+	"subject" text DEFAULT '' NOT NULL,
+	"original_subject" text DEFAULT '' NOT NULL,
+	"original_teacher" text DEFAULT '' NOT NULL,
+	"course" text DEFAULT '' NOT NULL,
+	"room" text DEFAULT '' NOT NULL,
+	"teacher" text DEFAULT '' NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"linked_date" date,
+	"linked_period" integer,
+	"source" text NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"key" uuid NOT NULL,
@@ -199,6 +223,7 @@ ALTER TABLE "week_rotations" ADD CONSTRAINT "week_rotations_scope_id_scopes_id_f
 ALTER TABLE "schools" ADD CONSTRAINT "schools_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subject_selections" ADD CONSTRAINT "subject_selections_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subjects" ADD CONSTRAINT "subjects_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "substitutions" ADD CONSTRAINT "substitutions_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_scopes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_statuses" ADD CONSTRAINT "task_statuses_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -219,6 +244,8 @@ CREATE INDEX "week_rotations_scope_id_revision_index" ON "week_rotations" USING 
 CREATE INDEX "schools_scope_id_revision_index" ON "schools" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "subject_selections_scope_id_revision_index" ON "subject_selections" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "subjects_scope_id_revision_index" ON "subjects" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "substitutions_scope_id_revision_index" ON "substitutions" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "substitutions_scope_id_date_index" ON "substitutions" USING btree ("scope_id","date");--> statement-breakpoint
 CREATE INDEX "task_statuses_scope_id_revision_index" ON "task_statuses" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "tasks_scope_id_revision_index" ON "tasks" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "tasks_created_by_index" ON "tasks" USING btree ("created_by");--> statement-breakpoint

@@ -1,3 +1,6 @@
 import type { Feature } from '../feature.ts';
+import { substitutionCollection } from './collections.ts';
 
-export const substitutionsFeature: Feature = {};
+export const substitutionsFeature: Feature = {
+  collections: [substitutionCollection],
+};
