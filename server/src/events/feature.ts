@@ -1,3 +1,12 @@
 import type { Feature } from '../feature.ts';
+import { definePurgeJob } from '../sync/purge.ts';
+import { defineAuthoredData } from '../userData/handlers.ts';
+import { ERASED_EVENT_FIELDS, eventCollection } from './collections.ts';
+import { eventRoutes } from './routes.ts';
 
-export const eventsFeature: Feature = {};
+export const eventsFeature: Feature = {
+  routes: eventRoutes,
+  collections: [eventCollection],
+  jobs: [definePurgeJob(eventCollection, ERASED_EVENT_FIELDS)],
+  userData: [defineAuthoredData(eventCollection)],
+};
