@@ -31,6 +31,58 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "chat_hidden_users" (
+	"id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "chat_hidden_users_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"sequence" integer NOT NULL,
+	"author_id" uuid,
+	"text" text NOT NULL,
+	"attachment_id" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "chat_messages_scopeId_sequence_unique" UNIQUE("scope_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_mutes" (
+	"id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "chat_mutes_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_read_states" (
+	"id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"last_read_sequence" integer NOT NULL,
+	CONSTRAINT "chat_read_states_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid,
+	"reason" text NOT NULL,
+	"reported_at" timestamp (3) with time zone NOT NULL,
+	"class_id" uuid NOT NULL,
+	"message_id" uuid NOT NULL,
+	"author_id" uuid,
+	"text" text NOT NULL,
+	"attachment_id" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "chat_reports_reporterId_messageId_unique" UNIQUE("reporter_id","message_id")
+);
+--> statement-breakpoint
 CREATE TABLE "classes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"scope_id" uuid NOT NULL,
@@ -94,6 +146,41 @@ CREATE TABLE "events" (
 	"ics_uid" text,
 	"ics_recurrence_id" text,
 	"import_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "letter_receipts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"letter_id" uuid NOT NULL,
+	"parent_user_id" uuid,
+	"read_at" timestamp (3) with time zone,
+	"confirmed_at" timestamp (3) with time zone,
+	CONSTRAINT "letter_receipts_letterId_parentUserId_unique" UNIQUE("letter_id","parent_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "letters" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"author_id" uuid,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"attachment_id" uuid,
+	"needs_confirm" boolean NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"reminded_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "parent_profiles" (
+	"id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"child_names" text[] NOT NULL,
+	CONSTRAINT "parent_profiles_id_scope_id_pk" PRIMARY KEY("id","scope_id")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -237,6 +324,13 @@ CREATE TABLE "tasks" (
 ALTER TABLE "mail_tokens" ADD CONSTRAINT "mail_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_hidden_users" ADD CONSTRAINT "chat_hidden_users_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_mutes" ADD CONSTRAINT "chat_mutes_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_read_states" ADD CONSTRAINT "chat_read_states_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_reports" ADD CONSTRAINT "chat_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_reports" ADD CONSTRAINT "chat_reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "classes" ADD CONSTRAINT "classes_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "classes" ADD CONSTRAINT "classes_school_id_schools_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."schools"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "classes" ADD CONSTRAINT "classes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -246,6 +340,12 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "events" ADD CONSTRAINT "events_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "letter_receipts" ADD CONSTRAINT "letter_receipts_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "letter_receipts" ADD CONSTRAINT "letter_receipts_letter_id_letters_id_fk" FOREIGN KEY ("letter_id") REFERENCES "public"."letters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "letter_receipts" ADD CONSTRAINT "letter_receipts_parent_user_id_users_id_fk" FOREIGN KEY ("parent_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "letters" ADD CONSTRAINT "letters_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "letters" ADD CONSTRAINT "letters_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parent_profiles" ADD CONSTRAINT "parent_profiles_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "school_free_days" ADD CONSTRAINT "school_free_days_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "week_rotations" ADD CONSTRAINT "week_rotations_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schools" ADD CONSTRAINT "schools_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -260,6 +360,12 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_updated_by_users_id_fk" FOREIGN KEY ("
 CREATE INDEX "mail_tokens_user_id_index" ON "mail_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_scope_id_revision_index" ON "users" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "chat_hidden_users_scope_id_revision_index" ON "chat_hidden_users" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "chat_messages_scope_id_revision_index" ON "chat_messages" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "chat_messages_author_id_index" ON "chat_messages" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "chat_mutes_scope_id_revision_index" ON "chat_mutes" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "chat_read_states_scope_id_revision_index" ON "chat_read_states" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "chat_reports_author_id_index" ON "chat_reports" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "classes_scope_id_revision_index" ON "classes" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "classes_school_id_index" ON "classes" USING btree ("school_id");--> statement-breakpoint
 CREATE INDEX "classes_created_by_index" ON "classes" USING btree ("created_by");--> statement-breakpoint
@@ -272,6 +378,11 @@ CREATE INDEX "events_created_by_index" ON "events" USING btree ("created_by");--
 CREATE INDEX "events_updated_by_index" ON "events" USING btree ("updated_by");--> statement-breakpoint
 CREATE INDEX "events_scope_id_ics_uid_index" ON "events" USING btree ("scope_id","ics_uid");--> statement-breakpoint
 CREATE INDEX "events_import_id_index" ON "events" USING btree ("import_id");--> statement-breakpoint
+CREATE INDEX "letter_receipts_scope_id_revision_index" ON "letter_receipts" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "letter_receipts_parent_user_id_index" ON "letter_receipts" USING btree ("parent_user_id");--> statement-breakpoint
+CREATE INDEX "letters_scope_id_revision_index" ON "letters" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "letters_author_id_index" ON "letters" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "parent_profiles_scope_id_revision_index" ON "parent_profiles" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "school_free_days_scope_id_revision_index" ON "school_free_days" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "week_rotations_scope_id_revision_index" ON "week_rotations" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "schools_scope_id_revision_index" ON "schools" USING btree ("scope_id","revision");--> statement-breakpoint

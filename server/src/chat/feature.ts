@@ -1,3 +1,11 @@
 import type { Feature } from '../feature.ts';
+import {
+  chatHiddenUserCollection,
+  chatMessageCollection,
+  chatMuteCollection,
+  chatReadStateCollection,
+} from './collections.ts';
 
-export const chatFeature: Feature = {};
+export const chatFeature: Feature = {
+  collections: [chatMessageCollection, chatReadStateCollection, chatHiddenUserCollection, chatMuteCollection],
+};

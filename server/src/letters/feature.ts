@@ -1,3 +1,6 @@
 import type { Feature } from '../feature.ts';
+import { letterCollection, letterReceiptCollection, parentProfileCollection } from './collections.ts';
 
-export const lettersFeature: Feature = {};
+export const lettersFeature: Feature = {
+  collections: [letterCollection, letterReceiptCollection, parentProfileCollection],
+};
