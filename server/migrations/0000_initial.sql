@@ -321,6 +321,32 @@ CREATE TABLE "tasks" (
 	"due_date" date NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "period_schedules" (
+	"id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"periods" jsonb NOT NULL,
+	CONSTRAINT "period_schedules_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "timetable_slots" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"class_id" uuid NOT NULL,
+	"weekday" integer NOT NULL,
+	"period" integer NOT NULL,
+	"week_type" text DEFAULT 'all' NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"room" text DEFAULT '' NOT NULL,
+	"teacher" text DEFAULT '' NOT NULL,
+	"start_time" text,
+	"end_time" text
+);
+--> statement-breakpoint
 ALTER TABLE "mail_tokens" ADD CONSTRAINT "mail_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -357,6 +383,8 @@ ALTER TABLE "task_statuses" ADD CONSTRAINT "task_statuses_scope_id_scopes_id_fk"
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "period_schedules" ADD CONSTRAINT "period_schedules_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timetable_slots" ADD CONSTRAINT "timetable_slots_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "mail_tokens_user_id_index" ON "mail_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_scope_id_revision_index" ON "users" USING btree ("scope_id","revision");--> statement-breakpoint
@@ -393,4 +421,6 @@ CREATE INDEX "substitutions_scope_id_date_index" ON "substitutions" USING btree 
 CREATE INDEX "task_statuses_scope_id_revision_index" ON "task_statuses" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "tasks_scope_id_revision_index" ON "tasks" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "tasks_created_by_index" ON "tasks" USING btree ("created_by");--> statement-breakpoint
-CREATE INDEX "tasks_updated_by_index" ON "tasks" USING btree ("updated_by");
+CREATE INDEX "tasks_updated_by_index" ON "tasks" USING btree ("updated_by");--> statement-breakpoint
+CREATE INDEX "period_schedules_scope_id_revision_index" ON "period_schedules" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "timetable_slots_scope_id_revision_index" ON "timetable_slots" USING btree ("scope_id","revision");

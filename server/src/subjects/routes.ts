@@ -1,8 +1,14 @@
 import { defineRoute, type Route } from '../http/route.ts';
-import { classParamsSchema } from '../http/schemas.ts';
-import { newSubjectSchema, subjectSchema, subjectSelectionInputSchema, subjectSelectionSchema } from './schemas.ts';
+import { classParamsSchema, idParamsSchema } from '../http/schemas.ts';
+import {
+  newSubjectSchema,
+  subjectPatchSchema,
+  subjectSchema,
+  subjectSelectionInputSchema,
+  subjectSelectionSchema,
+} from './schemas.ts';
 import { setHiddenSubjects } from './selections.ts';
-import { createSubject } from './service.ts';
+import { createSubject, updateSubject } from './service.ts';
 
 export const subjectRoutes: Route[] = [
   defineRoute({
@@ -14,6 +20,16 @@ export const subjectRoutes: Route[] = [
     response: subjectSchema,
     status: 201,
     handle: ({ context, body }) => createSubject(context, body),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/subjects/{id}',
+    operationId: 'updateSubject',
+    summary: 'Change, archive or unarchive a subject',
+    params: idParamsSchema,
+    body: subjectPatchSchema,
+    response: subjectSchema,
+    handle: ({ context, params, body }) => updateSubject(context, params.id, body),
   }),
   defineRoute({
     method: 'put',
