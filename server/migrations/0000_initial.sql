@@ -257,6 +257,12 @@ CREATE TABLE "substitutions" (
 	"scope_id" uuid NOT NULL,
 	"revision" bigint NOT NULL,
 	"deleted" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"purged" boolean DEFAULT false NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"updated_at" timestamp (3) with time zone NOT NULL,
 	"class_id" uuid NOT NULL,
 	"date" date NOT NULL,
 	"period" integer NOT NULL,
@@ -272,8 +278,7 @@ CREATE TABLE "substitutions" (
 	"note" text DEFAULT '' NOT NULL,
 	"linked_date" date,
 	"linked_period" integer,
-	"source" text NOT NULL,
-	"fetched_at" timestamp (3) with time zone NOT NULL
+	"source" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
@@ -378,6 +383,8 @@ ALTER TABLE "schools" ADD CONSTRAINT "schools_scope_id_scopes_id_fk" FOREIGN KEY
 ALTER TABLE "subject_selections" ADD CONSTRAINT "subject_selections_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subjects" ADD CONSTRAINT "subjects_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "substitutions" ADD CONSTRAINT "substitutions_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "substitutions" ADD CONSTRAINT "substitutions_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "substitutions" ADD CONSTRAINT "substitutions_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_scopes_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_statuses" ADD CONSTRAINT "task_statuses_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -417,6 +424,8 @@ CREATE INDEX "schools_scope_id_revision_index" ON "schools" USING btree ("scope_
 CREATE INDEX "subject_selections_scope_id_revision_index" ON "subject_selections" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "subjects_scope_id_revision_index" ON "subjects" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "substitutions_scope_id_revision_index" ON "substitutions" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "substitutions_created_by_index" ON "substitutions" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "substitutions_updated_by_index" ON "substitutions" USING btree ("updated_by");--> statement-breakpoint
 CREATE INDEX "substitutions_scope_id_date_index" ON "substitutions" USING btree ("scope_id","date");--> statement-breakpoint
 CREATE INDEX "task_statuses_scope_id_revision_index" ON "task_statuses" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "tasks_scope_id_revision_index" ON "tasks" USING btree ("scope_id","revision");--> statement-breakpoint

@@ -8,5 +8,5 @@ export const substitutionCollection = defineCollection({
   scopeTypes: ['class'],
   table: substitutions,
   schema: substitutionSchema,
-  toRecord: (row) => ({ ...row, fetchedAt: row.fetchedAt.toISOString() }),
+  toRecord: (row) => substitutionSchema.parse({ ...row, fetchedAt: row.updatedAt.toISOString() }),
 });

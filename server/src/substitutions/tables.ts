@@ -1,13 +1,14 @@
-import { date, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { defineSyncedIndexes, INSTANT, syncedColumns } from '../sync/columns.ts';
+import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { defineEditableIndexes, editableColumns } from '../sync/editableColumns.ts';
 
 export const SUBSTITUTION_KINDS = ['cancelled', 'room', 'teacher', 'moved'] as const;
 export const SUBSTITUTION_SOURCES = ['feed', 'manual'] as const;
 
+/** `createdBy` and `updatedBy` are null on entries that a scheduled fetch wrote. */
 export const substitutions = pgTable(
   'substitutions',
   {
-    ...syncedColumns,
+    ...editableColumns,
     classId: uuid().notNull(),
     date: date().notNull(),
     period: integer().notNull(),
@@ -24,9 +25,8 @@ export const substitutions = pgTable(
     linkedDate: date(),
     linkedPeriod: integer(),
     source: text({ enum: SUBSTITUTION_SOURCES }).notNull(),
-    fetchedAt: timestamp(INSTANT).notNull(),
   },
-  (table) => [...defineSyncedIndexes(table), index().on(table.scopeId, table.date)],
+  (table) => [...defineEditableIndexes(table), index().on(table.scopeId, table.date)],
 );
 
 export type SubstitutionRow = typeof substitutions.$inferSelect;
