@@ -2,18 +2,23 @@ import type { ReactElement } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/common/TextField';
+import { Hint } from '@/components/ui/Hint';
 import { SelectField } from '@/components/ui/SelectField';
 import { FEDERAL_STATES } from '@/constants/federalStates';
 import { MAX_CLASS_NAME_LENGTH, MAX_SCHOOL_NAME_LENGTH } from '@/constants/limits';
 import { getSchoolYear } from '@/domain/schoolCalendar';
 import type { Schemas } from '@/services/api/types';
 import { useToday } from '@/stores/time';
+import { TownField } from './TownField';
 
 export interface ClassFormValues {
   name: string;
   schoolName: string;
   schoolYear: string;
   federalState: Schemas['FederalState'];
+  town?: string;
+  lat?: number;
+  lon?: number;
 }
 
 export function ClassFields({
@@ -29,6 +34,15 @@ export function ClassFields({
   const stateOptions = FEDERAL_STATES.map((value) => ({ value, label: t(`classes.federalStates.${value}`) })).sort(
     (first, second) => first.label.localeCompare(second.label),
   );
+
+  function handleTownChange({ name, federalState, lat, lon }: Schemas['Town']): void {
+    const options = { shouldDirty: true, shouldValidate: true };
+    form.setValue('town', name, options);
+    form.setValue('lat', lat, options);
+    form.setValue('lon', lon, options);
+    form.setValue('federalState', federalState, options);
+  }
+
   return (
     <>
       <TextField
@@ -52,6 +66,11 @@ export function ClassFields({
         maxLength={MAX_SCHOOL_NAME_LENGTH}
         autoCapitalize="words"
         returnKeyType="done"
+      />
+      <Controller
+        control={form.control}
+        name="town"
+        render={({ field }) => <TownField townName={field.value} onChange={handleTownChange} />}
       />
       <Controller
         control={form.control}
@@ -79,6 +98,7 @@ export function ClassFields({
           />
         )}
       />
+      <Hint text={t('classes.townHint')} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { textSchema } from '../http/schemas.ts';
 import { federalStateSchema } from '../schools/federalStates.ts';
-import { latitudeSchema, longitudeSchema, schoolNameSchema, townSchema } from '../schools/schemas.ts';
+import { latitudeSchema, longitudeSchema, schoolNameSchema, townNameSchema } from '../schools/schemas.ts';
 import { syncedRecordSchema } from '../sync/collection.ts';
 import { ROLES } from './roles.ts';
 import { MEMBER_STATUSES } from './tables.ts';
@@ -42,7 +42,7 @@ export const newClassSchema = z.strictObject({
   schoolName: schoolNameSchema,
   schoolYear: schoolYearSchema,
   federalState: federalStateSchema,
-  town: townSchema.optional(),
+  town: townNameSchema.optional(),
   lat: latitudeSchema.optional(),
   lon: longitudeSchema.optional(),
 });

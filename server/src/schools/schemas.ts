@@ -4,7 +4,7 @@ import { syncedRecordSchema } from '../sync/collection.ts';
 import { federalStateSchema } from './federalStates.ts';
 
 export const schoolNameSchema = textSchema.trim().min(1).max(100);
-export const townSchema = textSchema.trim().min(1).max(100);
+export const townNameSchema = textSchema.trim().min(1).max(100);
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 
