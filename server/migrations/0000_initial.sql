@@ -136,7 +136,6 @@ CREATE TABLE "events" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"class_id" uuid NOT NULL,
 	"visibility" text NOT NULL,
-	"class_name" text,
 	"title" text NOT NULL,
 	"description" text NOT NULL,
 	"location" text NOT NULL,

@@ -15,16 +15,16 @@ export const EDITOR_ROLES: Record<EventVisibility, readonly Role[]> = {
 };
 
 export type EventTarget = Pick<EventRow, 'classId' | 'visibility'>;
-export type EventPlacement = Pick<EventRow, 'classId' | 'visibility' | 'scopeId' | 'className'>;
+export type EventPlacement = Pick<EventRow, 'classId' | 'visibility' | 'scopeId'>;
 
 /** Returns the columns that follow from the posting class and the visibility, without an access check. */
 export async function loadPlacement(db: Queryable, userId: string, target: EventTarget): Promise<EventPlacement> {
   const { classId, visibility } = target;
   if (visibility !== 'school') {
-    return { classId, visibility, scopeId: visibility === 'private' ? userId : classId, className: null };
+    return { classId, visibility, scopeId: visibility === 'private' ? userId : classId };
   }
-  const { schoolId, name } = await getRow(db, classCollection, classId);
-  return { classId, visibility, scopeId: schoolId, className: name };
+  const { schoolId } = await getRow(db, classCollection, classId);
+  return { classId, visibility, scopeId: schoolId };
 }
 
 /** Checks the role and returns the placement of new events. `write` must lock the class and the placement's scope. */

@@ -27,7 +27,6 @@ export const eventSchema = editableRecordSchema
     ...eventContentSchema.shape,
     classId: z.uuid().describe('The posting class'),
     schoolId: z.uuid().nullable().describe('Null unless visibility is school'),
-    className: z.string().nullable().describe("The posting class's name. Null unless visibility is school"),
     visibility: eventVisibilitySchema,
     icsUid: z.string().nullable(),
     icsRecurrenceId: z.string().nullable(),

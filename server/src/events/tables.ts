@@ -13,8 +13,6 @@ export const events = pgTable(
     ...editableColumns,
     classId: uuid().notNull(),
     visibility: text({ enum: EVENT_VISIBILITIES }).notNull(),
-    /** Set on school-wide events, whose readers in other classes cannot see the posting class's row. */
-    className: text(),
     title: text().notNull(),
     description: text().notNull(),
     location: text().notNull(),
