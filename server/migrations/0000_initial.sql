@@ -147,6 +147,35 @@ CREATE TABLE "events" (
 	"import_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "grade_settings" (
+	"id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"scale" text NOT NULL,
+	CONSTRAINT "grade_settings_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "grades" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"purged" boolean DEFAULT false NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"class_id" uuid NOT NULL,
+	"subject" text NOT NULL,
+	"scale" text NOT NULL,
+	"value" double precision NOT NULL,
+	"weight" double precision NOT NULL,
+	"date" date NOT NULL,
+	"label" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "letter_receipts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"scope_id" uuid NOT NULL,
@@ -180,6 +209,21 @@ CREATE TABLE "parent_profiles" (
 	"deleted" boolean DEFAULT false NOT NULL,
 	"child_names" text[] NOT NULL,
 	CONSTRAINT "parent_profiles_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"purged" boolean DEFAULT false NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -370,12 +414,19 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "events" ADD CONSTRAINT "events_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grade_settings" ADD CONSTRAINT "grade_settings_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grades" ADD CONSTRAINT "grades_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grades" ADD CONSTRAINT "grades_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grades" ADD CONSTRAINT "grades_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "letter_receipts" ADD CONSTRAINT "letter_receipts_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "letter_receipts" ADD CONSTRAINT "letter_receipts_letter_id_letters_id_fk" FOREIGN KEY ("letter_id") REFERENCES "public"."letters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "letter_receipts" ADD CONSTRAINT "letter_receipts_parent_user_id_users_id_fk" FOREIGN KEY ("parent_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "letters" ADD CONSTRAINT "letters_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "letters" ADD CONSTRAINT "letters_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parent_profiles" ADD CONSTRAINT "parent_profiles_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notes" ADD CONSTRAINT "notes_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "school_free_days" ADD CONSTRAINT "school_free_days_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "week_rotations" ADD CONSTRAINT "week_rotations_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schools" ADD CONSTRAINT "schools_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -412,11 +463,18 @@ CREATE INDEX "events_created_by_index" ON "events" USING btree ("created_by");--
 CREATE INDEX "events_updated_by_index" ON "events" USING btree ("updated_by");--> statement-breakpoint
 CREATE INDEX "events_scope_id_ics_uid_index" ON "events" USING btree ("scope_id","ics_uid");--> statement-breakpoint
 CREATE INDEX "events_import_id_index" ON "events" USING btree ("import_id");--> statement-breakpoint
+CREATE INDEX "grade_settings_scope_id_revision_index" ON "grade_settings" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "grades_scope_id_revision_index" ON "grades" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "grades_created_by_index" ON "grades" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "grades_updated_by_index" ON "grades" USING btree ("updated_by");--> statement-breakpoint
 CREATE INDEX "letter_receipts_scope_id_revision_index" ON "letter_receipts" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "letter_receipts_parent_user_id_index" ON "letter_receipts" USING btree ("parent_user_id");--> statement-breakpoint
 CREATE INDEX "letters_scope_id_revision_index" ON "letters" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "letters_author_id_index" ON "letters" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "parent_profiles_scope_id_revision_index" ON "parent_profiles" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "notes_scope_id_revision_index" ON "notes" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "notes_created_by_index" ON "notes" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "notes_updated_by_index" ON "notes" USING btree ("updated_by");--> statement-breakpoint
 CREATE INDEX "school_free_days_scope_id_revision_index" ON "school_free_days" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "week_rotations_scope_id_revision_index" ON "week_rotations" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "schools_scope_id_revision_index" ON "schools" USING btree ("scope_id","revision");--> statement-breakpoint
