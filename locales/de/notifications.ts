@@ -1,1 +1,45 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Mitteilungen',
+  caption: 'Für alle Klassen und Geräte',
+  menuSubtitle: '{{enabledCount}} von {{totalCount}} eingeschaltet',
+  menuQuietHours: 'nachts Ruhe',
+  menuOff: 'Auf diesem Gerät aus',
+  open: 'Öffnen',
+  channels: { reminders: 'Erinnerungen', classUpdates: 'Neues aus der Klasse' },
+  kindsTitle: 'Was gemeldet wird',
+  kinds: {
+    reminder: 'Meine Erinnerungen',
+    letter: 'Elternbriefe',
+    lessonChange: 'Vertretungen',
+    exam: 'Neue Prüfungen',
+    homework: 'Neue Hausaufgaben',
+    chat: 'Chat',
+  },
+  kindDescriptions: {
+    reminder: 'Zur eingestellten Zeit',
+    letter: 'Auch per E-Mail, sobald Ihre Adresse bestätigt ist',
+    lessonChange: 'Heute und am nächsten Schultag',
+    exam: 'Sobald jemand eine einträgt',
+    homework: 'Sobald jemand welche einträgt',
+    chat: 'Noch ungelesene Nachrichten',
+  },
+  nightTitle: 'Nachts',
+  quietHours: 'Ruhe von 21 bis 6 Uhr',
+  quietHoursDescription: 'Alles außer eigenen Erinnerungen wartet bis zum Morgen',
+  sendTest: 'Test senden',
+  testSent: 'Testmitteilung gesendet',
+  phoneDelivery:
+    'Erinnerungen kommen pünktlich, auch offline oder bei geschlossener App. Andere Mitteilungen kommen bei geschlossener App erst, wenn das Handy Ranzen nachsehen lässt.',
+  browserDelivery: 'Im Browser kommen Mitteilungen an, solange Ranzen in einem Tab geöffnet ist.',
+  permission: {
+    requestableTitle: 'Mitteilungen erlauben',
+    requestable: 'Damit Erinnerungen und Neues aus der Klasse auf diesem Gerät ankommen.',
+    deniedTitle: 'Mitteilungen sind aus',
+    denied: 'Erinnerungen stehen weiter in der Übersicht. Zum Einschalten die Einstellungen öffnen.',
+    deniedInBrowser:
+      'Erinnerungen stehen weiter in der Übersicht. Einschalten geht über das Symbol neben der Webadresse.',
+    unsupported: 'Dieser Browser kann keine anzeigen. Erinnerungen stehen weiter in der Übersicht.',
+  },
+  unavailableTitle: 'Klasse nicht verfügbar',
+  unavailableMessage: 'Dieses Konto ist nicht mehr in der Klasse, oder sie konnte nicht geladen werden.',
+};

@@ -1,1 +1,45 @@
-export const notifications = {};
+export const notifications = {
+  title: 'Notifications',
+  caption: 'For all your classes and devices',
+  menuSubtitle: '{{enabledCount}} of {{totalCount}} switched on',
+  menuQuietHours: 'quiet at night',
+  menuOff: 'Off on this device',
+  open: 'Open',
+  channels: { reminders: 'Reminders', classUpdates: 'News from the class' },
+  kindsTitle: 'Notify me about',
+  kinds: {
+    reminder: 'My reminders',
+    letter: 'Parent letters',
+    lessonChange: 'Timetable changes',
+    exam: 'New exams',
+    homework: 'New homework',
+    chat: 'Chat',
+  },
+  kindDescriptions: {
+    reminder: 'At the time you set',
+    letter: 'Also by e-mail, once your address is confirmed',
+    lessonChange: 'Today and on the next school day',
+    exam: 'When someone enters one',
+    homework: 'When someone enters some',
+    chat: 'Messages you have not read yet',
+  },
+  nightTitle: 'At night',
+  quietHours: 'Quiet from 21:00 to 6:00',
+  quietHoursDescription: 'Everything but your own reminders waits until the morning',
+  sendTest: 'Send a test',
+  testSent: 'Test notification sent',
+  phoneDelivery:
+    'Reminders arrive on time, even offline or with Ranzen closed. While it is closed, other notifications arrive only when the phone lets Ranzen check for them.',
+  browserDelivery: 'In a browser, notifications arrive while Ranzen is open in a tab.',
+  permission: {
+    requestableTitle: 'Allow notifications',
+    requestable: 'So that reminders and news from the class reach this device.',
+    deniedTitle: 'Notifications are off',
+    denied: 'Reminders still appear on the Overview. Open the settings to allow notifications.',
+    deniedInBrowser:
+      'Reminders still appear on the Overview. Allow notifications with the icon beside the web address.',
+    unsupported: 'This browser cannot show them. Reminders still appear on the Overview.',
+  },
+  unavailableTitle: 'Class not available',
+  unavailableMessage: 'This account is no longer in that class, or the class could not be loaded.',
+};
