@@ -1,0 +1,24 @@
+import { buildTask } from '@/test/builders';
+import { createOpenTaskFilter, getExamPreviewEndDate } from './tasks';
+
+const VIEWER = { today: '2027-01-20', role: 'member', joinedDate: '2026-09-01', isDone: () => false };
+
+it.each([
+  ['homework due today', { dueDate: '2027-01-20' }, {}, true],
+  ['homework due 14 days ago', { dueDate: '2027-01-06' }, {}, true],
+  ['homework due 15 days ago', { dueDate: '2027-01-05' }, {}, false],
+  ['homework due before the user joined', { dueDate: '2027-01-12' }, { joinedDate: '2027-01-13' }, false],
+  ['done homework', { dueDate: '2027-01-21' }, { isDone: () => true }, false],
+  ["yesterday's exam", { type: 'exam', dueDate: '2027-01-19' }, {}, false],
+  ["yesterday's homework for a parent", { dueDate: '2027-01-19' }, { role: 'parent' }, false],
+])('decides whether %s is open', (_description, task, viewer, expected) => {
+  expect(createOpenTaskFilter({ ...VIEWER, ...viewer })(buildTask(task))).toBe(expected);
+});
+
+it('previews exams for 7 days from today', () => {
+  expect(getExamPreviewEndDate('2027-01-08', '2027-01-11')).toBe('2027-01-15');
+});
+
+it('extends the exam preview to the shown school day', () => {
+  expect(getExamPreviewEndDate('2027-03-19', '2027-04-05')).toBe('2027-04-05');
+});

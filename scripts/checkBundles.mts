@@ -1,0 +1,27 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+// Proves from the source maps of `expo export --source-maps` that no release bundle holds dev or test code.
+
+const NON_PRODUCTION_SOURCE = /^\/?(dev|test|e2e|server)\//;
+const KNOWN_SOURCE = /^\/?app\/App\.tsx$/;
+
+function listBundledSources(platform: string): string[] {
+  const directory = join('dist/_expo/static/js', platform);
+  const sourceMapNames = readdirSync(directory).filter((name) => name.endsWith('.map'));
+  return sourceMapNames.flatMap(
+    (name) => (JSON.parse(readFileSync(join(directory, name), 'utf8')) as { sources: string[] }).sources,
+  );
+}
+
+for (const platform of ['ios', 'android', 'web']) {
+  const sources = listBundledSources(platform);
+  if (!sources.some((source) => KNOWN_SOURCE.test(source))) {
+    throw new Error(`The ${platform} source map lacks app/App.tsx, so its paths are not relative to the project root`);
+  }
+  const forbiddenSources = sources.filter((source) => NON_PRODUCTION_SOURCE.test(source));
+  if (forbiddenSources.length > 0) {
+    throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}`);
+  }
+  console.log(`${platform}: ${sources.length} modules, none from dev/`);
+}
