@@ -4,6 +4,19 @@ const INK_COLOR = '#1A0A6B';
 
 const { API_URL, APP_URL }: Record<string, string | undefined> = process.env;
 
+const PERMISSION_TEXTS = {
+  de: {
+    NSCameraUsageDescription: 'Mit der Kamera hängst du Fotos an Aufgaben und Nachrichten an.',
+    NSPhotoLibraryUsageDescription: 'Aus deinen Fotos wählst du Bilder für Aufgaben und Nachrichten aus.',
+    NSLocationWhenInUseUsageDescription: 'Mit deinem ungefähren Standort zeigt Ranzen das Wetter auf dem Schulweg.',
+  },
+  en: {
+    NSCameraUsageDescription: 'The camera lets you attach photos to tasks and messages.',
+    NSPhotoLibraryUsageDescription: 'You choose pictures for tasks and messages from your photos.',
+    NSLocationWhenInUseUsageDescription: 'Ranzen uses your approximate location for the weather on your way to school.',
+  },
+};
+
 const config: ExpoConfig = {
   name: 'Ranzen',
   slug: 'ranzen',
@@ -26,6 +39,7 @@ const config: ExpoConfig = {
     ),
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'de', themeColor: INK_COLOR },
+  locales: { de: { ios: PERMISSION_TEXTS.de }, en: { ios: PERMISSION_TEXTS.en } },
   plugins: [
     [
       'expo-splash-screen',
@@ -38,6 +52,23 @@ const config: ExpoConfig = {
     ],
     ['expo-localization', { supportedLocales: ['de', 'en'] }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: PERMISSION_TEXTS.de.NSCameraUsageDescription,
+        photosPermission: PERMISSION_TEXTS.de.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: PERMISSION_TEXTS.de.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     '@react-native-community/datetimepicker',
   ],
   extra: { apiUrl: API_URL, appUrl: APP_URL },

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { createURL } from 'expo-linking';
 import { systemClock } from './clock';
 import { credentialStorage } from './credentials/credentialStorage';
+import { fileService } from './files/fileService';
 import { createNetworkMonitor } from './network';
 import type { ServerUrls } from './serverUrls';
 import type { Services } from './services';
@@ -23,6 +24,7 @@ export function createServices(serverUrls: ServerUrls): Services {
     createId: randomUUID,
     network: createNetworkMonitor(),
     tabs: createTabCoordinator(),
+    files: fileService,
     textSharing,
     signInShortcuts: [],
   };

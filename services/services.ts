@@ -1,6 +1,7 @@
 import type { Fetch } from './api/apiClient';
 import type { Clock } from './clock';
 import type { CredentialStorage } from './credentials/types';
+import type { FileService } from './files/types';
 import type { NetworkMonitor } from './network';
 import type { ServerUrls } from './serverUrls';
 import type { TextSharing } from './sharing/types';
@@ -27,6 +28,7 @@ export interface Services extends ServerUrls {
   createId: () => string;
   network: NetworkMonitor;
   tabs: TabCoordinator;
+  files: FileService;
   textSharing: TextSharing;
   signInShortcuts: SignInShortcut[];
 }

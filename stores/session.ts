@@ -52,7 +52,7 @@ async function closeSession({ hasExpired }: Pick<SessionState, 'hasExpired'>): P
 }
 
 /** Returns to Sign-in. The queue stays stored, and resumes when the same user signs in again. */
-function expireSession({ credentialStorage, storage }: Services, token: string): Promise<void> {
+function expireSession({ credentialStorage, storage, files }: Services, token: string): Promise<void> {
   return runExclusively(async () => {
     if (useSessionStore.getState().session?.token !== token) {
       return;
@@ -62,6 +62,7 @@ function expireSession({ credentialStorage, storage }: Services, token: string):
     if ((await credentialStorage.load())?.token === token) {
       await credentialStorage.clear();
       await removeKeys(storage, CACHE_PREFIX);
+      await files.clearCache();
     }
   });
 }
@@ -93,13 +94,14 @@ export function startSession(services: Services, { token, user }: Schemas['AuthR
 }
 
 /** Removes the session, the cache and the user's unsent changes from this device. */
-export function clearSession({ credentialStorage, storage, tabs }: Services, userId: string): Promise<void> {
+export function clearSession({ credentialStorage, storage, files, tabs }: Services, userId: string): Promise<void> {
   return runExclusively(async () => {
     await closeSession({ hasExpired: false });
     setPreferences({ activeClassId: null });
     await credentialStorage.clear();
     await removeKeys(storage, CACHE_PREFIX);
     await removeKeys(storage, getUserPrefix(userId));
+    await files.clearCache();
     tabs.publish('sessionChanged');
   });
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createFakeClock, type FakeClock } from '@/dev/fakes/fakeClock';
+import { createFakeFileService, type FakeFileService } from '@/dev/fakes/fakeFileService';
 import { InMemoryServer } from '@/dev/fakes/inMemoryServer';
 import { createMemoryStorage, type MemoryStorage } from '@/dev/fakes/memoryStorage';
 import type { Schemas } from '@/services/api/types';
@@ -14,6 +15,7 @@ export interface TestDevice {
   server: InMemoryServer;
   clock: FakeClock;
   storage: MemoryStorage;
+  files: FakeFileService;
   /** Replace a service here before rendering. */
   services: Services;
   /** What the app copied or shared. */
@@ -58,6 +60,7 @@ export function createTestDevice({ role = 'admin', isSignedIn = true, now = NOW 
     storage.entries.set('preferences', JSON.stringify({ activeClassId: CLASS_ID }));
   }
 
+  const files = createFakeFileService(server.fetch);
   const sharedTexts: string[] = [];
   const copyText = (text: string): Promise<void> => Promise.resolve(void sharedTexts.push(text));
   const services: Services = {
@@ -76,8 +79,9 @@ export function createTestDevice({ role = 'admin', isSignedIn = true, now = NOW 
     createId: randomUUID,
     network: { subscribe: () => () => {} },
     tabs: createTabCoordinator(),
+    files,
     textSharing: { copyText, shareText: (text) => copyText(text).then(() => 'presented') },
     signInShortcuts: [],
   };
-  return { server, clock, storage, services, sharedTexts };
+  return { server, clock, storage, files, services, sharedTexts };
 }

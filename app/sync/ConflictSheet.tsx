@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { ValueRow } from '@/components/common/FormRow';
 import { Sheet } from '@/components/common/Sheet';
+import { Hint } from '@/components/ui/Hint';
 import { Section } from '@/components/ui/Section';
 import { useSyncState } from '@/stores/records';
 import { useSession } from '@/stores/session';
@@ -17,6 +18,8 @@ interface ConflictSheetProps {
   /** True when the user's change was to delete the record. */
   isDeletion?: boolean;
   isApplying?: boolean;
+  /** Shown above the buttons. */
+  hint?: string;
   onApply: () => void;
   onDiscard: () => void;
   onClose: () => void;
@@ -41,6 +44,7 @@ export function ConflictSheet({
   changes,
   isDeletion,
   isApplying,
+  hint,
   onApply,
   onDiscard,
   onClose,
@@ -55,6 +59,7 @@ export function ConflictSheet({
 
   const actions = (
     <>
+      {hint !== undefined && <Hint text={hint} />}
       <Button label={t(isDeletion ? 'sync.deleteAnyway' : 'sync.applyMine')} onPress={onApply} isLoading={isApplying} />
       <Button label={t('sync.keepTheirs')} variant="outline" onPress={onDiscard} />
     </>

@@ -40,7 +40,7 @@ export async function unwrapData<Data>(call: Promise<{ data?: Data; response: Re
   return data;
 }
 
-function parseApiError({ status, headers }: Response, body: string): ApiError {
+export function parseApiError({ status, headers }: Response, body: string): ApiError {
   if (!headers.get('Content-Type')?.startsWith('application/json')) {
     return new ApiError(status, undefined);
   }

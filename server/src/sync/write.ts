@@ -113,7 +113,8 @@ export class Write {
       .returning();
   }
 
-  private async trackChanges<Table extends SyncedTable>(
+  /** Reports rows for the broadcast and the triggers. Call it after a statement of your own on `tx`. */
+  async trackChanges<Table extends SyncedTable>(
     collection: Collection<Table>,
     returnedRows: object[],
     previousRow?: Row<Table>,
