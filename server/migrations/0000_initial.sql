@@ -1,3 +1,34 @@
+CREATE TABLE "attachments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"class_id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"target_type" text,
+	"target_id" uuid,
+	"storage" text NOT NULL,
+	"nextcloud_file" jsonb,
+	"name" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"image" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stored_files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"upload_started_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "task_attachments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"task_id" uuid NOT NULL,
+	"owner_id" uuid,
+	"attachment" jsonb
+);
+--> statement-breakpoint
 CREATE TABLE "mail_tokens" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"purpose" text NOT NULL,
@@ -444,6 +475,10 @@ CREATE TABLE "timetable_slots" (
 	"end_time" text
 );
 --> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attachments" ADD CONSTRAINT "attachments_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_attachments" ADD CONSTRAINT "task_attachments_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_attachments" ADD CONSTRAINT "task_attachments_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mail_tokens" ADD CONSTRAINT "mail_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -496,6 +531,12 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_created_by_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "period_schedules" ADD CONSTRAINT "period_schedules_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timetable_slots" ADD CONSTRAINT "timetable_slots_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "attachments_owner_id_index" ON "attachments" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "attachments_scope_id_index" ON "attachments" USING btree ("scope_id");--> statement-breakpoint
+CREATE INDEX "attachments_target_id_index" ON "attachments" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "task_attachments_scope_id_revision_index" ON "task_attachments" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "task_attachments_task_id_index" ON "task_attachments" USING btree ("task_id");--> statement-breakpoint
+CREATE INDEX "task_attachments_owner_id_index" ON "task_attachments" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "mail_tokens_user_id_index" ON "mail_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_scope_id_revision_index" ON "users" USING btree ("scope_id","revision");--> statement-breakpoint
