@@ -34,6 +34,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: INK_COLOR,
     },
+    // Without these, Android delays a scheduled reminder by minutes.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
     blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
       (name) => `android.permission.${name}`,
     ),
@@ -69,6 +71,11 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    [
+      'expo-notifications',
+      { enableRemoteNotifications: false, icon: './assets/notification-icon.png', color: INK_COLOR },
+    ],
+    'expo-background-task',
     '@react-native-community/datetimepicker',
   ],
   extra: { apiUrl: API_URL, appUrl: APP_URL },

@@ -19,6 +19,7 @@ const DATE_PATTERNS = {
   shortMonth: { de: 'LLL', en: 'LLL' },
   monthAndYear: { de: 'LLLL yyyy', en: 'LLLL yyyy' },
   time: { de: 'H:mm', en: 'H:mm' },
+  weekdayAndTime: { de: 'EEEEEE, H:mm', en: 'EEE, H:mm' },
   dateAndTime: { de: 'd. MMM, H:mm', en: 'd MMM, H:mm' },
 };
 

@@ -5,6 +5,7 @@ import { systemClock } from './clock';
 import { credentialStorage } from './credentials/credentialStorage';
 import { fileService } from './files/fileService';
 import { createNetworkMonitor } from './network';
+import { createPushGateway } from './push/pushGateway';
 import type { ServerUrls } from './serverUrls';
 import type { Services } from './services';
 import { textSharing } from './sharing/textSharing';
@@ -25,6 +26,7 @@ export function createServices(serverUrls: ServerUrls): Services {
     network: createNetworkMonitor(),
     tabs: createTabCoordinator(),
     files: fileService,
+    pushGateway: createPushGateway(),
     textSharing,
     signInShortcuts: [],
   };

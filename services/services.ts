@@ -3,6 +3,7 @@ import type { Clock } from './clock';
 import type { CredentialStorage } from './credentials/types';
 import type { FileService } from './files/types';
 import type { NetworkMonitor } from './network';
+import type { PushGateway } from './push/types';
 import type { ServerUrls } from './serverUrls';
 import type { TextSharing } from './sharing/types';
 import type { SocketFactory } from './socket/types';
@@ -29,6 +30,7 @@ export interface Services extends ServerUrls {
   network: NetworkMonitor;
   tabs: TabCoordinator;
   files: FileService;
+  pushGateway: PushGateway;
   textSharing: TextSharing;
   signInShortcuts: SignInShortcut[];
 }

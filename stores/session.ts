@@ -5,6 +5,7 @@ import type { Credentials } from '@/services/credentials/types';
 import type { Services } from '@/services/services';
 import { CACHE_PREFIX, getUserPrefix, removeKeys } from '@/services/storage';
 import { setPreferences } from './preferences';
+import { clearNotifications } from './push/deliveryLog';
 import { createMutex } from './sync/concurrency';
 import { createSyncClient, type SyncClient } from './sync/syncClient';
 
@@ -51,27 +52,35 @@ async function closeSession({ hasExpired }: Pick<SessionState, 'hasExpired'>): P
   await session?.sync.stop();
 }
 
+async function removeSessionData({ credentialStorage, storage, files, pushGateway }: Services): Promise<void> {
+  await credentialStorage.clear();
+  await clearNotifications(pushGateway);
+  await removeKeys(storage, CACHE_PREFIX);
+  await files.clearCache();
+}
+
 /** Returns to Sign-in. The queue stays stored, and resumes when the same user signs in again. */
-function expireSession({ credentialStorage, storage, files }: Services, token: string): Promise<void> {
+function expireSession(services: Services, token: string): Promise<void> {
   return runExclusively(async () => {
     if (useSessionStore.getState().session?.token !== token) {
       return;
     }
     await closeSession({ hasExpired: true });
     // Another tab may already have stored a new session.
-    if ((await credentialStorage.load())?.token === token) {
-      await credentialStorage.clear();
-      await removeKeys(storage, CACHE_PREFIX);
-      await files.clearCache();
+    if ((await services.credentialStorage.load())?.token === token) {
+      await removeSessionData(services);
     }
   });
 }
 
-/** Opens the stored session, if there is one, without waiting for the network. */
+/** Opens the stored session, unless it is open already, without waiting for the network. */
 export function restoreSession(services: Services): Promise<void> {
   return runExclusively(async () => {
-    await closeSession({ hasExpired: false });
     const credentials = await services.credentialStorage.load();
+    if (credentials && credentials.token === useSessionStore.getState().session?.token) {
+      return;
+    }
+    await closeSession({ hasExpired: false });
     if (credentials) {
       await openSession(services, credentials);
     }
@@ -94,15 +103,13 @@ export function startSession(services: Services, { token, user }: Schemas['AuthR
 }
 
 /** Removes the session, the cache and the user's unsent changes from this device. */
-export function clearSession({ credentialStorage, storage, files, tabs }: Services, userId: string): Promise<void> {
+export function clearSession(services: Services, userId: string): Promise<void> {
   return runExclusively(async () => {
     await closeSession({ hasExpired: false });
     setPreferences({ activeClassId: null });
-    await credentialStorage.clear();
-    await removeKeys(storage, CACHE_PREFIX);
-    await removeKeys(storage, getUserPrefix(userId));
-    await files.clearCache();
-    tabs.publish('sessionChanged');
+    await removeSessionData(services);
+    await removeKeys(services.storage, getUserPrefix(userId));
+    services.tabs.publish('sessionChanged');
   });
 }
 

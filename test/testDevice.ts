@@ -3,6 +3,7 @@ import { createFakeClock, type FakeClock } from '@/dev/fakes/fakeClock';
 import { createFakeFileService, type FakeFileService } from '@/dev/fakes/fakeFileService';
 import { InMemoryServer } from '@/dev/fakes/inMemoryServer';
 import { createMemoryStorage, type MemoryStorage } from '@/dev/fakes/memoryStorage';
+import { RecordingPushGateway } from '@/dev/fakes/recordingPushGateway';
 import type { Schemas } from '@/services/api/types';
 import { CREDENTIALS_KEY } from '@/services/credentials/types';
 import type { Services } from '@/services/services';
@@ -16,6 +17,7 @@ export interface TestDevice {
   clock: FakeClock;
   storage: MemoryStorage;
   files: FakeFileService;
+  pushGateway: RecordingPushGateway;
   /** Replace a service here before rendering. */
   services: Services;
   /** What the app copied or shared. */
@@ -61,6 +63,7 @@ export function createTestDevice({ role = 'admin', isSignedIn = true, now = NOW 
   }
 
   const files = createFakeFileService(server.fetch);
+  const pushGateway = new RecordingPushGateway(clock);
   const sharedTexts: string[] = [];
   const copyText = (text: string): Promise<void> => Promise.resolve(void sharedTexts.push(text));
   const services: Services = {
@@ -80,8 +83,9 @@ export function createTestDevice({ role = 'admin', isSignedIn = true, now = NOW 
     network: { subscribe: () => () => {} },
     tabs: createTabCoordinator(),
     files,
+    pushGateway,
     textSharing: { copyText, shareText: (text) => copyText(text).then(() => 'presented') },
     signInShortcuts: [],
   };
-  return { server, clock, storage, files, services, sharedTexts };
+  return { server, clock, storage, files, pushGateway, services, sharedTexts };
 }

@@ -1,6 +1,7 @@
 import type { Adapters } from '../src/dependencies.ts';
 import { createLogger } from '../src/logging/logger.ts';
 import type { Mailer } from '../src/mail/mailer.ts';
+import { syncPushGateway } from '../src/notifications/pushGateway.ts';
 import { createOutboundClient } from '../src/outbound/outboundClient.ts';
 import { systemClock } from '../src/time/clock.ts';
 import { DEV_CONFIG } from './devConfig.ts';
@@ -18,6 +19,7 @@ export function createDevAdapters(): Adapters {
     logger: createLogger(DEV_CONFIG.LOG_LEVEL),
     mailer: consoleMailer,
     outboundClient: createOutboundClient(['127.0.0.1']),
+    pushGateway: syncPushGateway,
     // The dev web app is opened by host name and by LAN IP address alike.
     corsOrigins: [/^http:\/\//],
   };

@@ -4,6 +4,7 @@ import type { Config } from './config.ts';
 import type { Database } from './database/database.ts';
 import type { Registry } from './feature.ts';
 import type { Mailer } from './mail/mailer.ts';
+import type { PushGateway } from './notifications/pushGateway.ts';
 import type { OutboundClient } from './outbound/outboundClient.ts';
 import type { ChangeBus } from './sync/changeBus.ts';
 import type { Clock } from './time/clock.ts';
@@ -14,6 +15,7 @@ export interface Adapters {
   logger: Logger;
   mailer: Mailer;
   outboundClient: OutboundClient;
+  pushGateway: PushGateway;
   /** Browser origins that may call the API. */
   corsOrigins: (string | RegExp)[];
 }

@@ -1,6 +1,7 @@
 import { parseConfig } from './config.ts';
 import { createLogger } from './logging/logger.ts';
 import { createSmtpMailer } from './mail/mailer.ts';
+import { syncPushGateway } from './notifications/pushGateway.ts';
 import { createOutboundClient } from './outbound/outboundClient.ts';
 import { startServer } from './server.ts';
 import { systemClock } from './time/clock.ts';
@@ -13,6 +14,7 @@ const server = await startServer(config, {
   logger,
   mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
   outboundClient: createOutboundClient(),
+  pushGateway: syncPushGateway,
   corsOrigins: [config.APP_URL],
 });
 await server.startBackgroundWork();

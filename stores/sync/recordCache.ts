@@ -49,6 +49,21 @@ export class RecordCache {
     this.mergeRecords(scopeId, this.getScope(scopeId), { [collection]: records });
   }
 
+  evictRecords(scopeId: string, collection: string, ids: string[]): void {
+    const scope = this.scopes[scopeId];
+    if (!scope || ids.length === 0) {
+      return;
+    }
+    const evictedIds = new Set(ids);
+    const keptEntries = Object.entries(scope.collections[collection] ?? {}).filter(([id]) => !evictedIds.has(id));
+    const collections = { ...scope.collections, [collection]: Object.fromEntries(keptEntries) };
+    this.setScope(
+      scopeId,
+      { ...scope, collections },
+      ids.map((id) => getShardName(collection, id)),
+    );
+  }
+
   clearScope(scopeId: string): void {
     this.dropScope(scopeId);
     this.onChange();
@@ -74,7 +89,11 @@ export class RecordCache {
         currentRecords.forEach(({ id }) => changedShardNames.add(getShardName(collection, id)));
       }
     }
-    this.scopes = { ...this.scopes, [scopeId]: { ...scope, collections } };
+    this.setScope(scopeId, { ...scope, collections }, changedShardNames);
+  }
+
+  private setScope(scopeId: string, scope: ScopeData, changedShardNames: Iterable<string>): void {
+    this.scopes = { ...this.scopes, [scopeId]: scope };
     this.writer.markChanged(scopeId, changedShardNames);
     this.onChange();
   }

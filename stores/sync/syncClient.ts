@@ -45,6 +45,8 @@ export interface SyncClient {
   cacheResponse<Item extends SyncedRecord>(collection: CollectionName, response: Promise<Item>): Promise<Item>;
   /** Caches records of one scope that a route returns outside the pull, such as a page of history. */
   cacheRecords<Item extends SyncedRecord>(collection: CollectionName, response: Promise<Item[]>): Promise<Item[]>;
+  /** Removes records from the cache that a route can page in again. */
+  evictRecords(collection: CollectionName, scopeId: string, ids: string[]): void;
 }
 
 export const INITIAL_SYNC_STATE: SyncState = {
@@ -155,6 +157,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
     synchronize,
     cacheResponse,
     cacheRecords: (collection, response) => trackResponse(collection, response, (records) => records),
+    evictRecords: (collection, scopeId, ids) => cache.evictRecords(scopeId, collection, ids),
     enqueueMutation: (input) => sendAfter(queue.enqueue(input)),
     discardMutation: (mutationId) => sendAfter(queue.remove(mutationId)),
     reapplyMutation({ id, kind, body, baseVersion }, currentRecord) {
