@@ -25,11 +25,11 @@ interface ConflictSheetProps {
   onClose: () => void;
 }
 
-function useEditorName({ scopeId, updatedBy }: Fields): string {
+function useEditorName({ classId, updatedBy }: Fields): string {
   const { t } = useTranslation();
   const { userId } = useSession();
   const member = useSyncState(
-    (state) => selectRecordsById(state.scopes, 'members', String(scopeId))[String(updatedBy)],
+    (state) => selectRecordsById(state.scopes, 'members', String(classId))[String(updatedBy)],
   );
   if (updatedBy === userId) {
     return t('sync.otherDevice');

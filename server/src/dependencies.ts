@@ -1,5 +1,6 @@
 import type { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
+import type { FileStorage } from './attachments/storage/fileStorage.ts';
 import type { Config } from './config.ts';
 import type { Database } from './database/database.ts';
 import type { Registry } from './feature.ts';
@@ -23,6 +24,7 @@ export interface Adapters {
 export interface Dependencies extends Adapters {
   config: Config;
   db: Database;
+  fileStorage: FileStorage;
   jobQueue: PgBoss;
   changeBus: ChangeBus;
   registry: Registry;

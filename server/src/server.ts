@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { promisify } from 'node:util';
 import { createApp } from './app.ts';
+import { createFileStorage } from './attachments/storage/createFileStorage.ts';
 import type { Config } from './config.ts';
 import { connectDatabase } from './database/database.ts';
 import type { Adapters, Dependencies } from './dependencies.ts';
@@ -31,10 +32,11 @@ async function closeHttpServer(httpServer: Server): Promise<void> {
 }
 
 export async function startServer(config: Config, adapters: Adapters): Promise<RunningServer> {
+  const fileStorage = await createFileStorage(config);
   const db = connectDatabase(config.DATABASE_URL, adapters.logger);
   const jobQueue = await startJobQueue(config.DATABASE_URL, registry.jobs, adapters.logger);
   const changeBus = await startChangeBus(db, config.DATABASE_URL, adapters.logger);
-  const dependencies: Dependencies = { ...adapters, config, db, jobQueue, changeBus, registry };
+  const dependencies: Dependencies = { ...adapters, config, db, fileStorage, jobQueue, changeBus, registry };
 
   const httpServer = createServer(createApp(dependencies));
   const socketServer = attachSocketServer(httpServer, dependencies);

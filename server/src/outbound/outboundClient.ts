@@ -1,4 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
+import type { Readable } from 'node:stream';
 import got, { RequestError, TimeoutError, type Method, type PlainResponse } from 'got';
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from 'request-filtering-agent';
 
@@ -19,7 +20,9 @@ export interface OutboundRequest {
   url: string;
   method?: Method;
   headers?: Record<string, string | undefined>;
-  body?: string | Buffer;
+  body?: string | Buffer | Readable;
+  /** Receives the response body in parts, one at a time. The response's `body` is then empty. */
+  onChunk?: (chunk: Buffer) => Promise<unknown>;
   /** Limit on the response body after decompression. */
   maxBytes: number;
   /** Limit on the whole exchange, including redirects. */
@@ -75,6 +78,7 @@ export function createOutboundClient(trustedIpAddresses: string[] = []): Outboun
     method = 'GET',
     headers,
     body,
+    onChunk,
     maxBytes,
     timeoutMs,
   }: OutboundRequest): Promise<OutboundResponse> {
@@ -101,7 +105,11 @@ export function createOutboundClient(trustedIpAddresses: string[] = []): Outboun
       if (byteCount > maxBytes) {
         throw new OutboundError('too_large');
       }
-      chunks.push(chunk);
+      if (onChunk) {
+        await onChunk(chunk);
+      } else {
+        chunks.push(chunk);
+      }
     }
     return { url: response.url, status: response.statusCode, headers: response.headers, body: Buffer.concat(chunks) };
   }
