@@ -18,6 +18,7 @@ export function buildClass(overrides: Partial<Schemas['SchoolClass']> = {}): Sch
   const { id = CLASS_ID } = overrides;
   return {
     ...buildSyncedFields(id, id),
+    version: 1,
     schoolId: SCHOOL_ID,
     name: '7b',
     schoolYear: '2026/27',
@@ -48,6 +49,8 @@ export function buildMember(overrides: Partial<Schemas['Member']> = {}): Schemas
     displayName: 'Jonas',
     role: 'member',
     status: 'active',
+    responsibilities: [],
+    joinedAt: CREATED_AT,
     ...overrides,
   };
 }

@@ -119,6 +119,7 @@ CREATE TABLE "classes" (
 	"scope_id" uuid NOT NULL,
 	"revision" bigint NOT NULL,
 	"deleted" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"school_id" uuid NOT NULL,
 	"name" text NOT NULL,
 	"school_year" text NOT NULL,
@@ -139,6 +140,8 @@ CREATE TABLE "members" (
 	"display_name" text NOT NULL,
 	"role" text NOT NULL,
 	"status" text NOT NULL,
+	"responsibilities" text[] DEFAULT '{}' NOT NULL,
+	"joined_at" timestamp (3) with time zone,
 	CONSTRAINT "members_id_scope_id_pk" PRIMARY KEY("id","scope_id")
 );
 --> statement-breakpoint
@@ -334,6 +337,15 @@ CREATE TABLE "week_rotations" (
 	CONSTRAINT "week_rotations_id_scope_id_pk" PRIMARY KEY("id","scope_id")
 );
 --> statement-breakpoint
+CREATE TABLE "linked_classes" (
+	"id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "linked_classes_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
 CREATE TABLE "schools" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"scope_id" uuid NOT NULL,
@@ -518,6 +530,7 @@ ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_f
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "school_free_days" ADD CONSTRAINT "school_free_days_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "week_rotations" ADD CONSTRAINT "week_rotations_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "linked_classes" ADD CONSTRAINT "linked_classes_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schools" ADD CONSTRAINT "schools_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subject_selections" ADD CONSTRAINT "subject_selections_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subjects" ADD CONSTRAINT "subjects_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -578,6 +591,7 @@ CREATE INDEX "pending_notifications_user_id_index" ON "pending_notifications" US
 CREATE INDEX "push_devices_user_id_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "school_free_days_scope_id_revision_index" ON "school_free_days" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "week_rotations_scope_id_revision_index" ON "week_rotations" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "linked_classes_scope_id_revision_index" ON "linked_classes" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "schools_scope_id_revision_index" ON "schools" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "subject_selections_scope_id_revision_index" ON "subject_selections" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "subjects_scope_id_revision_index" ON "subjects" USING btree ("scope_id","revision");--> statement-breakpoint

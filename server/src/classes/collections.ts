@@ -35,7 +35,20 @@ function isMemberVisible(member: MemberRow, viewer: Viewer): boolean {
 
 /** A role change can hide a member whom the viewer has cached, so hidden members arrive as empty tombstones. */
 function buildMemberTombstone(member: MemberRow): Member {
-  return { ...pickSyncedFields(member), deleted: true, displayName: '', role: 'member', status: 'left' };
+  return {
+    ...pickSyncedFields(member),
+    deleted: true,
+    displayName: '',
+    role: 'member',
+    status: 'left',
+    responsibilities: [],
+    joinedAt: null,
+  };
+}
+
+function buildMember(member: MemberRow, viewer: Viewer): Member {
+  const hidesRemoval = member.status === 'removed' && viewer.role !== 'admin';
+  return { ...member, status: hidesRemoval ? 'left' : member.status, joinedAt: member.joinedAt?.toISOString() ?? null };
 }
 
 export const memberCollection = defineCollection({
@@ -44,5 +57,5 @@ export const memberCollection = defineCollection({
   scopeTypes: ['class'],
   table: members,
   schema: memberSchema,
-  toRecord: (row, viewer) => (isMemberVisible(row, viewer) ? row : buildMemberTombstone(row)),
+  toRecord: (row, viewer) => (isMemberVisible(row, viewer) ? buildMember(row, viewer) : buildMemberTombstone(row)),
 });

@@ -1,10 +1,10 @@
 import type { Feature } from '../feature.ts';
-import { definePersonalData } from '../userData/handlers.ts';
 import { classCollection, memberCollection, membershipCollection } from './collections.ts';
 import { classRoutes } from './routes.ts';
+import { classUserData } from './userData.ts';
 
 export const classesFeature: Feature = {
   routes: classRoutes,
   collections: [classCollection, membershipCollection, memberCollection],
-  userData: [definePersonalData(membershipCollection)],
+  userData: classUserData,
 };

@@ -1,12 +1,13 @@
 import { z } from 'zod';
-import { textSchema } from '../http/schemas.ts';
+import { textSchema, versionSchema } from '../http/schemas.ts';
 import { federalStateSchema } from '../schools/federalStates.ts';
 import { latitudeSchema, longitudeSchema, schoolNameSchema, townNameSchema } from '../schools/schemas.ts';
 import { syncedRecordSchema } from '../sync/collection.ts';
 import { ROLES } from './roles.ts';
-import { MEMBER_STATUSES } from './tables.ts';
+import { MEMBER_STATUSES, RESPONSIBILITIES } from './tables.ts';
 
 const roleSchema = z.enum(ROLES).meta({ id: 'Role' });
+const responsibilitySchema = z.enum(RESPONSIBILITIES).meta({ id: 'Responsibility' });
 
 const schoolYearSchema = z
   .string()
@@ -18,6 +19,7 @@ const schoolYearSchema = z
 
 export const classSchema = syncedRecordSchema
   .extend({
+    version: z.int(),
     schoolId: z.uuid(),
     name: z.string(),
     schoolYear: z.string(),
@@ -34,7 +36,13 @@ export const membershipSchema = syncedRecordSchema
   .meta({ id: 'Membership' });
 
 export const memberSchema = syncedRecordSchema
-  .extend({ displayName: z.string(), role: roleSchema, status: z.enum(MEMBER_STATUSES) })
+  .extend({
+    displayName: z.string(),
+    role: roleSchema,
+    status: z.enum(MEMBER_STATUSES).describe('Only admins see removed; others see left'),
+    responsibilities: z.array(responsibilitySchema),
+    joinedAt: z.iso.datetime().nullable(),
+  })
   .meta({ id: 'Member' });
 
 export const newClassSchema = z.strictObject({
@@ -47,6 +55,24 @@ export const newClassSchema = z.strictObject({
   lon: longitudeSchema.optional(),
 });
 
+export const classPatchSchema = newClassSchema
+  .partial()
+  .extend({ version: versionSchema, joiningClosed: z.boolean().optional() })
+  .meta({ id: 'ClassPatch' });
+
+export const newSchoolYearSchema = newClassSchema
+  .pick({ name: true, schoolYear: true })
+  .extend({ version: versionSchema, clearsTimetable: z.boolean() });
+
+export const inviteRoleSchema = z.enum(['member', 'parent']);
+
+export const memberPatchSchema = z
+  .strictObject({
+    role: roleSchema.optional(),
+    responsibilities: z.array(responsibilitySchema).max(RESPONSIBILITIES.length).optional(),
+  })
+  .meta({ id: 'MemberPatch' });
+
 export const inviteCodeSchema = z.strictObject({ code: textSchema.max(40) });
 
 export const invitePreviewSchema = z
@@ -58,3 +84,7 @@ export type Membership = z.infer<typeof membershipSchema>;
 export type Member = z.infer<typeof memberSchema>;
 export type NewClass = z.infer<typeof newClassSchema>;
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;
+export type ClassPatch = z.infer<typeof classPatchSchema>;
+export type NewSchoolYear = z.infer<typeof newSchoolYearSchema>;
+export type InviteRole = z.infer<typeof inviteRoleSchema>;
+export type MemberPatch = z.infer<typeof memberPatchSchema>;

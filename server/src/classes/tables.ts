@@ -1,15 +1,17 @@
-import { boolean, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { users } from '../auth/tables.ts';
 import { schools } from '../schools/tables.ts';
 import { defineKeyedIndexes, defineSyncedIndexes, INSTANT, keyedColumns, syncedColumns } from '../sync/columns.ts';
 import { ROLES } from './roles.ts';
 
 export const MEMBER_STATUSES = ['active', 'left', 'removed'] as const;
+export const RESPONSIBILITIES = ['homework', 'exams', 'events'] as const;
 
 export const classes = pgTable(
   'classes',
   {
     ...syncedColumns,
+    version: integer().notNull().default(1),
     schoolId: uuid()
       .notNull()
       .references(() => schools.id),
@@ -47,6 +49,10 @@ export const members = pgTable(
     displayName: text().notNull(),
     role: text({ enum: ROLES }).notNull(),
     status: text({ enum: MEMBER_STATUSES }).notNull(),
+    /** Shown to the class; they grant no rights. */
+    responsibilities: text({ enum: RESPONSIBILITIES }).array().notNull().default([]),
+    /** Null on a tombstone. */
+    joinedAt: timestamp(INSTANT),
   },
   defineKeyedIndexes,
 );

@@ -1,6 +1,6 @@
 import { defineCollection } from '../sync/collection.ts';
-import { schoolSchema } from './schemas.ts';
-import { schools } from './tables.ts';
+import { linkedClassSchema, schoolSchema } from './schemas.ts';
+import { linkedClasses, schools } from './tables.ts';
 
 export const schoolCollection = defineCollection({
   name: 'schools',
@@ -9,4 +9,13 @@ export const schoolCollection = defineCollection({
   table: schools,
   schema: schoolSchema,
   toRecord: (row, viewer) => ({ ...row, schoolCode: viewer.role === 'admin' ? row.schoolCode : null }),
+});
+
+export const linkedClassCollection = defineCollection({
+  name: 'linkedClasses',
+  eventType: 'linkedClass.changed',
+  scopeTypes: ['school'],
+  table: linkedClasses,
+  schema: linkedClassSchema,
+  toRecord: (row) => row,
 });

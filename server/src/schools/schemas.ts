@@ -18,3 +18,7 @@ export const schoolSchema = syncedRecordSchema
     schoolCode: z.string().nullable().describe('Null unless the caller is an admin of a linked class'),
   })
   .meta({ id: 'School' });
+
+export const linkedClassSchema = syncedRecordSchema.extend({ name: z.string() }).meta({ id: 'LinkedClass' });
+
+export type School = z.infer<typeof schoolSchema>;

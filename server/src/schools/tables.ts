@@ -1,5 +1,5 @@
 import { doublePrecision, pgTable, text } from 'drizzle-orm/pg-core';
-import { defineSyncedIndexes, syncedColumns } from '../sync/columns.ts';
+import { defineKeyedIndexes, defineSyncedIndexes, keyedColumns, syncedColumns } from '../sync/columns.ts';
 import { FEDERAL_STATES } from './federalStates.ts';
 
 export const schools = pgTable(
@@ -15,5 +15,8 @@ export const schools = pgTable(
   },
   defineSyncedIndexes,
 );
+
+/** The names of a school's classes, which is all that linked classes learn of each other. Keyed by class id. */
+export const linkedClasses = pgTable('linked_classes', { ...keyedColumns, name: text().notNull() }, defineKeyedIndexes);
 
 export type SchoolRow = typeof schools.$inferSelect;
