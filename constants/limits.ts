@@ -12,3 +12,7 @@ export const MAX_LETTER_TITLE_LENGTH = 120;
 export const MAX_LETTER_BODY_LENGTH = 10_000;
 export const MAX_CHILD_NAME_LENGTH = 40;
 export const MAX_CHILD_COUNT = 4;
+export const MAX_GRADE_LABEL_LENGTH = 120;
+export const MAX_NOTE_TITLE_LENGTH = 120;
+export const MAX_NOTE_BODY_LENGTH = 20_000;
+export const MAX_ICS_FILE_BYTES = 5 * 1024 * 1024;

@@ -14,11 +14,13 @@ export function listNextSchoolDates(calendar: SchoolCalendar, date: string, coun
     .map((schoolDay) => schoolDay.date);
 }
 
-/** The next school holidays that begin after `date` (Osterferien, Sommerferien and so on), not a bridge day. */
+/** True for Osterferien, Sommerferien and so on; false for a public holiday or a bridge day. */
+export function isSchoolVacation({ name, startDate, endDate }: Schemas['Holiday']): boolean {
+  return name.endsWith('ferien') && endDate > startDate;
+}
+
 export function findNextSchoolHolidays(calendar: SchoolCalendar, date: string): Schemas['Holiday'] | undefined {
-  return calendar.holidays.find(
-    ({ name, startDate, endDate }) => name.endsWith('ferien') && startDate > date && endDate > startDate,
-  );
+  return calendar.holidays.find((holiday) => isSchoolVacation(holiday) && holiday.startDate > date);
 }
 
 /** Returns the school year of `date`, such as 2026/27, shifted by `yearOffset`. School years begin on 1 August. */

@@ -19,8 +19,8 @@ export interface TextFieldProps<Values extends FieldValues> extends Omit<
 > {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
-  /** `headline` is the large outlined field at the top of an editor. */
-  variant?: 'row' | 'headline';
+  /** `headline` is the large outlined field at the top of an editor, and `body` the one for its long text. */
+  variant?: 'row' | 'headline' | 'body';
   /** Makes the field required. */
   requiredMessage?: string;
   /** Longer text is kept and reported, never cut off. */
@@ -65,11 +65,11 @@ export function TextField<Values extends FieldValues>({
     : {};
   const fieldProps = { ...inputProps, ...nextKeyProps, ref, value, onChangeText: onChange, onBlur };
 
-  if (variant === 'headline') {
+  if (variant !== 'row') {
     return (
       <VStack gap="xs">
         <HStack style={[surfaceStyles.surface, error ? surfaceStyles.danger : surfaceStyles.outline]}>
-          <TextInput {...fieldProps} style={styles.headline} />
+          <TextInput multiline={variant === 'body'} {...fieldProps} style={styles[variant]} />
         </HStack>
         <ErrorText message={error?.message} />
       </VStack>
@@ -90,4 +90,7 @@ export function TextField<Values extends FieldValues>({
   );
 }
 
-const styles = StyleSheet.create({ headline: { minHeight: ROW_HEIGHT, fontSize: TEXT_VARIANTS.title.fontSize } });
+const styles = StyleSheet.create({
+  headline: { minHeight: ROW_HEIGHT, fontSize: TEXT_VARIANTS.title.fontSize },
+  body: { minHeight: 200 },
+});

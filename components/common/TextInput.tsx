@@ -16,6 +16,9 @@ export function TextInput({ label, style, ...props }: TextInputProps): ReactElem
   const [contentHeight, setContentHeight] = useState<number>();
   // A browser's textarea keeps a fixed height, while native inputs grow on their own.
   const needsHeight = Platform.OS === 'web' && props.multiline && props.value !== '';
+  if (!needsHeight && contentHeight !== undefined) {
+    setContentHeight(undefined);
+  }
   return (
     <NativeTextInput
       aria-label={label}

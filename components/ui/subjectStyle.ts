@@ -52,19 +52,25 @@ export const SUBJECT_ICONS: Record<SubjectAppearance['icon'], LucideIcon> = {
   notebook: Notebook,
 };
 
-export interface SubjectStyle {
+export interface PaletteColors {
   color: string;
   fillColor: string;
+}
+
+export interface SubjectStyle extends PaletteColors {
   icon: LucideIcon;
 }
 
-/** Falls back to the neutral style for a subject that has not arrived yet. */
-export function getSubjectStyle(theme: Theme, subject: SubjectAppearance | undefined): SubjectStyle {
+/** Falls back to neutral colors, as for a subject that has not arrived yet. */
+export function getPaletteColors(theme: Theme, colorIndex = -1): PaletteColors {
   return {
-    color: (subject && theme.subjectColors[subject.colorIndex]) ?? theme.primary,
-    fillColor: (subject && theme.subjectFills[subject.colorIndex]) ?? theme.surface,
-    icon: SUBJECT_ICONS[subject?.icon ?? 'notebook'],
+    color: theme.subjectColors[colorIndex] ?? theme.primary,
+    fillColor: theme.subjectFills[colorIndex] ?? theme.surface,
   };
+}
+
+export function getSubjectStyle(theme: Theme, subject: SubjectAppearance | undefined): SubjectStyle {
+  return { ...getPaletteColors(theme, subject?.colorIndex), icon: SUBJECT_ICONS[subject?.icon ?? 'notebook'] };
 }
 
 export function useSubjectStyle(subject: SubjectAppearance | undefined): SubjectStyle {
