@@ -245,6 +245,31 @@ CREATE TABLE "parent_profiles" (
 	CONSTRAINT "parent_profiles_id_scope_id_pk" PRIMARY KEY("id","scope_id")
 );
 --> statement-breakpoint
+CREATE TABLE "nextcloud_links" (
+	"id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"server_url" text NOT NULL,
+	"username" text NOT NULL,
+	"dav_user_id" text NOT NULL,
+	"encrypted_app_password" text,
+	"stores_uploads" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "nextcloud_links_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "nextcloud_login_flows" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"poll_url" text NOT NULL,
+	"encrypted_poll_token" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "nextcloud_suspensions" (
+	"host" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"scope_id" uuid NOT NULL,
@@ -520,6 +545,8 @@ ALTER TABLE "letter_receipts" ADD CONSTRAINT "letter_receipts_parent_user_id_use
 ALTER TABLE "letters" ADD CONSTRAINT "letters_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "letters" ADD CONSTRAINT "letters_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parent_profiles" ADD CONSTRAINT "parent_profiles_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "nextcloud_links" ADD CONSTRAINT "nextcloud_links_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "nextcloud_login_flows" ADD CONSTRAINT "nextcloud_login_flows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notes" ADD CONSTRAINT "notes_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -580,6 +607,7 @@ CREATE INDEX "letter_receipts_parent_user_id_index" ON "letter_receipts" USING b
 CREATE INDEX "letters_scope_id_revision_index" ON "letters" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "letters_author_id_index" ON "letters" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "parent_profiles_scope_id_revision_index" ON "parent_profiles" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "nextcloud_links_scope_id_revision_index" ON "nextcloud_links" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "notes_scope_id_revision_index" ON "notes" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "notes_created_by_index" ON "notes" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "notes_updated_by_index" ON "notes" USING btree ("updated_by");--> statement-breakpoint
