@@ -2,7 +2,12 @@ import type { ExpoConfig } from 'expo/config';
 
 const INK_COLOR = '#1A0A6B';
 
-const { API_URL, APP_URL }: Record<string, string | undefined> = process.env;
+const {
+  API_URL,
+  APP_URL,
+  FACEBOOK_APP_ID,
+  FACEBOOK_GRAPH_VERSION = 'v26.0',
+}: Record<string, string | undefined> = process.env;
 
 const PERMISSION_TEXTS = {
   de: {
@@ -20,7 +25,7 @@ const PERMISSION_TEXTS = {
 const config: ExpoConfig = {
   name: 'Ranzen',
   slug: 'ranzen',
-  scheme: 'ranzen',
+  scheme: FACEBOOK_APP_ID ? ['ranzen', `fb${FACEBOOK_APP_ID}`] : 'ranzen',
   version: '0.1.0',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
@@ -78,7 +83,12 @@ const config: ExpoConfig = {
     'expo-background-task',
     '@react-native-community/datetimepicker',
   ],
-  extra: { apiUrl: API_URL, appUrl: APP_URL },
+  extra: {
+    apiUrl: API_URL,
+    appUrl: APP_URL,
+    facebookAppId: FACEBOOK_APP_ID,
+    facebookGraphVersion: FACEBOOK_GRAPH_VERSION,
+  },
 };
 
 export default config;

@@ -5,7 +5,12 @@ import { createServices } from '@/services/createServices';
 import type { Services } from '@/services/services';
 import { DEMO_LOGINS } from './demoLogins';
 import { getDevServerUrls } from './devServerUrls';
+import { fakeFacebookLogin } from './fakes/fakeFacebookLogin';
 
-const services: Services = { ...createServices(getDevServerUrls()), signInShortcuts: Object.values(DEMO_LOGINS) };
+const services: Services = {
+  ...createServices(getDevServerUrls()),
+  facebookLogin: fakeFacebookLogin,
+  signInShortcuts: Object.values(DEMO_LOGINS),
+};
 
 registerRootComponent(() => createElement(App, { services }));

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { createURL } from 'expo-linking';
 import { systemClock } from './clock';
 import { credentialStorage } from './credentials/credentialStorage';
+import { createFacebookLogin } from './facebookLogin';
 import { fileService } from './files/fileService';
 import { createNetworkMonitor } from './network';
 import { createPushGateway } from './push/pushGateway';
@@ -16,7 +17,7 @@ import { createTabCoordinator } from './tabs/tabCoordinator';
 export function createServices(serverUrls: ServerUrls): Services {
   return {
     ...serverUrls,
-    deepLinkPrefix: createURL(''),
+    deepLinkPrefix: createURL('', { scheme: 'ranzen' }),
     fetch: (request, init) => fetch(request, init),
     socket: createSocketFactory(serverUrls.apiUrl, openWebSocket),
     storage: AsyncStorage,
@@ -27,6 +28,7 @@ export function createServices(serverUrls: ServerUrls): Services {
     tabs: createTabCoordinator(),
     files: fileService,
     pushGateway: createPushGateway(),
+    facebookLogin: createFacebookLogin(serverUrls.appUrl),
     textSharing,
     signInShortcuts: [],
   };

@@ -1,6 +1,7 @@
 import type { Fetch } from './api/apiClient';
 import type { Clock } from './clock';
 import type { CredentialStorage } from './credentials/types';
+import type { FacebookLogin } from './facebookLogin';
 import type { FileService } from './files/types';
 import type { NetworkMonitor } from './network';
 import type { PushGateway } from './push/types';
@@ -31,6 +32,8 @@ export interface Services extends ServerUrls {
   tabs: TabCoordinator;
   files: FileService;
   pushGateway: PushGateway;
+  /** Null hides Facebook sign-in. */
+  facebookLogin: FacebookLogin | null;
   textSharing: TextSharing;
   signInShortcuts: SignInShortcut[];
 }

@@ -84,6 +84,7 @@ export function createTestDevice({ role = 'admin', isSignedIn = true, now = NOW 
     tabs: createTabCoordinator(),
     files,
     pushGateway,
+    facebookLogin: null,
     textSharing: { copyText, shareText: (text) => copyText(text).then(() => 'presented') },
     signInShortcuts: [],
   };

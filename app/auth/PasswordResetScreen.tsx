@@ -5,13 +5,13 @@ import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/TextField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Hint } from '@/components/ui/Hint';
-import { unwrapData } from '@/services/api/apiClient';
-import { usePublicApi, useServices } from '@/stores/services';
-import { startSession } from '@/stores/session';
+import { getDeviceName } from '@/services/deviceName';
+import { usePublicApi } from '@/stores/services';
 import { showToast } from '@/stores/toast';
 import { useAsyncAction } from '../shell/useAsyncAction';
 import { useFormSubmission } from '../shell/useFormSubmission';
 import { EmailField, NewPasswordField } from './CredentialFields';
+import { useStartSession } from './useStartSession';
 
 function CodeRequestForm({ onRequested }: { onRequested: (email: string) => void }): ReactElement {
   const { t } = useTranslation();
@@ -37,13 +37,13 @@ function CodeRequestForm({ onRequested }: { onRequested: (email: string) => void
 
 function NewPasswordForm({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
-  const services = useServices();
+  const startSession = useStartSession();
   const api = usePublicApi();
   const form = useForm({ defaultValues: { code: '', password: '' } });
   const submission = useFormSubmission(
     form,
-    async (values) =>
-      startSession(services, await unwrapData(api.POST('/auth/password-resets', { body: { ...values, email } }))),
+    (values) =>
+      startSession(api.POST('/auth/password-resets', { body: { ...values, email, deviceName: getDeviceName() } })),
     { invalid_code: 'code' },
   );
   const resendAction = useAsyncAction(async () => {

@@ -14,23 +14,27 @@ import { Banner } from '@/components/ui/Banner';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
-import { unwrapData } from '@/services/api/apiClient';
+import { getDeviceName } from '@/services/deviceName';
 import { usePublicApi, useServices } from '@/stores/services';
-import { startSession, useSessionStore } from '@/stores/session';
+import { useSessionStore } from '@/stores/session';
+import { LegalLinks } from '../legal/LegalLinks';
 import { useFormSubmission } from '../shell/useFormSubmission';
 import { EmailField, PasswordField } from './CredentialFields';
+import { FacebookButton } from './FacebookButton';
 import { LanguageSwitch } from './LanguageSwitch';
+import { useStartSession } from './useStartSession';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const services = useServices();
+  const { facebookLogin, signInShortcuts } = useServices();
+  const startSession = useStartSession();
   const api = usePublicApi();
   const hasExpired = useSessionStore((state) => state.hasExpired);
   const form = useForm({ defaultValues: { email: '', password: '' } });
-  const { onSubmit, isSubmitting, errorMessage } = useFormSubmission(form, async (body) => {
-    await startSession(services, await unwrapData(api.POST('/auth/sign-in', { body })));
-  });
+  const { onSubmit, isSubmitting, errorMessage } = useFormSubmission(form, (values) =>
+    startSession(api.POST('/auth/sign-in', { body: { ...values, deviceName: getDeviceName() } })),
+  );
 
   function handleShortcutPress(email: string, password: string): void {
     form.setValue('email', email);
@@ -50,6 +54,9 @@ export function SignInScreen(): ReactElement {
           <Text tone="textMuted" align="center">
             {t('auth.tagline')}
           </Text>
+          <Text variant="caption" tone="textMuted" align="center">
+            {t('auth.promise')}
+          </Text>
         </VStack>
         <VStack gap="sm" style={styles.form}>
           {hasExpired && <Banner icon={LockKeyhole} message={t('auth.sessionExpired')} />}
@@ -57,6 +64,7 @@ export function SignInScreen(): ReactElement {
           <PasswordField control={form.control} name="password" returnKeyType="go" onSubmitEditing={onSubmit} />
           <ErrorText message={errorMessage} />
           <Button label={t('auth.signIn')} onPress={onSubmit} isLoading={isSubmitting} />
+          {facebookLogin && <FacebookButton facebookLogin={facebookLogin} />}
           <HStack wraps style={styles.links}>
             <Button variant="plain" label={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} isCompact />
             <Button
@@ -67,13 +75,11 @@ export function SignInScreen(): ReactElement {
             />
           </HStack>
           <HStack gap="row" isCentered wraps>
-            {services.signInShortcuts.map(({ label, email, password }) => (
+            {signInShortcuts.map(({ label, email, password }) => (
               <Chip key={email} label={label} onPress={() => handleShortcutPress(email, password)} />
             ))}
           </HStack>
-          <Text variant="caption" tone="textMuted" align="center">
-            {t('auth.promise')}
-          </Text>
+          <LegalLinks />
         </VStack>
       </FormScrollView>
     </Screen>

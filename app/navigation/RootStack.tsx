@@ -6,6 +6,7 @@ import { classScreens } from '../classes/screens';
 import { classSettingsScreens } from '../classSettings/screens';
 import { gradesScreens } from '../grades/screens';
 import { holidaysScreens } from '../holidays/screens';
+import { legalScreens } from '../legal/screens';
 import { lettersScreens } from '../letters/screens';
 import { nextcloudScreens } from '../nextcloud/screens';
 import { notesScreens } from '../notes/screens';
@@ -36,6 +37,7 @@ export const RootStack = createNativeStackNavigator({
     ...classScreens,
     ...verifyEmailScreens,
     ...settingsScreens,
+    ...legalScreens,
     ...taskScreens,
     ...trashScreens,
     ...timetableScreens,

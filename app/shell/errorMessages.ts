@@ -1,6 +1,7 @@
 import { en } from '@/locales/en';
 import { i18n } from '@/locales/i18n';
 import { ApiError, NetworkError } from '@/services/api/errors';
+import { FacebookLoginError } from '@/services/facebookLogin';
 import { StorageFullError } from '@/stores/sync/cacheWriter';
 import { showToast } from '@/stores/toast';
 
@@ -20,6 +21,9 @@ export function getErrorMessage(error: unknown): string {
   }
   if (error instanceof StorageFullError) {
     return translateErrorCode('storage_full');
+  }
+  if (error instanceof FacebookLoginError) {
+    return translateErrorCode('facebook_token_invalid');
   }
   console.error(error);
   return translateErrorCode('unknown');

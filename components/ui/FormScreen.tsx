@@ -9,6 +9,7 @@ interface FormScreenProps extends Pick<ScreenProps, 'title' | 'caption' | 'child
   submitLabel: string;
   onSubmit: () => void;
   isSubmitting: boolean;
+  isDestructive?: boolean;
   /** A failure that belongs to no single field. */
   errorMessage?: string;
   /** Placed between Back and the submit button. */
@@ -22,6 +23,7 @@ export function FormScreen({
   submitLabel,
   onSubmit,
   isSubmitting,
+  isDestructive,
   errorMessage,
   secondaryAction,
   children,
@@ -30,7 +32,13 @@ export function FormScreen({
     <ActionBar errorMessage={errorMessage}>
       <BackButton />
       {secondaryAction}
-      <Button label={submitLabel} onPress={onSubmit} isLoading={isSubmitting} fills />
+      <Button
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={submitLabel}
+        onPress={onSubmit}
+        isLoading={isSubmitting}
+        fills
+      />
     </ActionBar>
   );
   return (

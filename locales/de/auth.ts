@@ -15,7 +15,8 @@ export const auth = {
   signIn: 'Anmelden',
   signUp: 'Konto erstellen',
   signUpCaption: 'Deine E-Mail-Adresse sieht niemand',
-  acceptTerms: 'Ich akzeptiere die Nutzungsbedingungen. Ich bin mindestens 16, oder meine Eltern sind einverstanden.',
+  acceptTerms:
+    'Ich akzeptiere die Regeln (Nutzungsbedingungen). Ich bin mindestens 16, oder meine Eltern sind einverstanden.',
   termsRequired: 'Bitte bestätige das, um ein Konto zu erstellen.',
   sessionExpired: 'Bitte melde dich erneut an. Ungesendete Änderungen bleiben erhalten.',
   forgotPassword: 'Passwort vergessen?',
@@ -41,7 +42,12 @@ export const auth = {
   signOutMessage_one: '1 Änderung ist noch nicht gesendet. Wenn du dich jetzt abmeldest, geht sie verloren.',
   signOutMessage_other:
     '{{count}} Änderungen sind noch nicht gesendet. Wenn du dich jetzt abmeldest, gehen sie verloren.',
+  continueWithFacebook: 'Weiter mit Facebook',
+  signUpWithFacebook: 'Konto mit Facebook erstellen',
+  facebookConsent: 'Du bist neu hier. Noch ein Schritt:',
   errors: {
+    facebook_token_invalid: 'Facebook hat nicht bestätigt, wer du bist. Versuch es noch einmal.',
+    facebook_unavailable: 'Facebook ist gerade nicht erreichbar.',
     invalid_credentials: 'E-Mail oder Passwort stimmt nicht.',
     email_taken: 'Zu dieser E-Mail-Adresse gibt es schon ein Konto.',
     invalid_code: 'Dieser Code ist falsch oder abgelaufen.',

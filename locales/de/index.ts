@@ -9,12 +9,14 @@ import { classSettings } from './classSettings';
 import { common } from './common';
 import { grades } from './grades';
 import { holidays } from './holidays';
+import { legal } from './legal';
 import { letters } from './letters';
 import { nextcloud } from './nextcloud';
 import { notes } from './notes';
 import { notifications } from './notifications';
 import { overview } from './overview';
 import { reminders } from './reminders';
+import { settings } from './settings';
 import { shell } from './shell';
 import { subjects } from './subjects';
 import { substitutions } from './substitutions';
@@ -35,12 +37,14 @@ export const de: typeof en = {
   common,
   grades,
   holidays,
+  legal,
   letters,
   nextcloud,
   notes,
   notifications,
   overview,
   reminders,
+  settings,
   shell,
   subjects,
   substitutions,

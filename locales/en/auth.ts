@@ -40,7 +40,12 @@ export const auth = {
   signOutMessage_zero: 'Your classes are removed from this device. They stay in your account.',
   signOutMessage_one: '1 change has not been sent yet. If you sign out now, it is lost.',
   signOutMessage_other: '{{count}} changes have not been sent yet. If you sign out now, they are lost.',
+  continueWithFacebook: 'Continue with Facebook',
+  signUpWithFacebook: 'Create account with Facebook',
+  facebookConsent: 'You are new here. One more step:',
   errors: {
+    facebook_token_invalid: 'Facebook did not confirm who you are. Please try again.',
+    facebook_unavailable: 'Facebook cannot be reached right now.',
     invalid_credentials: 'E-mail or password is not right.',
     email_taken: 'This e-mail address already has an account.',
     invalid_code: 'This code is wrong or has expired.',

@@ -5,6 +5,7 @@ import { syncPushGateway } from '../src/notifications/pushGateway.ts';
 import { createOutboundClient } from '../src/outbound/outboundClient.ts';
 import { systemClock } from '../src/time/clock.ts';
 import { DEV_CONFIG } from './devConfig.ts';
+import { fakeFacebookClient } from './fakeFacebookClient.ts';
 
 const consoleMailer: Mailer = {
   sendMail({ to, subject, text }) {
@@ -20,6 +21,7 @@ export function createDevAdapters(): Adapters {
     mailer: consoleMailer,
     outboundClient: createOutboundClient(['127.0.0.1']),
     pushGateway: syncPushGateway,
+    facebookClient: fakeFacebookClient,
     // The dev web app is opened by host name and by LAN IP address alike.
     corsOrigins: [/^http:\/\//],
   };

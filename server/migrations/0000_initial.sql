@@ -41,6 +41,7 @@ CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"token_hash" text NOT NULL,
+	"device_name" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"last_used_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
@@ -56,10 +57,12 @@ CREATE TABLE "users" (
 	"email_verified_at" timestamp (3) with time zone,
 	"auth_provider" text NOT NULL,
 	"password_hash" text,
+	"facebook_id" text,
 	"locale" text NOT NULL,
 	"terms_accepted_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "users_email_unique" UNIQUE("email")
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_facebookId_unique" UNIQUE("facebook_id")
 );
 --> statement-breakpoint
 CREATE TABLE "chat_hidden_users" (

@@ -1,6 +1,7 @@
 import type { PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { FileStorage } from './attachments/storage/fileStorage.ts';
+import type { FacebookClient } from './auth/facebookClient.ts';
 import type { Config } from './config.ts';
 import type { Database } from './database/database.ts';
 import type { Registry } from './feature.ts';
@@ -17,6 +18,8 @@ export interface Adapters {
   mailer: Mailer;
   outboundClient: OutboundClient;
   pushGateway: PushGateway;
+  /** Null when Facebook sign-in is not configured. */
+  facebookClient: FacebookClient | null;
   /** Browser origins that may call the API. */
   corsOrigins: (string | RegExp)[];
 }

@@ -1,3 +1,4 @@
+import { createFacebookClient } from './auth/facebookClient.ts';
 import { parseConfig } from './config.ts';
 import { createLogger } from './logging/logger.ts';
 import { createSmtpMailer } from './mail/mailer.ts';
@@ -15,6 +16,7 @@ const server = await startServer(config, {
   mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
   outboundClient: createOutboundClient(),
   pushGateway: syncPushGateway,
+  facebookClient: createFacebookClient(config, systemClock),
   corsOrigins: [config.APP_URL],
 });
 await server.startBackgroundWork();

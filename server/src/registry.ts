@@ -1,3 +1,4 @@
+import { accountFeature } from './account/feature.ts';
 import { attachmentsFeature } from './attachments/feature.ts';
 import { authFeature } from './auth/feature.ts';
 import { calendarExportFeature } from './calendarExport/feature.ts';
@@ -12,6 +13,7 @@ import { lettersFeature } from './letters/feature.ts';
 import { nextcloudFeature } from './nextcloud/feature.ts';
 import { notesFeature } from './notes/feature.ts';
 import { notificationsFeature } from './notifications/feature.ts';
+import { operatorRoutes } from './operator/routes.ts';
 import { purgeRateLimitsJob } from './rateLimits/rateLimits.ts';
 import { remindersFeature } from './reminders/feature.ts';
 import { schoolCalendarFeature } from './schoolCalendar/feature.ts';
@@ -24,8 +26,10 @@ import { timetableFeature } from './timetable/feature.ts';
 import { timetableImportFeature } from './timetableImport/feature.ts';
 import { weatherFeature } from './weather/feature.ts';
 
+// Later features build on earlier ones. Account deletion runs their handlers in reverse.
 const productFeatures = combineFeatures([
   authFeature,
+  accountFeature,
   classesFeature,
   schoolCalendarFeature,
   schoolsFeature,
@@ -51,5 +55,5 @@ const productFeatures = combineFeatures([
 export const registry: Registry = combineFeatures([
   productFeatures,
   createSyncFeature(productFeatures.collections),
-  { routes: healthRoutes, jobs: [purgeRateLimitsJob] },
+  { routes: [...healthRoutes, ...operatorRoutes], jobs: [purgeRateLimitsJob] },
 ]);

@@ -1,18 +1,22 @@
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../database/database.ts';
-import type { Dependencies, UserContext } from '../dependencies.ts';
+import type { Dependencies } from '../dependencies.ts';
 import { ApiError } from '../http/errors.ts';
 import { consumeAttempt, limitFailures, MAX_ATTEMPTS_PER_IP_ADDRESS } from '../rateLimits/rateLimits.ts';
 import { requireVisibleRecord } from '../sync/access.ts';
-import { getRow } from '../sync/collection.ts';
-import { runWrite, writeRecord } from '../sync/runWrite.ts';
+import { runWrite } from '../sync/runWrite.ts';
 import type { Write } from '../sync/write.ts';
 import { userCollection } from './collections.ts';
 import { sendVerificationMailJob } from './emailVerification.ts';
 import { hashPassword, verifyPassword } from './passwords.ts';
-import type { AuthResult, ProfilePatch, SignInInput, SignUpInput, User } from './schemas.ts';
+import type { AuthResult, SignInInput, SignUpInput } from './schemas.ts';
 import { createSession } from './sessions.ts';
 import { users, type UserRow } from './tables.ts';
+
+type NewUser = Pick<
+  typeof users.$inferInsert,
+  'authProvider' | 'displayName' | 'email' | 'passwordHash' | 'facebookId' | 'locale'
+>;
 
 class InvalidCredentialsError extends ApiError {
   constructor() {
@@ -25,8 +29,26 @@ export async function findUserByEmail(db: Queryable, email: string): Promise<Use
   return user;
 }
 
-export async function issueSession(write: Write, user: UserRow): Promise<AuthResult> {
-  const token = await createSession(write.tx, user.id, write.now);
+export async function requireAvailableEmail(db: Queryable, email: string): Promise<void> {
+  if (await findUserByEmail(db, email)) {
+    throw new ApiError(409, 'email_taken', 'email belongs to an existing account');
+  }
+}
+
+export async function createUser(write: Write, fields: NewUser): Promise<UserRow> {
+  const userId = await write.createScope();
+  await write.enqueueJob(sendVerificationMailJob, { userId });
+  return write.insert(userCollection, {
+    ...fields,
+    id: userId,
+    scopeId: userId,
+    termsAcceptedAt: write.now,
+    createdAt: write.now,
+  });
+}
+
+export async function issueSession(write: Write, user: UserRow, deviceName?: string): Promise<AuthResult> {
+  const token = await createSession(write.tx, user.id, write.now, deviceName);
   return { token, user: requireVisibleRecord({ userId: user.id, classes: [] }, userCollection, user) };
 }
 
@@ -34,29 +56,16 @@ export async function signUp(dependencies: Dependencies, input: SignUpInput, ipA
   await consumeAttempt(dependencies.db, { key: `sign-up:ip:${ipAddress}`, maxAttempts: MAX_ATTEMPTS_PER_IP_ADDRESS });
   const passwordHash = await hashPassword(input.password);
   return runWrite(dependencies, [], async (write) => {
-    if (await findUserByEmail(write.tx, input.email)) {
-      throw new ApiError(409, 'email_taken', 'email belongs to an existing account');
-    }
-    const userId = await write.createScope();
-    const user = await write.insert(userCollection, {
-      id: userId,
-      scopeId: userId,
-      displayName: input.displayName,
-      email: input.email,
-      authProvider: 'email',
-      passwordHash,
-      locale: input.locale,
-      termsAcceptedAt: write.now,
-      createdAt: write.now,
-    });
-    await write.enqueueJob(sendVerificationMailJob, { userId });
-    return issueSession(write, user);
+    const { displayName, email, locale, deviceName } = input;
+    await requireAvailableEmail(write.tx, email);
+    const user = await createUser(write, { authProvider: 'email', displayName, email, passwordHash, locale });
+    return issueSession(write, user, deviceName);
   });
 }
 
 export function signIn(
   dependencies: Dependencies,
-  { email, password }: SignInInput,
+  { email, password, deviceName }: SignInInput,
   ipAddress: string,
 ): Promise<AuthResult> {
   return limitFailures(dependencies.db, { action: 'sign-in', account: email, ipAddress }, async () => {
@@ -71,13 +80,7 @@ export function signIn(
       if (lockedUser?.passwordHash !== user.passwordHash) {
         throw new InvalidCredentialsError();
       }
-      return issueSession(write, lockedUser);
+      return issueSession(write, lockedUser, deviceName);
     });
   });
-}
-
-export function updateProfile(context: UserContext, patch: ProfilePatch): Promise<User> {
-  return writeRecord(context, userCollection, [context.userId], async (write) =>
-    write.update(userCollection, await getRow(write.tx, userCollection, context.userId), patch),
-  );
 }

@@ -6,11 +6,11 @@ import { purgeMailTokensJob } from './mailTokens.ts';
 import { sendPasswordResetMailJob } from './passwordReset.ts';
 import { authRoutes } from './routes.ts';
 import { purgeSessionsJob } from './sessions.ts';
-import { mailTokens, sessions } from './tables.ts';
+import { mailTokens } from './tables.ts';
 
 export const authFeature: Feature = {
   routes: authRoutes,
   collections: [userCollection],
   jobs: [sendVerificationMailJob, sendPasswordResetMailJob, purgeSessionsJob, purgeMailTokensJob],
-  userData: [definePersonalData(userCollection), defineInternalData(sessions), defineInternalData(mailTokens)],
+  userData: [definePersonalData(userCollection), defineInternalData(mailTokens)],
 };

@@ -63,7 +63,11 @@ export function resetPassword(
       await deleteMailTokens(write.tx, 'resetPassword', userId);
       await write.tx.delete(sessions).where(eq(sessions.userId, userId));
       const emailVerifiedAt = user.emailVerifiedAt ?? write.now;
-      return issueSession(write, await write.update(userCollection, user, { passwordHash, emailVerifiedAt }));
+      return issueSession(
+        write,
+        await write.update(userCollection, user, { passwordHash, emailVerifiedAt }),
+        input.deviceName,
+      );
     });
     changeBus.invalidateScope(userId);
     return authResult;

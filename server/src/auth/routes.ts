@@ -1,19 +1,19 @@
 import { z } from 'zod';
 import { getIpAddress } from '../http/requestInput.ts';
 import { definePublicRoute, defineRoute, type Route } from '../http/route.ts';
-import { signIn, signUp, updateProfile } from './accounts.ts';
+import { signIn, signUp } from './accounts.ts';
 import { requestVerificationMail, verifyEmail } from './emailVerification.ts';
+import { signInWithFacebook } from './facebookSignIn.ts';
 import { requestPasswordReset, resetPassword } from './passwordReset.ts';
 import {
   authResultSchema,
   emailSchema,
+  facebookSignInSchema,
   passwordResetSchema,
-  profilePatchSchema,
   signInSchema,
   signUpSchema,
-  userSchema,
 } from './schemas.ts';
-import { signOut } from './sessions.ts';
+import { endSession } from './sessions.ts';
 
 export const authRoutes: Route[] = [
   definePublicRoute({
@@ -40,7 +40,7 @@ export const authRoutes: Route[] = [
     path: '/auth/sign-out',
     operationId: 'signOut',
     summary: "End the caller's session",
-    handle: ({ context }) => signOut(context),
+    handle: ({ context }) => endSession(context, context.sessionId),
   }),
   definePublicRoute({
     method: 'post',
@@ -74,13 +74,13 @@ export const authRoutes: Route[] = [
     body: z.strictObject({ token: z.string().max(100) }),
     handle: ({ context, body }) => verifyEmail(context, body.token),
   }),
-  defineRoute({
-    method: 'patch',
-    path: '/me',
-    operationId: 'updateProfile',
-    summary: "Change the caller's profile",
-    body: profilePatchSchema,
-    response: userSchema,
-    handle: ({ context, body }) => updateProfile(context, body),
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/facebook',
+    operationId: 'signInWithFacebook',
+    summary: 'Create a session, and on first use an account, from a Facebook access token',
+    body: facebookSignInSchema,
+    response: authResultSchema,
+    handle: ({ context, body, request }) => signInWithFacebook(context, body, getIpAddress(request)),
   }),
 ];

@@ -5,7 +5,7 @@ import type { Request } from 'express';
 import { generateToken, hashToken } from '../crypto/tokens.ts';
 import type { Queryable } from '../database/database.ts';
 import type { Dependencies, RequestContext } from '../dependencies.ts';
-import { UnauthorizedError } from '../http/errors.ts';
+import { NotFoundError, UnauthorizedError } from '../http/errors.ts';
 import { getIpAddress, parseInput } from '../http/requestInput.ts';
 import { idSchema } from '../http/schemas.ts';
 import { defineCronJob } from '../jobs/job.ts';
@@ -24,9 +24,11 @@ function matchActiveSessions(now: Date): SQL {
 }
 
 /** Returns the new session's token. Only its hash is stored. */
-export async function createSession(db: Queryable, userId: string, now: Date): Promise<string> {
+export async function createSession(db: Queryable, userId: string, now: Date, deviceName?: string): Promise<string> {
   const token = generateToken();
-  await db.insert(sessions).values({ userId, tokenHash: hashToken(token), createdAt: now, lastUsedAt: now });
+  await db
+    .insert(sessions)
+    .values({ userId, deviceName, tokenHash: hashToken(token), createdAt: now, lastUsedAt: now });
   return token;
 }
 
@@ -75,8 +77,11 @@ export async function selectActiveSessionIds({ db, clock }: Dependencies, sessio
   return new Set(rows.map(({ id }) => id));
 }
 
-export async function signOut({ db, changeBus, sessionId, userId }: RequestContext): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.id, sessionId));
+export async function endSession({ db, changeBus, userId }: RequestContext, sessionId: string): Promise<void> {
+  const { rowCount } = await db.delete(sessions).where(and(eq(sessions.id, sessionId), eq(sessions.userId, userId)));
+  if (rowCount === 0) {
+    throw new NotFoundError('Session');
+  }
   changeBus.invalidateScope(userId);
 }
 

@@ -16,7 +16,9 @@ export const users = pgTable(
     emailVerifiedAt: timestamp(INSTANT),
     authProvider: text({ enum: AUTH_PROVIDERS }).notNull(),
     passwordHash: text(),
+    facebookId: text().unique(),
     locale: text({ enum: LOCALES }).notNull(),
+    /** When the user accepted the terms and declared that they are 16 or have a guardian's consent. */
     termsAcceptedAt: timestamp(INSTANT).notNull(),
     createdAt: timestamp(INSTANT).notNull(),
   },
@@ -33,6 +35,7 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     tokenHash: text().notNull().unique(),
+    deviceName: text(),
     createdAt: timestamp(INSTANT).notNull(),
     lastUsedAt: timestamp(INSTANT).notNull(),
   },

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/ui/DetailScreen';
+import { useCurrentUser } from '@/stores/records';
+import { SignOutButton } from '../auth/SignOutButton';
+import { MenuSection } from '../more/MenuSection';
+import { useSettingsMenuItems } from './useSettingsMenuItems';
+
+/** Gives a user without a class, and so without the More tab, control over their account and data. */
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const items = useSettingsMenuItems();
+  return (
+    <DetailScreen title={t('shell.settings')} caption={user?.displayName}>
+      <MenuSection group="account" items={items} />
+      <SignOutButton />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/common/Button';
+import { Row } from '@/components/common/Row';
+import { Spinner } from '@/components/common/Spinner';
+import { EmptyRow } from '@/components/ui/EmptyRow';
+import { Section } from '@/components/ui/Section';
+import { useDateFormat } from '@/locales/useDateFormat';
+import { unwrapData } from '@/services/api/apiClient';
+import type { Schemas } from '@/services/api/types';
+import { requestConfirmation } from '@/stores/dialog';
+import { useCurrentUser } from '@/stores/records';
+import { useSession } from '@/stores/session';
+import { getErrorMessage } from '../../shell/errorMessages';
+import { useAsyncAction } from '../../shell/useAsyncAction';
+import { useRequest } from '../../shell/useRequest';
+
+function DeviceRow({ session, onEnded }: { session: Schemas['DeviceSession']; onEnded: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useSession();
+  const formatDate = useDateFormat();
+  const name = session.deviceName ?? t('settings.unknownDevice');
+  const endAction = useAsyncAction(async () => {
+    if (
+      await requestConfirmation({
+        title: t('settings.endSessionTitle', { name }),
+        message: t('settings.endSessionMessage'),
+        confirmLabel: t('settings.endSession'),
+      })
+    ) {
+      await api.DELETE('/me/sessions/{id}', { params: { path: { id: session.id } } });
+      onEnded();
+    }
+  });
+  return (
+    <Row
+      icon={MonitorSmartphone}
+      title={name}
+      subtitle={
+        session.current
+          ? t('settings.thisDevice')
+          : t('settings.lastUsed', { date: formatDate(session.lastUsedAt, 'dayAndMonth') })
+      }
+      trailingControl={
+        !session.current && (
+          <Button
+            variant="outline"
+            label={t('auth.signOut')}
+            onPress={endAction.run}
+            isLoading={endAction.isPending}
+            isCompact
+          />
+        )
+      }
+    />
+  );
+}
+
+export function DevicesSection(): ReactElement {
+  const { t } = useTranslation();
+  const { api } = useSession();
+  // A password change ends other sessions and raises the profile's revision, which reloads the list.
+  const profileRevision = String(useCurrentUser()?.revision);
+  const { data, error, isLoading, retry } = useRequest(profileRevision, () => unwrapData(api.GET('/me/sessions')));
+  return (
+    <Section title={t('settings.devices')}>
+      {isLoading && <Spinner />}
+      {error !== undefined && (
+        <EmptyRow
+          icon={CloudOff}
+          message={getErrorMessage(error)}
+          action={{ label: t('common.retry'), onPress: retry }}
+        />
+      )}
+      {data?.sessions.map((session) => (
+        <DeviceRow key={session.id} session={session} onEnded={retry} />
+      ))}
+    </Section>
+  );
+}
