@@ -9,8 +9,12 @@ export const chatMessageCollection = defineCollection({
   table: chatMessages,
   schema: chatMessageSchema,
   omitsHistory: true,
-  toRecord: (row, viewer) =>
-    viewer.role === 'parent' ? null : { ...row, classId: row.scopeId, sentAt: row.sentAt.toISOString() },
+  toRecord(row, viewer) {
+    if (viewer.role === 'parent') {
+      return null;
+    }
+    return { ...row, classId: row.scopeId, attachmentId: row.attachment?.id ?? null, sentAt: row.sentAt.toISOString() };
+  },
 });
 
 export const chatReadStateCollection = defineCollection({

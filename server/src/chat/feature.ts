@@ -5,7 +5,14 @@ import {
   chatMuteCollection,
   chatReadStateCollection,
 } from './collections.ts';
+import { sendReportMailJob } from './reportMail.ts';
+import { purgeChatReportsJob } from './reports.ts';
+import { chatRoutes } from './routes.ts';
+import { chatUserData } from './userData.ts';
 
 export const chatFeature: Feature = {
+  routes: chatRoutes,
   collections: [chatMessageCollection, chatReadStateCollection, chatHiddenUserCollection, chatMuteCollection],
+  jobs: [sendReportMailJob, purgeChatReportsJob],
+  userData: chatUserData,
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { attachmentSummarySchema } from '../attachments/schemas.ts';
 import { idSchema, textSchema } from '../http/schemas.ts';
 import { syncedRecordSchema } from '../sync/collection.ts';
 import { REPORT_REASONS } from './tables.ts';
@@ -14,6 +15,7 @@ export const chatMessageSchema = syncedRecordSchema
     authorId: z.uuid().nullable().describe("Null after the message or its author's account was deleted"),
     text: z.string(),
     attachmentId: z.uuid().nullable(),
+    attachment: attachmentSummarySchema.nullable(),
     sentAt: z.iso.datetime(),
   })
   .meta({ id: 'ChatMessage' });

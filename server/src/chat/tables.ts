@@ -1,4 +1,5 @@
-import { index, integer, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, jsonb, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
+import type { AttachmentSummary } from '../attachments/schemas.ts';
 import { users } from '../auth/tables.ts';
 import { defineKeyedIndexes, defineSyncedIndexes, INSTANT, keyedColumns, syncedColumns } from '../sync/columns.ts';
 
@@ -13,7 +14,7 @@ export const chatMessages = pgTable(
     sequence: integer().notNull(),
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     text: text().notNull(),
-    attachmentId: uuid(),
+    attachment: jsonb().$type<AttachmentSummary>(),
     sentAt: timestamp(INSTANT).notNull(),
   },
   (table) => [...defineSyncedIndexes(table), unique().on(table.scopeId, table.sequence), index().on(table.authorId)],
@@ -44,7 +45,7 @@ export const chatReports = pgTable(
     messageId: uuid().notNull(),
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     text: text().notNull(),
-    attachmentId: uuid(),
+    attachment: jsonb().$type<AttachmentSummary>(),
     sentAt: timestamp(INSTANT).notNull(),
   },
   (table) => [unique().on(table.reporterId, table.messageId), index().on(table.authorId)],

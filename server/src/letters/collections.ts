@@ -1,6 +1,6 @@
 import { defineCollection } from '../sync/collection.ts';
-import { letterReceiptSchema, letterSchema, parentProfileSchema } from './schemas.ts';
-import { letterReceipts, letters, parentProfiles } from './tables.ts';
+import { letterReceiptSchema, letterSchema, parentProfileSchema, type LetterReceipt } from './schemas.ts';
+import { letterReceipts, letters, parentProfiles, type ReceiptTimes } from './tables.ts';
 
 export const letterCollection = defineCollection({
   name: 'letters',
@@ -17,11 +17,16 @@ export const letterCollection = defineCollection({
     return {
       ...row,
       classId: row.scopeId,
+      attachmentId: row.attachment?.id ?? null,
       sentAt: row.sentAt.toISOString(),
       remindedAt: remindedAt?.toISOString() ?? null,
     };
   },
 });
+
+export function formatReceiptTimes({ readAt, confirmedAt }: ReceiptTimes): Pick<LetterReceipt, keyof ReceiptTimes> {
+  return { readAt: readAt?.toISOString() ?? null, confirmedAt: confirmedAt?.toISOString() ?? null };
+}
 
 export const letterReceiptCollection = defineCollection({
   name: 'letterReceipts',
@@ -29,12 +34,8 @@ export const letterReceiptCollection = defineCollection({
   scopeTypes: ['class'],
   table: letterReceipts,
   schema: letterReceiptSchema,
-  toRecord(row, viewer) {
-    if (viewer.role !== 'admin' && viewer.userId !== row.parentUserId) {
-      return null;
-    }
-    return { ...row, readAt: row.readAt?.toISOString() ?? null, confirmedAt: row.confirmedAt?.toISOString() ?? null };
-  },
+  toRecord: (row, viewer) =>
+    viewer.role === 'admin' || viewer.userId === row.parentUserId ? { ...row, ...formatReceiptTimes(row) } : null,
 });
 
 export const parentProfileCollection = defineCollection({

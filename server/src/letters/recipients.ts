@@ -1,12 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 import { memberships } from '../classes/tables.ts';
 import type { Queryable } from '../database/database.ts';
-import { letterReceipts, type LetterRow } from './tables.ts';
+import { letterReceipts, type LetterRow, type ReceiptTimes } from './tables.ts';
 
-interface Recipient {
+interface Recipient extends ReceiptTimes {
   parentUserId: string;
-  readAt: Date | null;
-  confirmedAt: Date | null;
 }
 
 /** Returns every current parent of the letter's class, those who joined after `sentAt` included. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { attachmentSummarySchema } from '../attachments/schemas.ts';
 import { idSchema, textSchema } from '../http/schemas.ts';
 import { syncedRecordSchema } from '../sync/collection.ts';
 
@@ -9,6 +10,7 @@ export const letterSchema = syncedRecordSchema
     title: z.string(),
     body: z.string(),
     attachmentId: z.uuid().nullable(),
+    attachment: attachmentSummarySchema.nullable(),
     needsConfirm: z.boolean(),
     sentAt: z.iso.datetime(),
     remindedAt: z.iso.datetime().nullable().describe('Null for parents'),

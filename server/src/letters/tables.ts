@@ -1,4 +1,5 @@
-import { boolean, index, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, text, timestamp, unique, uuid } from 'drizzle-orm/pg-core';
+import type { AttachmentSummary } from '../attachments/schemas.ts';
 import { users } from '../auth/tables.ts';
 import { defineKeyedIndexes, defineSyncedIndexes, INSTANT, keyedColumns, syncedColumns } from '../sync/columns.ts';
 
@@ -10,7 +11,7 @@ export const letters = pgTable(
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     title: text().notNull(),
     body: text().notNull(),
-    attachmentId: uuid(),
+    attachment: jsonb().$type<AttachmentSummary>(),
     needsConfirm: boolean().notNull(),
     sentAt: timestamp(INSTANT).notNull(),
     /** When an admin last reminded the waiting parents. A change of this column triggers their notifications. */
@@ -47,3 +48,4 @@ export const parentProfiles = pgTable(
 
 export type LetterRow = typeof letters.$inferSelect;
 export type LetterReceiptRow = typeof letterReceipts.$inferSelect;
+export type ReceiptTimes = Pick<LetterReceiptRow, 'readAt' | 'confirmedAt'>;
