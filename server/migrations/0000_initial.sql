@@ -81,7 +81,7 @@ CREATE TABLE "chat_messages" (
 	"sequence" integer NOT NULL,
 	"author_id" uuid,
 	"text" text NOT NULL,
-	"attachment_id" uuid,
+	"attachment" jsonb,
 	"sent_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "chat_messages_scopeId_sequence_unique" UNIQUE("scope_id","sequence")
 );
@@ -112,7 +112,7 @@ CREATE TABLE "chat_reports" (
 	"message_id" uuid NOT NULL,
 	"author_id" uuid,
 	"text" text NOT NULL,
-	"attachment_id" uuid,
+	"attachment" jsonb,
 	"sent_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "chat_reports_reporterId_messageId_unique" UNIQUE("reporter_id","message_id")
 );
@@ -233,7 +233,7 @@ CREATE TABLE "letters" (
 	"author_id" uuid,
 	"title" text NOT NULL,
 	"body" text NOT NULL,
-	"attachment_id" uuid,
+	"attachment" jsonb,
 	"needs_confirm" boolean NOT NULL,
 	"sent_at" timestamp (3) with time zone NOT NULL,
 	"reminded_at" timestamp (3) with time zone

@@ -1,0 +1,5 @@
+export interface InlineLinkProps {
+  text: string;
+  url: string;
+  onError: (error: unknown) => void;
+}
