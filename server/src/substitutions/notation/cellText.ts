@@ -1,0 +1,15 @@
+const MAX_CELL_LENGTH = 500;
+
+/** Shortens `text` without leaving an unpaired surrogate, which PostgreSQL cannot store. */
+export function truncateText(text: string, maxLength: number): string {
+  return text
+    .slice(0, maxLength)
+    .replace(/\p{Surrogate}/gu, '')
+    .trim();
+}
+
+/** Reduces a cell to one line of bounded length, without control or zero-width characters. */
+export function normalizeCell(text: string): string {
+  const line = text.replace(/\p{Cf}/gu, '').replace(/[\s\p{Cc}]+/gu, ' ');
+  return truncateText(line.normalize(), MAX_CELL_LENGTH);
+}

@@ -1,0 +1,119 @@
+import { parsePlanDate, parseWeekdayDate } from '../notation/dates.ts';
+import { parseValueChange } from '../notation/valueChanges.ts';
+import { PlanError } from '../planError.ts';
+import { findHeader, identifyColumn, mapCells, type Column, type RowCells } from './columns.ts';
+import type { PlanRow } from './types.ts';
+
+/** A type where a subject, a substitute or a note belongs. DaVinci marks one with an asterisk. */
+const CANCELLATION_WORD = /^(entfall|entfällt|ausfall|fällt aus|frei)[.!]?$/i;
+const CHECKED = /^(x|ja|wahr|true|1)$/i;
+
+export interface TableRow {
+  cells: string[];
+  /** The class in the heading above the row. A class column takes precedence. */
+  headingClassList?: string;
+  /** The plain date in the heading above the row. A date column takes precedence. */
+  headingDate?: string;
+}
+
+interface TableOptions {
+  referenceDate: string;
+  /** The columns whose blank cells repeat the row above. */
+  inheritedColumns?: Column[];
+}
+
+type MappedRow = Omit<TableRow, 'cells'> & RowCells;
+
+/** For a column that holds no change of its own but can be struck through with its row. */
+function readPlainCell(cell: string | undefined): string {
+  const { value, original } = parseValueChange(cell);
+  return value || original;
+}
+
+function readDate({ date, day, headingDate }: MappedRow, referenceDate: string): string | undefined {
+  if (date) {
+    return parsePlanDate(date, headingDate ?? referenceDate);
+  }
+  if (day) {
+    return parsePlanDate(day, headingDate ?? referenceDate) ?? headingDate ?? parseWeekdayDate(day, referenceDate);
+  }
+  return headingDate;
+}
+
+function buildPlanRow(row: MappedRow, referenceDate: string): PlanRow {
+  const subjectCell = row.newSubject ?? row.subject ?? '';
+  const teacherCell = row.newTeacher ?? row.teacher ?? '';
+  const note = (row.note ?? '').replace(/^!|→$/g, '');
+  const hasTypeAsTeacher = teacherCell.startsWith('*') || CANCELLATION_WORD.test(teacherCell);
+  const isMarkedCancelled =
+    CHECKED.test(readPlainCell(row.cancellation)) || (!row.type && CANCELLATION_WORD.test(note));
+  const type = hasTypeAsTeacher ? teacherCell : row.type;
+  return {
+    classList: readPlainCell(row.classList) || readPlainCell(row.originalClassList) || (row.headingClassList ?? ''),
+    date: readDate(row, referenceDate),
+    dateText: row.date ?? row.day ?? '',
+    periodText: readPlainCell(row.period),
+    subject: parseValueChange(CANCELLATION_WORD.test(subjectCell) ? '---' : subjectCell, row.originalSubject),
+    teacher: parseValueChange(hasTypeAsTeacher ? '' : teacherCell, row.originalTeacher),
+    room: parseValueChange(row.newRoom ?? row.room, row.originalRoom),
+    note,
+    type: isMarkedCancelled ? 'Entfall' : type?.replace(/^[*!]|→$/g, ''),
+    course: readPlainCell(row.course),
+    movedFrom: readPlainCell(row.movedFrom),
+    movedTo: readPlainCell(row.movedTo),
+  };
+}
+
+/** Untis wraps long notes and class lists onto further rows, and splits a word that is wider than its column. */
+function appendContinuation(row: MappedRow, continuation: RowCells, isWordSplit: boolean): void {
+  if (continuation.note) {
+    row.note = [row.note, continuation.note].filter(Boolean).join(isWordSplit ? '' : ' ');
+  }
+  if (continuation.classList && row.classList?.endsWith(',')) {
+    row.classList += continuation.classList;
+  }
+}
+
+function mapBodyRows(rows: TableRow[], columns: (Column | undefined)[], inheritedColumns: Column[]): MappedRow[] {
+  const noteIndex = columns.indexOf('note');
+  const noteWidth = rows.reduce((width, { cells }) => Math.max(width, cells[noteIndex]?.length ?? 0), 0);
+  const inheritedCells: RowCells = {};
+  const mappedRows: MappedRow[] = [];
+  rows.forEach(({ cells, ...headings }, rowIndex) => {
+    const rowCells = mapCells(columns, cells);
+    const isRepeatedHeader = /^\D/.test(rowCells.period ?? '') && identifyColumn(rowCells.period ?? '') === 'period';
+    if (cells.length === 1 || isRepeatedHeader) {
+      return;
+    }
+    inheritedColumns.forEach((column) => (inheritedCells[column] = rowCells[column] ?? inheritedCells[column]));
+    const filledColumns = Object.keys(rowCells);
+    const previousRow = mappedRows.at(-1);
+    const isContinuation = filledColumns.every((column) => column === 'note' || column === 'classList');
+    if (isContinuation && previousRow) {
+      const previousNote = rows[rowIndex - 1]?.cells[noteIndex] ?? '';
+      const fillsColumn = previousNote.length === noteWidth && !previousNote.includes(' ');
+      appendContinuation(previousRow, rowCells, fillsColumn && /^\p{Ll}/u.test(rowCells.note ?? ''));
+    } else if (!isContinuation && filledColumns.length > 1) {
+      mappedRows.push({ ...headings, ...rowCells, ...inheritedCells });
+    }
+  });
+  return mappedRows;
+}
+
+/** Reads a table whose header names its columns, in any order. Returns undefined if it has no such header. */
+export function readPlanTable(rows: TableRow[], options: TableOptions): PlanRow[] | undefined {
+  const header = findHeader(rows.map(({ cells }) => cells));
+  if (!header) {
+    return undefined;
+  }
+  const { columns, bodyIndex } = header;
+  const mappedRows = mapBodyRows(rows.slice(bodyIndex), columns, options.inheritedColumns ?? []);
+  const hasClassColumn = columns.includes('classList') || columns.includes('originalClassList');
+  const hasDateColumn = columns.includes('date') || columns.includes('day');
+  const hasClasses = hasClassColumn || mappedRows.some((row) => row.headingClassList);
+  const hasDates = hasDateColumn || mappedRows.some((row) => row.headingDate);
+  if (mappedRows.length > 0 && !(hasClasses && hasDates)) {
+    throw new PlanError('plan_missing_column', `The plan has no column or heading ${hasClasses ? 'Datum' : 'Klasse'}`);
+  }
+  return mappedRows.map((row) => buildPlanRow(row, options.referenceDate));
+}
