@@ -415,6 +415,37 @@ CREATE TABLE "subjects" (
 	"sort_index" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "plan_settings" (
+	"id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"class_name" text NOT NULL,
+	"uploaded_at" timestamp (3) with time zone,
+	"skipped_values" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "plan_settings_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
+CREATE TABLE "substitution_feed_caches" (
+	"school_id" uuid PRIMARY KEY NOT NULL,
+	"pages" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "substitution_feeds" (
+	"id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"url" text NOT NULL,
+	"username" text,
+	"encrypted_password" text,
+	"format" text NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL,
+	"failure" text,
+	"retry_at" timestamp (3) with time zone,
+	CONSTRAINT "substitution_feeds_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
 CREATE TABLE "substitutions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"scope_id" uuid NOT NULL,
@@ -564,6 +595,9 @@ ALTER TABLE "linked_classes" ADD CONSTRAINT "linked_classes_scope_id_scopes_id_f
 ALTER TABLE "schools" ADD CONSTRAINT "schools_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subject_selections" ADD CONSTRAINT "subject_selections_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subjects" ADD CONSTRAINT "subjects_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_settings" ADD CONSTRAINT "plan_settings_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "substitution_feed_caches" ADD CONSTRAINT "substitution_feed_caches_school_id_scopes_id_fk" FOREIGN KEY ("school_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "substitution_feeds" ADD CONSTRAINT "substitution_feeds_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "substitutions" ADD CONSTRAINT "substitutions_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "substitutions" ADD CONSTRAINT "substitutions_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "substitutions" ADD CONSTRAINT "substitutions_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -626,6 +660,8 @@ CREATE INDEX "linked_classes_scope_id_revision_index" ON "linked_classes" USING 
 CREATE INDEX "schools_scope_id_revision_index" ON "schools" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "subject_selections_scope_id_revision_index" ON "subject_selections" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "subjects_scope_id_revision_index" ON "subjects" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "plan_settings_scope_id_revision_index" ON "plan_settings" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "substitution_feeds_scope_id_revision_index" ON "substitution_feeds" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "substitutions_scope_id_revision_index" ON "substitutions" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "substitutions_created_by_index" ON "substitutions" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "substitutions_updated_by_index" ON "substitutions" USING btree ("updated_by");--> statement-breakpoint

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature.ts';
+import { timetableImportRoutes } from './routes.ts';
 
-export const timetableImportFeature: Feature = {};
+export const timetableImportFeature: Feature = { routes: timetableImportRoutes };

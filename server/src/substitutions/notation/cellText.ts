@@ -1,4 +1,5 @@
 const MAX_CELL_LENGTH = 500;
+const MAX_NAME_LENGTH = 40;
 
 /** Shortens `text` without leaving an unpaired surrogate, which PostgreSQL cannot store. */
 export function truncateText(text: string, maxLength: number): string {
@@ -6,6 +7,10 @@ export function truncateText(text: string, maxLength: number): string {
     .slice(0, maxLength)
     .replace(/\p{Surrogate}/gu, '')
     .trim();
+}
+
+export function truncateName(name: string): string {
+  return truncateText(name, MAX_NAME_LENGTH);
 }
 
 /** Reduces a cell to one line of bounded length, without control or zero-width characters. */

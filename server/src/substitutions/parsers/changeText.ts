@@ -1,11 +1,9 @@
-import { truncateText } from '../notation/cellText.ts';
+import { truncateName, truncateText } from '../notation/cellText.ts';
 import { readCourse } from '../notation/classNames.ts';
 import { isChanged, type ValueChange } from '../notation/valueChanges.ts';
 import { MAX_NOTE_LENGTH } from '../schemas.ts';
 import type { SubstitutionKind } from '../tables.ts';
 import type { ChangeText, PlanRow } from './types.ts';
-
-const MAX_NAME_LENGTH = 40;
 
 const CANCELLATION_TYPE = /entf(a|ä|ae)ll|ausfall|f(ä|ae)llt aus|freis(etzung|tunde|\.)|\bfrei$/i;
 const MOVED_AWAY_TYPE = /^auf .* verschoben|^verlegt (nach|auf)/i;
@@ -65,10 +63,6 @@ function buildNote({ type = '', note, movedFrom = '', movedTo = '' }: PlanRow): 
 /** A blank cell leaves the original in place; a placeholder does not. */
 function getEffectiveValue({ value, original, isMarked }: ValueChange): string {
   return isMarked ? value : value || original;
-}
-
-export function truncateName(name: string): string {
-  return truncateText(name, MAX_NAME_LENGTH);
 }
 
 /** Decides the kind of `row`. A cancellation carries the original subject, other kinds the values that apply. */

@@ -58,6 +58,10 @@ function resolveColumn(column: Column | undefined, index: number, columns: Colum
   return column;
 }
 
+export function convertToOriginalColumn(column: Column | undefined): Column | undefined {
+  return VALUE_COLUMNS.find(({ plain }) => plain === column)?.original ?? column;
+}
+
 function identifyStackedColumns(headerRows: string[][]): Columns {
   const columnCount = Math.max(...headerRows.map((cells) => cells.length));
   return Array.from({ length: columnCount }, (_, index) =>

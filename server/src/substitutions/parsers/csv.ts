@@ -17,8 +17,7 @@ function buildTableRows(records: string[][], referenceDate: string): TableRow[] 
 
 export function parseCsv(records: string[][], referenceDate: string): ParsedRows | undefined {
   // A spreadsheet saves a merged date cell in its first row only.
-  const rows = readPlanTable(buildTableRows(records, referenceDate), {
-    referenceDate,
+  const rows = readPlanTable(buildTableRows(records, referenceDate), referenceDate, {
     inheritedColumns: ['date', 'day'],
   });
   if (!rows) {

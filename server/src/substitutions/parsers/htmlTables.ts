@@ -3,18 +3,16 @@ import type { Element } from 'domhandler';
 import { normalizeCell } from '../notation/cellText.ts';
 import { parsePlanDate } from '../notation/dates.ts';
 import { PlanError } from '../planError.ts';
-import type { Column } from './columns.ts';
-import { readPlanTable, type TableRow } from './planTable.ts';
+import { readPlanTable, type TableDialect, type TableRow } from './planTable.ts';
 import type { ParsedRows, PlanRow } from './types.ts';
 
 const STRUCK_TEXT = 's, strike, del';
 const MAX_COLUMN_SPAN = 30;
 
-interface PageLayout {
+interface PageLayout extends TableDialect {
   /** Selects the headings, each of which holds the date or the class of the tables that follow it. */
   headingSelector: string;
   tableSelector: string;
-  inheritedColumns?: Column[];
 }
 
 /** Rewrites markup that carries meaning as text: `<s>old</s>?new` becomes `old→new`. */
@@ -80,7 +78,7 @@ export function readHtmlTables($: CheerioAPI, layout: PageLayout, referenceDate:
   for (const element of $('body').find(`${layout.headingSelector}, ${layout.tableSelector}`)) {
     if (element.tagName === 'table') {
       const tableRows = readTableRows($, element, headings);
-      const rows = readPlanTable(tableRows, { referenceDate, inheritedColumns: layout.inheritedColumns });
+      const rows = readPlanTable(tableRows, referenceDate, layout);
       hasUnknownColumns ||= !rows && tableRows.some(({ cells }) => cells.length > 2);
       rowsByTable.push(rows ?? []);
     } else {

@@ -1,8 +1,9 @@
 import { load } from 'cheerio';
 import { decodeText } from '../../text/decodeText.ts';
+import { truncateName } from '../notation/cellText.ts';
 import { parsePeriods } from '../notation/periods.ts';
 import { PlanError } from '../planError.ts';
-import { buildChangeText, truncateName } from './changeText.ts';
+import { buildChangeText } from './changeText.ts';
 import { parseCsv } from './csv.ts';
 import { parseDaVinci } from './daVinci.ts';
 import { readDelimitedRecords } from './delimitedText.ts';
@@ -33,7 +34,7 @@ function buildPlan({ format, rows, headingDates, isPartial = false }: ParsedRows
     throw new PlanError('plan_unreadable_rows', `${message}, expected a date like 18.01.2027 or a period like 3-4`);
   }
   const dates = [...new Set([...headingDates, ...entries.map(({ date }) => date)])].sort();
-  return { format, dates, entries, skippedRows, isPartial };
+  return { format, dates, entries, skippedRows, hasDayHeadings: headingDates.length > 0, isPartial };
 }
 
 function parseHtmlPage(html: string, referenceDate: string): PlanPage {

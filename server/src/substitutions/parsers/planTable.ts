@@ -1,10 +1,17 @@
 import { parsePlanDate, parseWeekdayDate } from '../notation/dates.ts';
 import { parseValueChange } from '../notation/valueChanges.ts';
 import { PlanError } from '../planError.ts';
-import { findHeader, identifyColumn, mapCells, type Column, type RowCells } from './columns.ts';
+import {
+  convertToOriginalColumn,
+  findHeader,
+  identifyColumn,
+  mapCells,
+  type Column,
+  type RowCells,
+} from './columns.ts';
 import type { PlanRow } from './types.ts';
 
-/** A type where a subject, a substitute or a note belongs. DaVinci marks one with an asterisk. */
+/** Plans without a type column write this in place of the subject, the substitute or the note. */
 const CANCELLATION_WORD = /^(entfall|entfällt|ausfall|fällt aus|frei)[.!]?$/i;
 const CHECKED = /^(x|ja|wahr|true|1)$/i;
 
@@ -16,8 +23,9 @@ export interface TableRow {
   headingDate?: string;
 }
 
-interface TableOptions {
-  referenceDate: string;
+export interface TableDialect {
+  /** Fach, Lehrkraft and Raum are original values even without a column for their replacement. */
+  listsOriginals?: boolean;
   /** The columns whose blank cells repeat the row above. */
   inheritedColumns?: Column[];
 }
@@ -44,6 +52,7 @@ function buildPlanRow(row: MappedRow, referenceDate: string): PlanRow {
   const subjectCell = row.newSubject ?? row.subject ?? '';
   const teacherCell = row.newTeacher ?? row.teacher ?? '';
   const note = (row.note ?? '').replace(/^!|→$/g, '');
+  // DaVinci marks a type in the substitute column with an asterisk.
   const hasTypeAsTeacher = teacherCell.startsWith('*') || CANCELLATION_WORD.test(teacherCell);
   const isMarkedCancelled =
     CHECKED.test(readPlainCell(row.cancellation)) || (!row.type && CANCELLATION_WORD.test(note));
@@ -101,13 +110,13 @@ function mapBodyRows(rows: TableRow[], columns: (Column | undefined)[], inherite
 }
 
 /** Reads a table whose header names its columns, in any order. Returns undefined if it has no such header. */
-export function readPlanTable(rows: TableRow[], options: TableOptions): PlanRow[] | undefined {
+export function readPlanTable(rows: TableRow[], referenceDate: string, dialect: TableDialect): PlanRow[] | undefined {
   const header = findHeader(rows.map(({ cells }) => cells));
   if (!header) {
     return undefined;
   }
-  const { columns, bodyIndex } = header;
-  const mappedRows = mapBodyRows(rows.slice(bodyIndex), columns, options.inheritedColumns ?? []);
+  const columns = dialect.listsOriginals ? header.columns.map(convertToOriginalColumn) : header.columns;
+  const mappedRows = mapBodyRows(rows.slice(header.bodyIndex), columns, dialect.inheritedColumns ?? []);
   const hasClassColumn = columns.includes('classList') || columns.includes('originalClassList');
   const hasDateColumn = columns.includes('date') || columns.includes('day');
   const hasClasses = hasClassColumn || mappedRows.some((row) => row.headingClassList);
@@ -115,5 +124,5 @@ export function readPlanTable(rows: TableRow[], options: TableOptions): PlanRow[
   if (mappedRows.length > 0 && !(hasClasses && hasDates)) {
     throw new PlanError('plan_missing_column', `The plan has no column or heading ${hasClasses ? 'Datum' : 'Klasse'}`);
   }
-  return mappedRows.map((row) => buildPlanRow(row, options.referenceDate));
+  return mappedRows.map((row) => buildPlanRow(row, referenceDate));
 }

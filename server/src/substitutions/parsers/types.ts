@@ -67,6 +67,8 @@ export interface Plan {
   entries: PlanEntry[];
   /** Rows whose date or period, `value`, is unreadable. */
   skippedRows: { classList: string; value: string }[];
+  /** False for a plain list, which cannot tell a day without changes from a day that it does not cover. */
+  hasDayHeadings: boolean;
   isPartial: boolean;
 }
 
