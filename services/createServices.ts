@@ -5,6 +5,7 @@ import { systemClock } from './clock';
 import { credentialStorage } from './credentials/credentialStorage';
 import { createFacebookLogin } from './facebookLogin';
 import { fileService } from './files/fileService';
+import { createLocationService } from './location/locationService';
 import { createNetworkMonitor } from './network';
 import { createPushGateway } from './push/pushGateway';
 import type { ServerUrls } from './serverUrls';
@@ -29,6 +30,7 @@ export function createServices(serverUrls: ServerUrls): Services {
     files: fileService,
     pushGateway: createPushGateway(),
     facebookLogin: createFacebookLogin(serverUrls.appUrl),
+    location: createLocationService(systemClock),
     textSharing,
     signInShortcuts: [],
   };

@@ -3,6 +3,7 @@ import type { Clock } from './clock';
 import type { CredentialStorage } from './credentials/types';
 import type { FacebookLogin } from './facebookLogin';
 import type { FileService } from './files/types';
+import type { LocationService } from './location/types';
 import type { NetworkMonitor } from './network';
 import type { PushGateway } from './push/types';
 import type { ServerUrls } from './serverUrls';
@@ -34,6 +35,7 @@ export interface Services extends ServerUrls {
   pushGateway: PushGateway;
   /** Null hides Facebook sign-in. */
   facebookLogin: FacebookLogin | null;
+  location: LocationService;
   textSharing: TextSharing;
   signInShortcuts: SignInShortcut[];
 }

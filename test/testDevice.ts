@@ -85,6 +85,7 @@ export function createTestDevice({ role = 'admin', isSignedIn = true, now = NOW 
     files,
     pushGateway,
     facebookLogin: null,
+    location: { requestLocation: () => Promise.resolve({ status: 'denied' }) },
     textSharing: { copyText, shareText: (text) => copyText(text).then(() => 'presented') },
     signInShortcuts: [],
   };

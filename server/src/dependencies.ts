@@ -10,6 +10,7 @@ import type { PushGateway } from './notifications/pushGateway.ts';
 import type { OutboundClient } from './outbound/outboundClient.ts';
 import type { ChangeBus } from './sync/changeBus.ts';
 import type { Clock } from './time/clock.ts';
+import type { WeatherProvider } from './weather/weatherProvider.ts';
 
 /** Everything external. The production entry passes real adapters; the dev entry and tests pass fakes. */
 export interface Adapters {
@@ -20,6 +21,8 @@ export interface Adapters {
   pushGateway: PushGateway;
   /** Null when Facebook sign-in is not configured. */
   facebookClient: FacebookClient | null;
+  /** Absent when the operator has set no WEATHER_API_URL. */
+  weatherProvider?: WeatherProvider;
   /** Browser origins that may call the API. */
   corsOrigins: (string | RegExp)[];
 }
