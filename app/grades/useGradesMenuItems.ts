@@ -1,5 +1,24 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import { useTranslation } from 'react-i18next';
+import { useGradeReport } from '@/stores/grades';
 import type { MenuItem } from '../more/menuItem';
+import { useIsStudent } from '../navigation/conditions';
+import { useGradeFormat } from './useGradeFormat';
 
 export function useGradesMenuItems(): MenuItem[] {
-  return [];
+  const { t } = useTranslation();
+  const { formatAverage } = useGradeFormat();
+  const { overallAverage } = useGradeReport();
+  const item: MenuItem = {
+    group: 'mine',
+    screen: 'Grades',
+    icon: GraduationCap,
+    title: t('grades.title'),
+    subtitle:
+      overallAverage === undefined
+        ? t('grades.emptyTitle')
+        : t('grades.menuAverage', { average: formatAverage(overallAverage) }),
+    sidebarLabel: t('grades.title'),
+  };
+  return useIsStudent() ? [item] : [];
 }

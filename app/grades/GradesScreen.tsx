@@ -1,0 +1,43 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SearchActionBar } from '@/components/ui/SearchActionBar';
+import type { GradeFilter } from '@/domain/grades/report';
+import { useGrades } from '@/stores/grades';
+import { useSession } from '@/stores/session';
+import { ClassSwitcher } from '../classes/ClassSwitcher';
+import { GradeReportView } from './GradeReportView';
+
+export function GradesScreen({ route: { params = {} } }: StaticScreenProps<GradeFilter | undefined>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sync } = useSession();
+  const hasGrades = useGrades().length > 0;
+  const [query, setQuery] = useState('');
+  const addAction = { label: t('grades.add'), onPress: () => navigation.navigate('NewGrade') };
+  return (
+    <Screen
+      title={t('grades.title')}
+      caption={t('grades.privacy')}
+      headerAccessory={<ClassSwitcher />}
+      footer={<SearchActionBar query={query} onQueryChange={setQuery} addAction={addAction} />}
+    >
+      <ScrollContent onRefresh={sync.synchronize}>
+        {hasGrades ? (
+          <GradeReportView filter={params} query={query.trim()} />
+        ) : (
+          <EmptyState
+            icon={GraduationCap}
+            title={t('grades.emptyTitle')}
+            message={t('grades.emptyMessage')}
+            action={{ ...addAction, label: t('grades.addFirst') }}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

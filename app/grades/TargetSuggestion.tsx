@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/common/Row';
+import { Section } from '@/components/ui/Section';
+import { getReportFilter, type GradeReport, type SubjectResult } from '@/domain/grades/report';
+import { calculateRequiredGrade, suggestTarget } from '@/domain/grades/target';
+import { useGradeFormat } from './useGradeFormat';
+
+/** Answers "What do I need?" for the next better average, and opens the calculator. `result` must have grades. */
+export function TargetSuggestion({ report, result }: { report: GradeReport; result: SubjectResult }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatAverage, formatGrade, formatNumber } = useGradeFormat();
+  const { scale } = report;
+  const target = suggestTarget(result.grades, scale);
+  const { value, resultingAverage } = calculateRequiredGrade(result.grades, target, scale);
+  const grade = t(`grades.target.result.${scale}`, { count: value, grade: formatGrade({ value, scale }) });
+  return (
+    <Section title={t('grades.target.title')}>
+      <Row
+        icon={Flag}
+        title={t('grades.target.suggestion', { grade, subject: result.name })}
+        subtitle={t('grades.target.suggestionDetail', {
+          weight: formatNumber(target.weight),
+          average: formatAverage(resultingAverage),
+        })}
+        onPress={() => navigation.navigate('GradeTarget', { ...getReportFilter(report), subject: result.name })}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,65 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackBar } from '@/components/ui/ActionBar';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { pickChangedFields } from '@/domain/changedFields';
+import { useGradeWrites } from '@/stores/grades';
+import { useRecord } from '@/stores/records';
+import { useSession } from '@/stores/session';
+import { showUndoToast } from '../../shell/undoToast';
+import { useAsyncAction } from '../../shell/useAsyncAction';
+import { useOpenedRecord } from '../../sync/useOpenedRecord';
+import { useGradeFormat } from '../useGradeFormat';
+import { GradeForm, type GradeContent } from './GradeForm';
+
+export function EditGradeScreen({ route }: StaticScreenProps<{ gradeId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const { formatGrade, formatNumber } = useGradeFormat();
+  const { updateRecord, deleteRecord, restoreRecord } = useGradeWrites();
+  const restoreAction = useAsyncAction(restoreRecord);
+  const currentGrade = useRecord('grades', useSession().userId, route.params.gradeId);
+  const openedGrade = useOpenedRecord(currentGrade);
+
+  if (!openedGrade) {
+    const action =
+      currentGrade && !currentGrade.purged
+        ? { label: t('common.restore'), onPress: () => restoreAction.run(currentGrade) }
+        : undefined;
+    return (
+      <Screen footer={<BackBar />} isNarrow>
+        <EmptyState
+          icon={Trash2}
+          showsSubjects={false}
+          title={t('grades.deletedTitle')}
+          message={t('grades.deletedMessage')}
+          action={action}
+        />
+      </Screen>
+    );
+  }
+
+  const handleSave = async ({ scale, ...content }: GradeContent): Promise<void> => {
+    const changes = pickChangedFields(openedGrade, content);
+    if (Object.keys(changes).length > 0) {
+      await updateRecord(openedGrade, changes);
+    }
+  };
+
+  const handleDelete = async (): Promise<void> => {
+    await deleteRecord(openedGrade);
+    showUndoToast(t('grades.deleted'), () => restoreRecord(openedGrade));
+  };
+
+  const { subject, scale, weight, date, label } = openedGrade;
+  return (
+    <GradeForm
+      isNew={false}
+      defaultValues={{ subject, scale, date, label, value: formatGrade(openedGrade), weight: formatNumber(weight) }}
+      onSave={handleSave}
+      onDelete={handleDelete}
+    />
+  );
+}

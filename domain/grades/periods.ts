@@ -1,0 +1,38 @@
+const PERIOD_PARTS = ['year', 'first', 'second'] as const;
+
+/** A school year, 1 August to 31 July, or one of its halves. */
+export interface GradePeriod {
+  /** Identifies the period in a URL. */
+  key: string;
+  /** Such as 2026/27. */
+  schoolYear: string;
+  part: (typeof PERIOD_PARTS)[number];
+  startDate: string;
+  endDate: string;
+}
+
+function getStartYear(date: string): number {
+  const year = parseInt(date);
+  return date >= `${year}-08-01` ? year : year - 1;
+}
+
+function buildPeriod(startYear: number, part: GradePeriod['part']): GradePeriod {
+  const endYear = startYear + 1;
+  return {
+    key: `${startYear}-${part}`,
+    schoolYear: `${startYear}/${String(endYear).slice(2)}`,
+    part,
+    startDate: part === 'second' ? `${endYear}-02-01` : `${startYear}-08-01`,
+    endDate: part === 'first' ? `${endYear}-01-31` : `${endYear}-07-31`,
+  };
+}
+
+export function getSchoolYearPeriod(date: string): GradePeriod {
+  return buildPeriod(getStartYear(date), 'year');
+}
+
+/** Every school year that contains one of `dates`, newest first, each followed by its halves. */
+export function listPeriods(dates: readonly string[]): GradePeriod[] {
+  const startYears = [...new Set(dates.map(getStartYear))].sort((first, second) => second - first);
+  return startYears.flatMap((startYear) => PERIOD_PARTS.map((part) => buildPeriod(startYear, part)));
+}

@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import { buildGradeReport, type GradeFilter, type GradeReport } from '@/domain/grades/report';
+import type { GradeScale } from '@/domain/grades/scales';
+import type { Schemas } from '@/services/api/types';
+import { useActiveClass, useMemberships } from './classes';
+import { useQueuedWrites, type QueuedWrites } from './queuedWrites';
+import { useRecord, useRecords } from './records';
+import { useSession } from './session';
+import { useOwnSubjects } from './subjects';
+import { useToday } from './time';
+
+/** The grades of the active class, and those of classes in which the user is no longer a student. */
+export function useGrades(): Schemas['Grade'][] {
+  const activeClassId = useActiveClass().classId;
+  const grades = useRecords('grades', useSession().userId);
+  const memberships = useMemberships();
+  return useMemo(() => {
+    const otherClasses = memberships.filter(({ classId, role }) => classId !== activeClassId && role !== 'parent');
+    return grades.filter((grade) => !otherClasses.some(({ classId }) => classId === grade.classId));
+  }, [activeClassId, grades, memberships]);
+}
+
+/** The scale of new grades. */
+export function useGradeScale(): GradeScale {
+  const { userId } = useSession();
+  return useRecord('gradeSettings', userId, userId)?.scale ?? '1-6';
+}
+
+export function useSetGradeScale(): (scale: GradeScale) => Promise<void> {
+  const { sync, userId } = useSession();
+  return (scale) =>
+    sync.enqueueMutation({
+      kind: 'put',
+      collection: 'gradeSettings',
+      scopeId: userId,
+      recordId: userId,
+      path: '/me/grade-settings',
+      body: { scale },
+    });
+}
+
+export function useGradeReport({ period, scale }: GradeFilter = {}): GradeReport {
+  const grades = useGrades();
+  const subjects = useOwnSubjects();
+  const userScale = useGradeScale();
+  const today = useToday();
+  return useMemo(() => {
+    const subjectNames = subjects.map(({ name }) => name);
+    return buildGradeReport({ grades, subjectNames, userScale, today }, { period, scale });
+  }, [grades, period, scale, subjects, today, userScale]);
+}
+
+export function useGradeWrites(): QueuedWrites<Required<Schemas['NewGrade']>, Omit<Schemas['GradePatch'], 'version'>> {
+  return useQueuedWrites('grades');
+}
