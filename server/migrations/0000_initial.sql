@@ -65,6 +65,27 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_facebookId_unique" UNIQUE("facebook_id")
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_subscriptions" (
+	"user_id" uuid NOT NULL,
+	"class_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"encrypted_token" text NOT NULL,
+	CONSTRAINT "calendar_subscriptions_user_id_class_id_pk" PRIMARY KEY("user_id","class_id"),
+	CONSTRAINT "calendar_subscriptions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_imports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"class_id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"visibility" text NOT NULL,
+	"calendar_name" text NOT NULL,
+	"event_count" integer NOT NULL,
+	"undo_entries" jsonb NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "chat_hidden_users" (
 	"id" uuid NOT NULL,
 	"scope_id" uuid NOT NULL,
@@ -553,6 +574,11 @@ ALTER TABLE "task_attachments" ADD CONSTRAINT "task_attachments_owner_id_users_i
 ALTER TABLE "mail_tokens" ADD CONSTRAINT "mail_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_subscriptions" ADD CONSTRAINT "calendar_subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_subscriptions" ADD CONSTRAINT "calendar_subscriptions_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_imports" ADD CONSTRAINT "calendar_imports_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_imports" ADD CONSTRAINT "calendar_imports_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_imports" ADD CONSTRAINT "calendar_imports_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_hidden_users" ADD CONSTRAINT "chat_hidden_users_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -617,6 +643,10 @@ CREATE INDEX "task_attachments_owner_id_index" ON "task_attachments" USING btree
 CREATE INDEX "mail_tokens_user_id_index" ON "mail_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_scope_id_revision_index" ON "users" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "calendar_subscriptions_class_id_index" ON "calendar_subscriptions" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "calendar_imports_class_id_index" ON "calendar_imports" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "calendar_imports_scope_id_index" ON "calendar_imports" USING btree ("scope_id");--> statement-breakpoint
+CREATE INDEX "calendar_imports_created_by_index" ON "calendar_imports" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "chat_hidden_users_scope_id_revision_index" ON "chat_hidden_users" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "chat_messages_scope_id_revision_index" ON "chat_messages" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "chat_messages_author_id_index" ON "chat_messages" USING btree ("author_id");--> statement-breakpoint

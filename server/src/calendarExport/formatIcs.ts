@@ -1,0 +1,58 @@
+import { createHash } from 'node:crypto';
+import ical, { ICalEventTransparency, type ICalCalendarData, type ICalEventData } from 'ical-generator';
+import type { CalendarEntry } from './entries.ts';
+import type { ExportedCalendar } from './loadCalendar.ts';
+
+export const ICS_CONTENT_TYPE = 'text/calendar; charset=utf-8';
+
+const REFRESH_INTERVAL_SECONDS = 60 * 60;
+const FORBIDDEN_CHARACTER = /(?![\n\t])[\p{Control}\p{Noncharacter_Code_Point}]/gu;
+
+/** Removes the characters that iCalendar or XML cannot carry. One of them would make a client reject the calendar. */
+export function removeForbiddenCharacters(text: string): string {
+  return text.replace(FORBIDDEN_CHARACTER, '');
+}
+
+export function getEntryUid({ id }: CalendarEntry): string {
+  return `${id}@ranzen`;
+}
+
+export function calculateEtag(content: CalendarEntry | ExportedCalendar): string {
+  return `"${createHash('sha256').update(JSON.stringify(content)).digest('base64url')}"`;
+}
+
+/** Without a time zone, ical-generator writes instants in UTC and takes plain dates from their UTC fields. */
+function convertEntry(entry: CalendarEntry): ICalEventData {
+  return {
+    id: getEntryUid(entry),
+    sequence: entry.version - 1,
+    stamp: entry.updatedAt,
+    lastModified: entry.updatedAt,
+    allDay: entry.allDay,
+    start: new Date(entry.start),
+    end: new Date(entry.end),
+    summary: removeForbiddenCharacters(entry.title),
+    description: removeForbiddenCharacters(entry.description) || null,
+    location: removeForbiddenCharacters(entry.location) || null,
+    categories: [{ name: entry.category }],
+    transparency: entry.isBusy ? ICalEventTransparency.OPAQUE : ICalEventTransparency.TRANSPARENT,
+  };
+}
+
+function formatIcs(data: ICalCalendarData): string {
+  return `${ical({ ...data, prodId: { company: 'Ranzen', product: 'Ranzen' } })
+    .toString()
+    .trimEnd()}\r\n`;
+}
+
+export function formatEntry(entry: CalendarEntry): string {
+  return formatIcs({ events: [convertEntry(entry)] });
+}
+
+export function formatCalendar({ name, entries }: ExportedCalendar): string {
+  return formatIcs({
+    name: removeForbiddenCharacters(name).replace(/\s+/g, ' '),
+    ttl: REFRESH_INTERVAL_SECONDS,
+    events: entries.map(convertEntry),
+  });
+}

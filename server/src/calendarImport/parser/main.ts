@@ -1,0 +1,15 @@
+// The entry point of the child process that `parseCalendarFile` starts for one file.
+import { decodeText } from '../../text/decodeText.ts';
+import { parseIcs } from './parseIcs.ts';
+import { IcsError, type ParserRequest, type ParserResponse } from './types.ts';
+
+function handleRequest({ bytes, options }: ParserRequest): ParserResponse {
+  try {
+    return { calendar: parseIcs(decodeText(bytes), options) };
+  } catch (error) {
+    // node-ical throws plain errors for malformed input, and its types do not hold for such input.
+    return { failure: error instanceof IcsError ? error.code : 'invalid_ics' };
+  }
+}
+
+process.once('message', (request: ParserRequest) => process.send?.(handleRequest(request)));
