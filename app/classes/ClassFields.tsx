@@ -30,7 +30,9 @@ export function ClassFields({
 }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const yearOptions = [getSchoolYear(today), getSchoolYear(today, 1)].map((value) => ({ value, label: value }));
+  const initialYear = form.formState.defaultValues?.schoolYear ?? getSchoolYear(today);
+  const years = new Set([initialYear, getSchoolYear(today), getSchoolYear(today, 1)]);
+  const yearOptions = [...years].sort().map((value) => ({ value, label: value }));
   const stateOptions = FEDERAL_STATES.map((value) => ({ value, label: t(`classes.federalStates.${value}`) })).sort(
     (first, second) => first.label.localeCompare(second.label),
   );

@@ -13,7 +13,7 @@ export function useClassMenuItems(): MenuItem[] {
       group: 'class',
       screen: 'ShareInvite',
       icon: UserPlus,
-      title: t('classes.inviteTitle'),
+      title: t('classes.inviteTitle.member'),
       subtitle: t('classes.inviteSubtitle'),
     },
   ];

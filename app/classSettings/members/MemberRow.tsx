@@ -1,0 +1,33 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/common/Badge';
+import { Icon } from '@/components/common/Icon';
+import { RowFrame } from '@/components/common/Row';
+import { VStack } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { joinPhrases } from '@/locales/joinPhrases';
+import type { Schemas } from '@/services/api/types';
+import { useSession } from '@/stores/session';
+
+export function MemberRow({ member, onPress }: { member: Schemas['Member']; onPress?: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const isSelf = useSession().userId === member.id;
+  const subtitle = joinPhrases(
+    ...member.responsibilities.map((responsibility) => t(`classSettings.responsibilities.labels.${responsibility}`)),
+  );
+  return (
+    <RowFrame label={joinPhrases(member.displayName, subtitle, isSelf && t('common.you'))} onPress={onPress}>
+      <VStack gap="none" fills>
+        <Text weight="medium">{member.displayName}</Text>
+        {subtitle !== '' && (
+          <Text variant="secondary" tone="textMuted">
+            {subtitle}
+          </Text>
+        )}
+      </VStack>
+      {isSelf && <Badge label={t('common.you')} />}
+      {onPress && <Icon icon={ChevronRight} size={18} />}
+    </RowFrame>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '@/components/common/Sheet';
+import { joinPhrases } from '@/locales/joinPhrases';
+import { useDateFormat } from '@/locales/useDateFormat';
+import type { Schemas } from '@/services/api/types';
+import { useSession } from '@/stores/session';
+import { MemberActionRow } from './MemberActionRow';
+import { listMemberActions } from './memberActions';
+
+export function MemberSheet({ member, onClose }: { member: Schemas['Member']; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const formatDate = useDateFormat();
+  const isSelf = useSession().userId === member.id;
+  const description = joinPhrases(
+    t(`classes.roles.${member.role}`),
+    member.joinedAt && t('classSettings.joinedAt', { date: formatDate(member.joinedAt, 'shortDayWithYear') }),
+  );
+  return (
+    <Sheet title={member.displayName} description={description} onClose={onClose}>
+      {listMemberActions(member, isSelf).map((action) => (
+        <MemberActionRow key={action} member={member} action={action} onDone={onClose} />
+      ))}
+    </Sheet>
+  );
+}
