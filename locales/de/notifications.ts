@@ -11,7 +11,7 @@ export const notifications = {
     reminder: 'Meine Erinnerungen',
     letter: 'Elternbriefe',
     lessonChange: 'Vertretungen',
-    exam: 'Neue Prüfungen',
+    exam: 'Neue Arbeiten',
     homework: 'Neue Hausaufgaben',
     chat: 'Chat',
   },

@@ -1,3 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, gt } from 'drizzle-orm';
+import { getFirstRow } from '../../src/database/database.ts';
+import type { UserContext } from '../../src/dependencies.ts';
+import { events } from '../../src/events/tables.ts';
+import { getSchoolInstant } from '../../src/notifications/schoolTime.ts';
+import { pendingNotifications } from '../../src/notifications/tables.ts';
+import { fireRemindersSweep } from '../../src/reminders/firing.ts';
+import type { NewReminder } from '../../src/reminders/schemas.ts';
+import { createReminder } from '../../src/reminders/service.ts';
+import { tasks } from '../../src/tasks/tables.ts';
+import { addPlainDays, getSchoolDate } from '../../src/time/plainDate.ts';
 import type { DemoClass } from './demoClass.ts';
 
-export async function seedReminders(_demoClass: DemoClass): Promise<void> {}
+type DemoReminder = Pick<NewReminder, 'text'> & Partial<NewReminder>;
+
+async function addReminder(user: UserContext, date: string, time: string, reminder: DemoReminder): Promise<void> {
+  const fireAt = getSchoolInstant(date, time);
+  await createReminder(user, {
+    id: randomUUID(),
+    targetType: 'free',
+    repeat: 'none',
+    ...reminder,
+    fireAt: fireAt.toISOString(),
+  });
+  if (fireAt < user.clock.now()) {
+    await fireRemindersSweep.run({ ...user, clock: { now: () => fireAt } });
+  }
+}
+
+async function addTaskReminder(user: UserContext, classId: string, title: string, daysBefore = 1): Promise<void> {
+  const task = getFirstRow(
+    await user.db
+      .select()
+      .from(tasks)
+      .where(and(eq(tasks.classId, classId), eq(tasks.title, title))),
+  );
+  const repeat = daysBefore > 1 ? 'daily' : 'none';
+  await addReminder(user, addPlainDays(task.dueDate, -daysBefore), '18:00', {
+    targetType: 'task',
+    targetId: task.id,
+    text: title,
+    repeat,
+  });
+}
+
+async function addEventReminder(user: UserContext, { classId, today }: DemoClass): Promise<void> {
+  const upcomingEvents = await user.db
+    .select()
+    .from(events)
+    .where(and(eq(events.scopeId, classId), eq(events.deleted, false), gt(events.start, addPlainDays(today, 7))))
+    .orderBy(events.start)
+    .limit(1);
+  for (const { id, title, start } of upcomingEvents) {
+    const date = addPlainDays(getSchoolDate(new Date(start)), -1);
+    await addReminder(user, date, '19:00', { targetType: 'event', targetId: id, text: title });
+  }
+}
+
+export async function seedReminders(demoClass: DemoClass): Promise<void> {
+  const { classId, today, admin, member, parent } = demoClass;
+  for (const student of [admin, member]) {
+    await addReminder(student, addPlainDays(today, -2), '16:30', {
+      classId,
+      text: 'Bücher zur Stadtbibliothek bringen',
+    });
+    await addReminder(student, demoClass.getSchoolDay(4), '07:00', {
+      classId,
+      text: 'Sportzeug einpacken',
+      repeat: 'weekly',
+    });
+    await addTaskReminder(student, classId, 'S. 42, Nr. 3 bis 5');
+    await addTaskReminder(student, classId, 'Die ersten drei Strophen lernen');
+    await addTaskReminder(student, classId, 'Klimadiagramm von Kairo zeichnen');
+    await addTaskReminder(student, classId, 'Klassenarbeit: Brüche', 5);
+    await addEventReminder(student, demoClass);
+  }
+  await addEventReminder(parent, demoClass);
+  await addReminder(parent, demoClass.getSchoolDay(2), '07:15', { classId, text: 'Kopiergeld mitgeben' });
+
+  // The seeded exams, substitutions and letters are history, so they cause no notification or mail.
+  await admin.db.delete(pendingNotifications).where(eq(pendingNotifications.classId, classId));
+}

@@ -4,7 +4,7 @@ import type { Write } from '../sync/write.ts';
 import { notificationCollection } from './collections.ts';
 import type { NotificationRow } from './tables.ts';
 
-const MAX_LIFETIME_DAYS = 7;
+export const MAX_LIFETIME_DAYS = 7;
 
 export interface PushOptions extends Pick<
   NotificationRow,

@@ -4,6 +4,7 @@ import { idSchema } from '../http/schemas.ts';
 import { registerPushDevice } from './pushDevices.ts';
 import { pushPlatformSchema, settingsPatchSchema, settingsSchema } from './schemas.ts';
 import { updateSettings } from './settings.ts';
+import { sendTestNotification } from './testNotification.ts';
 
 export const notificationRoutes: Route[] = [
   defineRoute({
@@ -23,5 +24,13 @@ export const notificationRoutes: Route[] = [
     params: z.strictObject({ installationId: idSchema }),
     body: z.strictObject({ platform: pushPlatformSchema }),
     handle: ({ context, params, body }) => registerPushDevice(context, params.installationId, body.platform),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/me/test-notifications',
+    operationId: 'sendTestNotification',
+    summary: "Send a notification to the caller's own devices, also during quiet hours",
+    body: z.strictObject({ classId: idSchema }),
+    handle: ({ context, body }) => sendTestNotification(context, body.classId),
   }),
 ];

@@ -1,0 +1,63 @@
+import type { Locale } from '../auth/tables.ts';
+
+const en = {
+  datePattern: 'EEE d MMM',
+  today: 'today',
+  tomorrow: 'tomorrow',
+  onDate: (date: string) => `on ${date}`,
+  atTime: (day: string, time: string) => `${day} at ${time}`,
+  homework: (name: string, day: string) => `Homework: ${name} due ${day}`,
+  overdueHomework: (name: string, day: string) => `Homework: ${name} was due ${day}`,
+  exam: (name: string, day: string) => `Exam: ${name} ${day}`,
+  event: (title: string, day: string) => `Event: ${title} ${day}`,
+  reminder: (text: string) => `Reminder: ${text}`,
+  letter: (title: string) => `Parent letter: ${title}`,
+  unconfirmedLetter: (title: string) => `Please confirm the parent letter: ${title}`,
+  unreadLetter: (title: string) => `Please read the parent letter: ${title}`,
+  chatMessage: (authorName: string, text: string) => `Chat, ${authorName}: ${text}`,
+  chatFile: 'sent a file',
+  furtherItems: (text: string, count: number) => `${text} (+${count} more)`,
+  lessonChanges: (date: string, changes: string) => `Timetable for ${date}: ${changes}`,
+  periods: (periods: number[]) => `${periods.length === 1 ? 'period' : 'periods'} ${periods.join(', ')}`,
+  lesson: 'Lesson',
+  cancelledLesson: (subject: string) => `${subject} cancelled`,
+  replacedLesson: (subject: string, replacement: string) => `${replacement} instead of ${subject}`,
+  movedLesson: (subject: string) => `${subject} moved`,
+  roomChange: (subject: string, room: string) => `${subject} in ${room || 'another room'}`,
+  teacherChange: (subject: string, teacher: string) => `${subject} with ${teacher || 'a substitute'}`,
+  withdrawnChange: (subject: string) => `change to ${subject} withdrawn`,
+  test: 'Test: notifications are working',
+};
+
+export type Phrases = typeof en;
+
+const de: Phrases = {
+  datePattern: 'EEE d. MMM',
+  today: 'heute',
+  tomorrow: 'morgen',
+  onDate: (date) => `am ${date}`,
+  atTime: (day, time) => `${day} um ${time} Uhr`,
+  homework: (name, day) => `Hausaufgabe: ${name}, ${day} fällig`,
+  overdueHomework: (name, day) => `Hausaufgabe: ${name}, war ${day} fällig`,
+  exam: (name, day) => `Arbeit: ${name}, ${day}`,
+  event: (title, day) => `Termin: ${title}, ${day}`,
+  reminder: (text) => `Erinnerung: ${text}`,
+  letter: (title) => `Elternbrief: ${title}`,
+  unconfirmedLetter: (title) => `Bitte bestätigen Sie den Elternbrief: ${title}`,
+  unreadLetter: (title) => `Bitte lesen Sie den Elternbrief: ${title}`,
+  chatMessage: (authorName, text) => `Chat, ${authorName}: ${text}`,
+  chatFile: 'hat eine Datei gesendet',
+  furtherItems: (text, count) => `${text} (+${count} weitere)`,
+  lessonChanges: (date, changes) => `Stundenplan für ${date}: ${changes}`,
+  periods: (periods) => `${periods.join('., ')}. Stunde`,
+  lesson: 'Unterricht',
+  cancelledLesson: (subject) => `${subject} entfällt`,
+  replacedLesson: (subject, replacement) => `${replacement} statt ${subject}`,
+  movedLesson: (subject) => `${subject} verlegt`,
+  roomChange: (subject, room) => `${subject} in ${room || 'einem anderen Raum'}`,
+  teacherChange: (subject, teacher) => `${subject} bei ${teacher || 'einer Vertretung'}`,
+  withdrawnChange: (subject) => `Änderung bei ${subject} zurückgenommen`,
+  test: 'Test: Mitteilungen kommen an',
+};
+
+export const PHRASES: Record<Locale, Phrases> = { de, en };
