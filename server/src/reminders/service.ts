@@ -60,8 +60,9 @@ export function createReminder(userContext: UserContext, input: NewReminder): Pr
   const { userId } = userContext;
   const { id, targetType, targetId = null, text, fireAt, repeat } = input;
   requireText(input);
-  // Memberships are in the user's scope, so its lock also covers the access check.
-  return writeRecord(userContext, reminderCollection, [userId], async (write, access) => {
+  // The class lock keeps a concurrent edit of the target from missing the new reminder.
+  const scopeIds = input.classId ? [input.classId, userId] : [userId];
+  return writeRecord(userContext, reminderCollection, scopeIds, async (write, access) => {
     await requireCapacity(write, userId);
     const reminder = { id, targetType, targetId, text, classId: await resolveClassId(write, access, input) };
     const context = await loadReminderContext(write.tx, access, reminder);
