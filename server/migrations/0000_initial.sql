@@ -364,6 +364,33 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "reminders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"purged" boolean DEFAULT false NOT NULL,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_by" uuid,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"class_id" uuid,
+	"target_type" text NOT NULL,
+	"target_id" uuid,
+	"target_start" text,
+	"text" text NOT NULL,
+	"first_fire_at" timestamp (3) with time zone NOT NULL,
+	"fire_at" timestamp (3) with time zone NOT NULL,
+	"repeat" text NOT NULL,
+	"state" text NOT NULL,
+	"cancel_reason" text,
+	"last_sent_at" timestamp (3) with time zone,
+	"notification_text" text NOT NULL,
+	"later_occurrences" jsonb NOT NULL,
+	"claimed_until" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "school_free_days" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"scope_id" uuid NOT NULL,
@@ -615,6 +642,9 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_scope_id_scopes_id_fk"
 ALTER TABLE "pending_notifications" ADD CONSTRAINT "pending_notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "school_free_days" ADD CONSTRAINT "school_free_days_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "week_rotations" ADD CONSTRAINT "week_rotations_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "linked_classes" ADD CONSTRAINT "linked_classes_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -684,6 +714,12 @@ CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("ta
 CREATE INDEX "pending_notifications_deliver_at_index" ON "pending_notifications" USING btree ("deliver_at");--> statement-breakpoint
 CREATE INDEX "pending_notifications_user_id_index" ON "pending_notifications" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_devices_user_id_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "reminders_scope_id_revision_index" ON "reminders" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "reminders_created_by_index" ON "reminders" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "reminders_updated_by_index" ON "reminders" USING btree ("updated_by");--> statement-breakpoint
+CREATE INDEX "reminders_target_id_index" ON "reminders" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "reminders_class_id_index" ON "reminders" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "reminders_fire_at_index" ON "reminders" USING btree ("fire_at") WHERE state = 'scheduled' and not deleted;--> statement-breakpoint
 CREATE INDEX "school_free_days_scope_id_revision_index" ON "school_free_days" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "week_rotations_scope_id_revision_index" ON "week_rotations" USING btree ("scope_id","revision");--> statement-breakpoint
 CREATE INDEX "linked_classes_scope_id_revision_index" ON "linked_classes" USING btree ("scope_id","revision");--> statement-breakpoint
