@@ -2,11 +2,12 @@ import { z } from 'zod';
 import { defineRoute, type Route } from '../http/route.ts';
 import { idParamsSchema, idSchema } from '../http/schemas.ts';
 import { nextcloudPathSchema } from '../nextcloud/schemas.ts';
+import { getReadableAttachment } from './access.ts';
 import { discardUpload } from './cleanup.ts';
 import { sendContent, sendThumbnail } from './download.ts';
 import { THUMBNAIL_MIME } from './images.ts';
 import { requireAllowedSize } from './limits.ts';
-import { attachmentSchema, taskAttachmentSchema, uploadQuerySchema } from './schemas.ts';
+import { attachmentSchema, attachmentSummarySchema, taskAttachmentSchema, uploadQuerySchema } from './schemas.ts';
 import { attachToTask, deleteTaskAttachment } from './taskAttachments.ts';
 import { referenceNextcloudFile, uploadAttachment } from './upload.ts';
 
@@ -34,6 +35,16 @@ export const attachmentRoutes: Route[] = [
     response: attachmentSchema,
     status: 201,
     handle: ({ context, body }) => referenceNextcloudFile(context, body.classId, body.path),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/attachments/{id}',
+    operationId: 'getAttachment',
+    summary: 'Get the name, type and size of an attachment',
+    params: idParamsSchema,
+    response: attachmentSummarySchema,
+    handle: async ({ context, params }) =>
+      attachmentSummarySchema.parse(await getReadableAttachment(context, params.id)),
   }),
   defineRoute({
     method: 'delete',

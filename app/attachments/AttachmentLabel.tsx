@@ -1,0 +1,45 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { joinPhrases } from '@/locales/joinPhrases';
+import type { Schemas } from '@/services/api/types';
+import { Thumbnail } from './Thumbnail';
+import { useFileSizeFormat } from './useFileSizeFormat';
+
+const THUMBNAIL_SIZE = 40;
+
+export function FileName({ name }: { name: string }): ReactElement {
+  return (
+    <Text weight="medium" numberOfLines={2}>
+      {name}
+    </Text>
+  );
+}
+
+/** The icon, name and size of a file, as the content of a row. */
+export function AttachmentLabel({ attachment }: { attachment: Schemas['AttachmentSummary'] }): ReactElement {
+  const { t } = useTranslation();
+  const formatFileSize = useFileSizeFormat();
+  const { id, name, sizeBytes, storage, image } = attachment;
+  return (
+    <>
+      {image ? (
+        <Thumbnail attachmentId={id} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
+      ) : (
+        <Icon icon={FileText} size={24} />
+      )}
+      <View style={styles.text}>
+        <FileName name={name} />
+        <Text variant="secondary" tone="textMuted">
+          {joinPhrases(formatFileSize(sizeBytes), storage === 'nextcloud' && t('nextcloud.title'))}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+// Unlike `flex: 1`, this keeps its width inside a parent that shrinks to its content, such as a chat bubble.
+const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1 } });

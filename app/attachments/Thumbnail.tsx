@@ -1,0 +1,35 @@
+import ImageIcon from 'lucide-react-native/icons/image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/common/Icon';
+import { RADIUS } from '@/constants/layout';
+import { createThemedStyles } from '@/stores/theme';
+import { AttachmentImage } from './AttachmentImage';
+
+interface ThumbnailProps {
+  attachmentId: string;
+  width: number;
+  height: number;
+}
+
+/** Shows an icon until the image covers it. */
+export function Thumbnail({ attachmentId, width, height }: ThumbnailProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.frame, { width, height }]}>
+      <Icon icon={ImageIcon} tone="textMuted" />
+      <AttachmentImage attachmentId={attachmentId} variant="thumbnail" style={StyleSheet.absoluteFill} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((theme) => ({
+  frame: {
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: theme.divider,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+  },
+}));
