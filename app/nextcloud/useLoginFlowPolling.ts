@@ -26,7 +26,7 @@ export function useLoginFlowPolling(): string | undefined {
     const scheduleNextPoll = (): void => setPollCount(pollCount + 1);
 
     async function pollOnce(): Promise<void> {
-      const { link } = await unwrapData(api.POST('/nextcloud/login-flow/poll', slowRequestOptions));
+      const { link } = await unwrapData(api.POST('/nextcloud/login-flow/poll', { ...slowRequestOptions }));
       if (link) {
         await sync.cacheResponse('nextcloudLinks', Promise.resolve(link));
       } else {
