@@ -1,1 +1,8 @@
-export const notificationsScreens = {};
+import { useHasActiveClass, useIsSignedIn } from '../navigation/conditions';
+import { ClassChangeScreen } from './ClassChangeScreen';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+
+export const notificationsScreens = {
+  NotificationSettings: { screen: NotificationSettingsScreen, if: useHasActiveClass, linking: 'notifications' },
+  ClassChange: { screen: ClassChangeScreen, if: useIsSignedIn, linking: 'open/:classId/:targetType' },
+};

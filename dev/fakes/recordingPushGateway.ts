@@ -27,6 +27,7 @@ export class RecordingPushGateway implements PushGateway {
   readonly scheduler: NotificationScheduler = {
     listScheduled: () => Promise.resolve([...this.scheduledNotifications]),
     schedule: (notification) => {
+      this.removeScheduled(notification.deduplicationKey);
       this.scheduledNotifications.push(notification);
       const delayMs = Date.parse(notification.fireAt) - this.clock.now().getTime();
       this.clock.startTimer(() => this.fireScheduled(notification), delayMs);

@@ -16,6 +16,7 @@ export type ScheduledNotification = DeviceNotification & { fireAt: string };
 export interface NotificationScheduler {
   /** The notifications that have not been shown yet. */
   listScheduled(): Promise<ScheduledNotification[]>;
+  /** Replaces a pending notification of the same `deduplicationKey`. */
   schedule(notification: ScheduledNotification): Promise<void>;
   cancel(deduplicationKey: string): Promise<void>;
 }

@@ -1,0 +1,137 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { HStack } from '@/components/common/Stack';
+import { TextField } from '@/components/common/TextField';
+import { useGoBack } from '@/components/ui/BackButton';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Hint } from '@/components/ui/Hint';
+import { Section } from '@/components/ui/Section';
+import { MAX_REMINDER_TEXT_LENGTH } from '@/domain/reminders';
+import { suggestFireTimes } from '@/domain/reminderTimes';
+import { useReminderTarget } from '@/stores/reminders';
+import { useServices } from '@/stores/services';
+import { useNow } from '@/stores/time';
+import { useDiscardGuard } from '../../shell/useDiscardGuard';
+import { useFormSubmission } from '../../shell/useFormSubmission';
+import type { ReminderInput } from '../useReminderActions';
+import { FireTimeFields } from './FireTimeFields';
+import type { ReminderFormValues } from './reminderFormValues';
+import { TargetField } from './TargetField';
+import { TargetRow } from './TargetRow';
+
+const TARGET_TYPES = ['free', 'task', 'event'] as const;
+const REPEATS = ['none', 'daily', 'weekly'] as const;
+
+interface ReminderFormProps {
+  classId: string | null;
+  isNew: boolean;
+  defaultValues: ReminderFormValues;
+  secondaryAction?: ReactNode;
+  onSave: (input: ReminderInput) => Promise<void>;
+}
+
+export function ReminderForm({
+  classId,
+  isNew,
+  defaultValues,
+  secondaryAction,
+  onSave,
+}: ReminderFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const now = useNow();
+  const goBack = useGoBack();
+  const form = useForm({ defaultValues });
+  const { control, formState } = form;
+  const [targetType, targetId, chosenFireAt, repeat] = useWatch({
+    control,
+    name: ['targetType', 'targetId', 'fireAt', 'repeat'],
+  });
+  const reference = { classId, targetType, targetId };
+  const target = useReminderTarget(reference);
+  const suggestions = suggestFireTimes(target, now);
+  const fireAt = chosenFireAt ?? suggestions[0]?.fireAt ?? now.toISOString();
+  const canChooseTarget = isNew && defaultValues.targetId === null;
+
+  const markSaved = useDiscardGuard(formState.isDirty);
+  const submission = useFormSubmission(form, async ({ text }) => {
+    if (new Date(fireAt) <= clock.now()) {
+      form.setError('fireAt', { message: t('reminders.pastTime') });
+      return;
+    }
+    await onSave({ ...reference, text: target?.title ?? text.trim(), fireAt, repeat });
+    markSaved();
+    goBack();
+  });
+
+  function handleTargetTypeChange(value: ReminderFormValues['targetType']): void {
+    form.setValue('targetType', value);
+    form.setValue('targetId', null);
+    form.clearErrors();
+  }
+
+  function handleFireAtChange(value: string): void {
+    form.setValue('fireAt', value, { shouldDirty: true });
+    form.clearErrors('fireAt');
+  }
+
+  return (
+    <FormScreen
+      title={t(isNew ? 'reminders.newTitle' : 'reminders.reminder')}
+      caption={t('reminders.privateCaption')}
+      submitLabel={t('common.save')}
+      secondaryAction={secondaryAction}
+      {...submission}
+    >
+      {canChooseTarget && (
+        <HStack>
+          <SegmentedControl
+            label={t('reminders.about')}
+            options={TARGET_TYPES.map((value) => ({ value, label: t(`reminders.targetTypes.${value}`) }))}
+            value={targetType}
+            onChange={handleTargetTypeChange}
+          />
+        </HStack>
+      )}
+      {targetType === 'free' && (
+        <TextField
+          control={control}
+          name="text"
+          variant="headline"
+          label={t('reminders.about')}
+          placeholder={t('reminders.textPlaceholder')}
+          requiredMessage={t('reminders.textRequired')}
+          maxLength={MAX_REMINDER_TEXT_LENGTH}
+          autoFocus={isNew}
+          returnKeyType="done"
+        />
+      )}
+      {targetType !== 'free' && canChooseTarget && (
+        <TargetField key={targetType} control={control} targetType={targetType} />
+      )}
+      {targetType !== 'free' && !canChooseTarget && (
+        <TargetRow reference={reference} fallbackTitle={defaultValues.text} opensTarget={!isNew} />
+      )}
+      <FireTimeFields
+        suggestions={suggestions}
+        value={fireAt}
+        errorMessage={formState.errors.fireAt?.message}
+        onChange={handleFireAtChange}
+      />
+      <Section title={t('reminders.repeat')}>
+        <HStack>
+          <SegmentedControl
+            label={t('reminders.repeat')}
+            options={REPEATS.map((value) => ({ value, label: t(`reminders.repeats.${value}`) }))}
+            value={repeat}
+            onChange={(value) => form.setValue('repeat', value, { shouldDirty: true })}
+            isCompact
+          />
+        </HStack>
+      </Section>
+      {target && <Hint text={t(`reminders.targetHints.${target.kind}`)} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,93 @@
+import { useMemo } from 'react';
+import { buildReminderTarget, type ReminderTarget } from '@/domain/reminders';
+import type { Schemas } from '@/services/api/types';
+import { useQueuedWrites, type QueuedWrites } from './queuedWrites';
+import { useSyncState } from './records';
+import { useSession } from './session';
+import { selectRecords, selectRecordsById } from './sync/selectors';
+import type { RecordsById, ScopesById } from './sync/types';
+
+type Reminder = Schemas['Reminder'];
+
+export type TargetReference = Pick<Reminder, 'classId' | 'targetType' | 'targetId'>;
+
+function selectTargetItem(
+  scopes: ScopesById,
+  userId: string,
+  { classId, targetType, targetId }: TargetReference,
+): Schemas['Task'] | Schemas['Event'] | undefined {
+  if (classId === null || targetId === null) {
+    return undefined;
+  }
+  const schoolId = selectRecordsById(scopes, 'classes', classId)[classId]?.schoolId ?? classId;
+  return [classId, userId, schoolId]
+    .map((scopeId) => selectRecordsById(scopes, targetType === 'task' ? 'tasks' : 'events', scopeId)[targetId])
+    .find((item) => item !== undefined);
+}
+
+function selectIsDone(scopes: ScopesById, userId: string, targetId: string | null): boolean {
+  return targetId !== null && selectRecordsById(scopes, 'taskStatuses', userId)[targetId]?.done === true;
+}
+
+/** Anticipates the server's cancellation, so that a task that was finished or deleted offline does not fire. */
+function applyTargetState(scopes: ScopesById, userId: string, reminder: Reminder): Reminder {
+  if (reminder.state !== 'scheduled') {
+    return reminder;
+  }
+  if (selectTargetItem(scopes, userId, reminder)?.deleted) {
+    return { ...reminder, state: 'cancelled', cancelReason: 'targetDeleted' };
+  }
+  return selectIsDone(scopes, userId, reminder.targetId)
+    ? { ...reminder, state: 'cancelled', cancelReason: 'targetDone' }
+    : reminder;
+}
+
+/** The user's reminders in all their classes. */
+export function selectReminders(scopes: ScopesById, userId: string): Reminder[] {
+  return selectRecords(scopes, 'reminders', userId).map((reminder) => applyTargetState(scopes, userId, reminder));
+}
+
+export function useReminders(): Reminder[] {
+  const { userId } = useSession();
+  const scopes = useSyncState((state) => state.scopes);
+  return useMemo(() => selectReminders(scopes, userId), [scopes, userId]);
+}
+
+/** Undefined for free text, and for an item that is deleted or not cached. */
+export function useReminderTarget(reference: TargetReference): ReminderTarget | undefined {
+  const { userId } = useSession();
+  const item = useSyncState((state) => selectTargetItem(state.scopes, userId, reference));
+  return item && !item.deleted ? buildReminderTarget(item) : undefined;
+}
+
+// Every task row asks on every store change, so the set is built once for each state of the collection.
+const targetIdsByCollection = new WeakMap<RecordsById<Reminder>, Set<string | null>>();
+
+function getScheduledTargetIds(remindersById: RecordsById<Reminder>): Set<string | null> {
+  let targetIds = targetIdsByCollection.get(remindersById);
+  if (!targetIds) {
+    const scheduledReminders = Object.values(remindersById).filter(
+      ({ deleted, state }) => !deleted && state === 'scheduled',
+    );
+    targetIds = new Set(scheduledReminders.map(({ targetId }) => targetId));
+    targetIdsByCollection.set(remindersById, targetIds);
+  }
+  return targetIds;
+}
+
+/** True while a reminder is scheduled for the task or event. */
+export function useHasReminder(targetId: string): boolean {
+  const { userId } = useSession();
+  return useSyncState(
+    ({ scopes }) =>
+      getScheduledTargetIds(selectRecordsById(scopes, 'reminders', userId)).has(targetId) &&
+      !selectIsDone(scopes, userId, targetId),
+  );
+}
+
+export function useReminderWrites(): QueuedWrites<
+  Required<Schemas['NewReminder']>,
+  Omit<Schemas['ReminderPatch'], 'version'>
+> {
+  return useQueuedWrites('reminders');
+}
