@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { HStack } from '@/components/common/Stack';
 import { TextField } from '@/components/common/TextField';
-import { useGoBack } from '@/components/ui/BackButton';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Hint } from '@/components/ui/Hint';
 import { Section } from '@/components/ui/Section';
@@ -13,8 +12,7 @@ import { suggestFireTimes } from '@/domain/reminderTimes';
 import { useReminderTarget } from '@/stores/reminders';
 import { useServices } from '@/stores/services';
 import { useNow } from '@/stores/time';
-import { useDiscardGuard } from '../../shell/useDiscardGuard';
-import { useFormSubmission } from '../../shell/useFormSubmission';
+import { useEditorSubmission } from '../../shell/useEditorSubmission';
 import type { ReminderInput } from '../useReminderActions';
 import { FireTimeFields } from './FireTimeFields';
 import type { ReminderFormValues } from './reminderFormValues';
@@ -42,9 +40,8 @@ export function ReminderForm({
   const { t } = useTranslation();
   const { clock } = useServices();
   const now = useNow();
-  const goBack = useGoBack();
   const form = useForm({ defaultValues });
-  const { control, formState } = form;
+  const { control } = form;
   const [targetType, targetId, chosenFireAt, repeat] = useWatch({
     control,
     name: ['targetType', 'targetId', 'fireAt', 'repeat'],
@@ -55,26 +52,22 @@ export function ReminderForm({
   const fireAt = chosenFireAt ?? suggestions[0]?.fireAt ?? now.toISOString();
   const canChooseTarget = isNew && defaultValues.targetId === null;
 
-  const markSaved = useDiscardGuard(formState.isDirty);
-  const submission = useFormSubmission(form, async ({ text }) => {
-    if (new Date(fireAt) <= clock.now()) {
-      form.setError('fireAt', { message: t('reminders.pastTime') });
-      return;
-    }
-    await onSave({ ...reference, text: target?.title ?? text.trim(), fireAt, repeat });
-    markSaved();
-    goBack();
+  const {
+    field: { onChange: handleFireAtChange },
+    fieldState: { error: fireAtError },
+  } = useController({
+    control,
+    name: 'fireAt',
+    rules: { validate: (value) => value === null || new Date(value) > clock.now() || t('reminders.pastTime') },
   });
+  const submission = useEditorSubmission(form, ({ text }) =>
+    onSave({ ...reference, text: target?.title ?? text.trim(), fireAt, repeat }),
+  );
 
   function handleTargetTypeChange(value: ReminderFormValues['targetType']): void {
     form.setValue('targetType', value);
     form.setValue('targetId', null);
     form.clearErrors();
-  }
-
-  function handleFireAtChange(value: string): void {
-    form.setValue('fireAt', value, { shouldDirty: true });
-    form.clearErrors('fireAt');
   }
 
   return (
@@ -117,7 +110,7 @@ export function ReminderForm({
       <FireTimeFields
         suggestions={suggestions}
         value={fireAt}
-        errorMessage={formState.errors.fireAt?.message}
+        errorMessage={fireAtError?.message}
         onChange={handleFireAtChange}
       />
       <Section title={t('reminders.repeat')}>
