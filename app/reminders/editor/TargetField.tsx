@@ -10,7 +10,8 @@ import { getSubjectStyle } from '@/components/ui/subjectStyle';
 import { buildReminderTarget, type ReminderTarget } from '@/domain/reminders';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
-import { useEvents } from '@/stores/events';
+import { useActiveClass } from '@/stores/classes';
+import { useRecords } from '@/stores/records';
 import { useSubjectsById } from '@/stores/subjects';
 import { useDoneLookup, useTasks } from '@/stores/tasks';
 import { useTheme } from '@/stores/theme';
@@ -29,7 +30,7 @@ function useUpcomingTargets(targetType: TargetFieldProps['targetType']): Reminde
   const today = useToday();
   const isTaskDone = useDoneLookup();
   const tasks = useTasks();
-  const events = useEvents();
+  const events = useRecords('events', useActiveClass().classId);
   const items = targetType === 'task' ? tasks : events;
   return useMemo(
     () =>
