@@ -1,1 +1,3 @@
-export const calendarTab = {};
+import { CalendarScreen } from './CalendarScreen';
+
+export const calendarTab = { Calendar: { screen: CalendarScreen, linking: 'calendar' } };

@@ -594,6 +594,26 @@ CREATE TABLE "timetable_slots" (
 	"end_time" text
 );
 --> statement-breakpoint
+CREATE TABLE "cached_forecasts" (
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"date" date NOT NULL,
+	"hours" jsonb NOT NULL,
+	"fetched_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "cached_forecasts_date_lat_lon_pk" PRIMARY KEY("date","lat","lon")
+);
+--> statement-breakpoint
+CREATE TABLE "home_locations" (
+	"id" uuid NOT NULL,
+	"scope_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	"town" text,
+	CONSTRAINT "home_locations_id_scope_id_pk" PRIMARY KEY("id","scope_id")
+);
+--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_attachments" ADD CONSTRAINT "task_attachments_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -664,6 +684,7 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_created_by_users_id_fk" FOREIGN KEY ("
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_updated_by_users_id_fk" FOREIGN KEY ("updated_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "period_schedules" ADD CONSTRAINT "period_schedules_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "timetable_slots" ADD CONSTRAINT "timetable_slots_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "home_locations" ADD CONSTRAINT "home_locations_scope_id_scopes_id_fk" FOREIGN KEY ("scope_id") REFERENCES "public"."scopes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attachments_owner_id_index" ON "attachments" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "attachments_scope_id_index" ON "attachments" USING btree ("scope_id");--> statement-breakpoint
 CREATE INDEX "attachments_target_id_index" ON "attachments" USING btree ("target_id");--> statement-breakpoint
@@ -737,4 +758,5 @@ CREATE INDEX "tasks_scope_id_revision_index" ON "tasks" USING btree ("scope_id",
 CREATE INDEX "tasks_created_by_index" ON "tasks" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "tasks_updated_by_index" ON "tasks" USING btree ("updated_by");--> statement-breakpoint
 CREATE INDEX "period_schedules_scope_id_revision_index" ON "period_schedules" USING btree ("scope_id","revision");--> statement-breakpoint
-CREATE INDEX "timetable_slots_scope_id_revision_index" ON "timetable_slots" USING btree ("scope_id","revision");
+CREATE INDEX "timetable_slots_scope_id_revision_index" ON "timetable_slots" USING btree ("scope_id","revision");--> statement-breakpoint
+CREATE INDEX "home_locations_scope_id_revision_index" ON "home_locations" USING btree ("scope_id","revision");

@@ -11,7 +11,7 @@ export const eventVisibilitySchema = z.enum(EVENT_VISIBILITIES);
 
 const locationSchema = textSchema.trim().max(MAX_EVENT_LOCATION_LENGTH);
 const descriptionSchema = textSchema.max(MAX_EVENT_DESCRIPTION_LENGTH);
-const dateOrInstantSchema = z.union([plainDateSchema, instantSchema]);
+export const dateOrInstantSchema = z.union([plainDateSchema, instantSchema]);
 
 const eventContentSchema = z.strictObject({
   title: textSchema.trim().min(1).max(MAX_EVENT_TITLE_LENGTH),

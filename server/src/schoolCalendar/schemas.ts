@@ -43,7 +43,8 @@ export const newSchoolFreeDaySchema = z
     startDate: plainDateSchema,
     endDate: plainDateSchema,
   })
-  .refine(({ startDate, endDate }) => startDate <= endDate, { path: ['endDate'], error: 'must not precede startDate' });
+  .refine(({ startDate, endDate }) => startDate <= endDate, { path: ['endDate'], error: 'must not precede startDate' })
+  .meta({ id: 'NewSchoolFreeDay' });
 
 export const weekRotationInputSchema = z.strictObject({
   mode: z.enum(ROTATION_MODES),

@@ -1,0 +1,93 @@
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { HStack, VStack } from '@/components/common/Stack';
+import { useIsSmallPhone, useIsWideLayout } from '@/components/common/useLayout';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { getPagedDate } from '@/domain/monthGrid';
+import { isPlainDate } from '@/domain/plainDate';
+import { useDateFormat } from '@/locales/useDateFormat';
+import { useSession } from '@/stores/session';
+import { useToday } from '@/stores/time';
+import { ClassSwitcher } from '../classes/ClassSwitcher';
+import { ResponsibilityNote } from '../classSettings/ResponsibilityNote';
+import { useHolidaySummary } from '../holidays/useHolidaySummary';
+import { CalendarControls } from './month/CalendarControls';
+import { DayAgenda } from './month/DayAgenda';
+import { HolidayDataNotice } from './month/HolidayDataNotice';
+import { Legend } from './month/Legend';
+import { MonthGrid } from './month/MonthGrid';
+import { SwipeToPage } from './month/SwipeToPage';
+import { UpcomingSection } from './month/UpcomingSection';
+
+// In a narrower window the cells beside the agenda have no room for titles.
+const SIDE_PANE_MIN_WINDOW_WIDTH = 1240;
+const SIDE_PANE_WIDTH = 300;
+
+/** `date` is the selected day, whose month is shown. Without it the selection follows today. */
+export function CalendarScreen({ route }: StaticScreenProps<{ date?: string } | undefined>): ReactElement {
+  const navigation = useNavigation();
+  const formatDate = useDateFormat();
+  const { sync } = useSession();
+  const today = useToday();
+  const holidaySummary = useHolidaySummary();
+  const isWide = useIsWideLayout();
+  const isSmallPhone = useIsSmallPhone();
+  const hasSidePane = useWindowDimensions().width >= SIDE_PANE_MIN_WINDOW_WIDTH;
+  const requestedDate = route.params?.date;
+  const selectedDate = isPlainDate(requestedDate) ? requestedDate : today;
+
+  const selectDate = useCallback(
+    (date?: string) => navigation.dispatch(CommonActions.setParams({ date })),
+    [navigation],
+  );
+  const handlePage = (monthOffset: number): void => selectDate(getPagedDate(selectedDate, monthOffset, today));
+
+  const controls = (
+    <CalendarControls selectedDate={selectedDate} onPage={handlePage} onShowToday={() => selectDate(undefined)} />
+  );
+  const grid = <MonthGrid selectedDate={selectedDate} onSelect={selectDate} />;
+  const agenda = (
+    <>
+      <DayAgenda date={selectedDate} />
+      <HolidayDataNotice date={selectedDate} />
+      <ResponsibilityNote responsibility="events" />
+      <UpcomingSection date={selectedDate} />
+    </>
+  );
+  return (
+    <Screen
+      title={formatDate(selectedDate, isSmallPhone ? 'shortMonthAndYear' : 'monthAndYear')}
+      caption={holidaySummary}
+      headerAccessory={
+        <>
+          {isWide && controls}
+          <ClassSwitcher />
+        </>
+      }
+      footer={!isWide && <ActionBar>{controls}</ActionBar>}
+    >
+      <HStack gap="xl" fills style={styles.panes}>
+        <VStack fills>
+          <ScrollContent onRefresh={sync.synchronize}>
+            {isWide ? grid : <SwipeToPage onPage={handlePage}>{grid}</SwipeToPage>}
+            <Legend />
+            {!hasSidePane && agenda}
+          </ScrollContent>
+        </VStack>
+        {hasSidePane && (
+          <View style={styles.sidePane}>
+            <ScrollContent>{agenda}</ScrollContent>
+          </View>
+        )}
+      </HStack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { alignItems: 'stretch' },
+  sidePane: { width: SIDE_PANE_WIDTH },
+});

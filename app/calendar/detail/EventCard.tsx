@@ -1,0 +1,57 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/common/Card';
+import { Divider } from '@/components/common/Divider';
+import { Icon } from '@/components/common/Icon';
+import { HStack, VStack } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { getEventDates } from '@/domain/events';
+import type { Schemas } from '@/services/api/types';
+import { useTheme } from '@/stores/theme';
+import { Countdown } from '../../tasks/Countdown';
+import { getEventStyle } from '../eventStyle';
+import { useEventAudience } from '../useEventAudience';
+import { useEventTimeFormat } from '../useEventTimeFormat';
+
+function DetailLine({ icon, text }: { icon: LucideIcon; text: string }): ReactElement {
+  return (
+    <HStack>
+      <Icon icon={icon} size={18} />
+      <Text selectable>{text}</Text>
+    </HStack>
+  );
+}
+
+export function EventCard({ event }: { event: Schemas['Event'] }): ReactElement {
+  const { formatPeriod } = useEventTimeFormat();
+  const { icon, color, fillColor } = getEventStyle(useTheme(), event.visibility);
+  const audience = useEventAudience(event);
+  return (
+    <Card style={{ borderColor: color, backgroundColor: fillColor }}>
+      <HStack gap="md">
+        <VStack gap="xs" fills>
+          <HStack>
+            <Icon icon={icon} color={color} size={18} />
+            <Text weight="medium" color={color}>
+              {audience}
+            </Text>
+          </HStack>
+          <Text variant="title" selectable>
+            {event.title}
+          </Text>
+        </VStack>
+        <Countdown date={getEventDates(event).startDate} color={color} isLarge />
+      </HStack>
+      <DetailLine icon={Clock} text={formatPeriod(event)} />
+      {event.location !== '' && <DetailLine icon={MapPin} text={event.location} />}
+      {event.description !== '' && (
+        <>
+          <Divider />
+          <Text selectable>{event.description}</Text>
+        </>
+      )}
+    </Card>
+  );
+}

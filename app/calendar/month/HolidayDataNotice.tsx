@@ -1,0 +1,19 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyRow } from '@/components/ui/EmptyRow';
+import { useSchoolCalendar } from '@/stores/schoolCalendar';
+
+/** Says so when the holidays around `date` are unknown, so that an unmarked day is not taken for a school day. */
+export function HolidayDataNotice({ date }: { date: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const { data: calendar, error, retry } = useSchoolCalendar();
+  if (!calendar && error) {
+    const action = { label: t('common.retry'), onPress: retry };
+    return <EmptyRow icon={CalendarOff} message={t('calendar.holidaysFailed')} action={action} />;
+  }
+  if (calendar && (date < calendar.startDate || date > calendar.endDate)) {
+    return <EmptyRow icon={CalendarOff} message={t('calendar.holidaysUnknown')} />;
+  }
+  return null;
+}

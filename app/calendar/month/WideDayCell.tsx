@@ -1,0 +1,82 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Marker } from '@/components/common/Marker';
+import { HStack } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { RADIUS, ROW_GAP, SPACING } from '@/constants/layout';
+import { parsePlainDate } from '@/domain/plainDate';
+import { createThemedStyles, useTheme } from '@/stores/theme';
+import { getHolidayColors } from '../../holidays/holidayStyle';
+import type { DayCellProps } from './DayCell';
+
+const MAX_LINE_COUNT = 3;
+const MIN_HEIGHT = 96;
+
+/** A day of the wide layout's month grid, with the titles of its entries. */
+export const WideDayCell = memo(function WideDayCell({
+  cell,
+  isSelected,
+  isToday,
+  onSelect,
+}: DayCellProps): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const styles = useStyles();
+  const { date, label, isMuted, entries, holidayBand } = cell;
+  const shownEntries = entries.length > MAX_LINE_COUNT ? entries.slice(0, MAX_LINE_COUNT - 1) : entries;
+  const hiddenCount = entries.length - shownEntries.length;
+  const otherDayTone = isMuted ? 'textMuted' : 'text';
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      aria-checked={isSelected}
+      onPress={() => onSelect(date)}
+      style={[styles.cell, !isMuted && styles.weekday, holidayBand && styles.holiday, isSelected && styles.selected]}
+    >
+      <HStack gap="xs">
+        <View style={[styles.number, isToday && styles.today]}>
+          <Text variant="secondary" weight={isMuted ? 'regular' : 'medium'} tone={isToday ? 'onPrimary' : otherDayTone}>
+            {parsePlainDate(date).getDate()}
+          </Text>
+        </View>
+        <Text variant="caption" color={getHolidayColors(theme).color} numberOfLines={1}>
+          {holidayBand?.name}
+        </Text>
+      </HStack>
+      {shownEntries.map(({ id, title, shape, color, fillColor }) => (
+        <HStack key={id} gap="xs" style={[styles.entry, { backgroundColor: fillColor }]}>
+          <Marker shape={shape} color={color} />
+          <Text variant="caption" numberOfLines={entries.length === 1 ? 2 : 1}>
+            {title}
+          </Text>
+        </HStack>
+      ))}
+      {hiddenCount > 0 && (
+        <Text variant="caption" tone="textMuted" style={styles.entry}>
+          {t('calendar.moreEntries', { count: hiddenCount })}
+        </Text>
+      )}
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles((theme) => ({
+  cell: {
+    flex: 1,
+    minHeight: MIN_HEIGHT,
+    gap: 2,
+    padding: 2,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.control,
+  },
+  weekday: { backgroundColor: theme.surface },
+  holiday: { backgroundColor: getHolidayColors(theme).fillColor },
+  selected: { borderColor: theme.primary },
+  number: { paddingHorizontal: ROW_GAP, paddingVertical: 2, borderRadius: RADIUS.control },
+  today: { backgroundColor: theme.primary },
+  entry: { paddingHorizontal: SPACING.xs, paddingVertical: 2, borderRadius: RADIUS.control - 2 },
+}));

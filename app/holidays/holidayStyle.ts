@@ -1,0 +1,19 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import { getPaletteColors, type PaletteColors } from '@/components/ui/subjectStyle';
+import type { Theme } from '@/constants/palettes';
+import type { HolidayEntry } from '@/domain/holidays';
+
+const GREEN_COLOR_INDEX = 3;
+
+export const HOLIDAY_ICONS: Record<HolidayEntry['kind'], LucideIcon> = {
+  school: TreePalm,
+  public: PartyPopper,
+  class: CalendarOff,
+};
+
+export function getHolidayColors(theme: Theme): PaletteColors {
+  return getPaletteColors(theme, GREEN_COLOR_INDEX);
+}
