@@ -16,3 +16,7 @@ export const MAX_GRADE_LABEL_LENGTH = 120;
 export const MAX_NOTE_TITLE_LENGTH = 120;
 export const MAX_NOTE_BODY_LENGTH = 20_000;
 export const MAX_ICS_FILE_BYTES = 5 * 1024 * 1024;
+export const MAX_SHORT_NAME_LENGTH = 10;
+export const MAX_TEACHER_LENGTH = 60;
+export const MAX_ROOM_LENGTH = 40;
+export const MAX_FEED_NAME_COUNT = 20;

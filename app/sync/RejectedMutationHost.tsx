@@ -4,6 +4,7 @@ import { useSyncState } from '@/stores/records';
 import { useSession } from '@/stores/session';
 import { isRejected, selectRecordsById } from '@/stores/sync/selectors';
 import type { Mutation } from '@/stores/sync/types';
+import { NoteConflictSheet } from '../notes/NoteConflictSheet';
 import { useAsyncAction } from '../shell/useAsyncAction';
 import { ConflictSheet } from './ConflictSheet';
 import { RejectionSheet } from './RejectionSheet';
@@ -18,7 +19,11 @@ function RejectedMutationSheet({ mutation, onClose }: { mutation: Mutation; onCl
   const reapplyAction = useAsyncAction(() => sync.reapplyMutation(mutation, currentRecord));
   const discardAction = useAsyncAction(() => sync.discardMutation(mutation.id));
 
-  if (mutation.rejectionCode === 'version_conflict' && currentRecord && describer) {
+  const isConflict = mutation.rejectionCode === 'version_conflict';
+  if (isConflict && mutation.collection === 'notes') {
+    return <NoteConflictSheet noteId={mutation.recordId} onClose={onClose} />;
+  }
+  if (isConflict && currentRecord && describer) {
     return (
       <ConflictSheet
         describer={describer}

@@ -1,4 +1,6 @@
 import type { CollectionName } from '@/services/api/types';
+import { useGradeDescriber } from '../grades/useGradeDescriber';
+import { useNoteDescriber } from '../notes/useNoteDescriber';
 import { useTaskDescriber } from '../tasks/useTaskDescriber';
 import type { RecordDescriber } from './recordDescriber';
 
@@ -6,5 +8,7 @@ import type { RecordDescriber } from './recordDescriber';
 export function useRecordDescribers(): Partial<Record<CollectionName, RecordDescriber>> {
   return {
     tasks: useTaskDescriber(),
+    grades: useGradeDescriber(),
+    notes: useNoteDescriber(),
   };
 }

@@ -7,6 +7,7 @@ import { ListDetailLayout } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ClassSwitcher } from '../classes/ClassSwitcher';
+import { ResponsibilityNote } from '../classSettings/ResponsibilityNote';
 import { DEFAULT_TASK_FILTER, type TaskFilter } from './list/taskFilter';
 import { TaskList } from './list/TaskList';
 import { TaskListControls } from './list/TaskListControls';
@@ -48,6 +49,7 @@ export function TasksScreen({ route }: StaticScreenProps<{ selected?: string } |
   return (
     <Screen title={t('shell.tabs.Tasks')} caption={summary} headerAccessory={<ClassSwitcher />}>
       <ListDetailLayout detail={detail}>
+        <ResponsibilityNote responsibility={filter.type === 'exam' ? 'exams' : 'homework'} />
         <TaskList
           filter={listFilter}
           selectedTaskId={selectedTaskId}

@@ -14,8 +14,8 @@ import { useMemberName } from '@/stores/classes';
 import { useSession } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import { useAsyncAction } from '../shell/useAsyncAction';
-import { useDeletedTasks } from '../tasks/useDeletedTasks';
 import type { DeletedItem } from './deletedItem';
+import { useDeletedItems } from './useDeletedItems';
 
 function DeletedItemRow({ item }: { item: DeletedItem }): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +49,7 @@ function DeletedItemRow({ item }: { item: DeletedItem }): ReactElement {
 export function RecentlyDeletedScreen(): ReactElement {
   const { t } = useTranslation();
   const { sync } = useSession();
-  const items = [...useDeletedTasks()].sort((first, second) => second.deletedAt.localeCompare(first.deletedAt));
+  const items = useDeletedItems();
   return (
     <Screen title={t('sync.recentlyDeleted')} caption={t('sync.recentlyDeletedCaption')} footer={<BackBar />} isNarrow>
       <SectionedList

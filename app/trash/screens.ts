@@ -1,6 +1,6 @@
-import { useIsStudent } from '../navigation/conditions';
+import { useHasActiveClass } from '../navigation/conditions';
 import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 
 export const trashScreens = {
-  RecentlyDeleted: { screen: RecentlyDeletedScreen, if: useIsStudent, linking: 'recently-deleted' },
+  RecentlyDeleted: { screen: RecentlyDeletedScreen, if: useHasActiveClass, linking: 'recently-deleted' },
 };

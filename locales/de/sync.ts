@@ -25,7 +25,7 @@ export const sync = {
   recentlyDeleted: 'Zuletzt gelöscht',
   recentlyDeletedCaption: 'Bleibt 30 Tage erhalten',
   recentlyDeletedEmptyTitle: 'Nichts gelöscht',
-  recentlyDeletedEmptyMessage: 'Was jemand aus deiner Klasse löscht, wartet hier 30 Tage. Alle können es zurückholen.',
+  recentlyDeletedEmptyMessage: 'Gelöschte Einträge warten hier 30 Tage und lassen sich zurückholen.',
   deletedBy: 'Gelöscht von {{name}}',
   deletedByYou: 'Von dir gelöscht',
   restored: '„{{title}}“ ist wieder da',

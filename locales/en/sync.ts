@@ -25,8 +25,7 @@ export const sync = {
   recentlyDeleted: 'Recently deleted',
   recentlyDeletedCaption: 'Kept for 30 days',
   recentlyDeletedEmptyTitle: 'Nothing deleted',
-  recentlyDeletedEmptyMessage:
-    'Whatever someone in your class deletes waits here for 30 days, and anyone can bring it back.',
+  recentlyDeletedEmptyMessage: 'Deleted entries wait here for 30 days, so that you can bring them back.',
   deletedBy: 'Deleted by {{name}}',
   deletedByYou: 'Deleted by you',
   restored: '“{{title}}” is back',

@@ -32,8 +32,7 @@ await migrateDatabase(config.DATABASE_URL);
 
 let clockOffsetMs = 0;
 const server = await startServer(config, {
-  ...createDevAdapters(),
-  clock: { now: () => new Date(Date.now() + clockOffsetMs) },
+  ...createDevAdapters({ now: () => new Date(Date.now() + clockOffsetMs) }),
   mailer: { sendMail: (mail) => Promise.resolve(void process.send?.({ type: 'mail', mail })) },
 });
 await server.startBackgroundWork();

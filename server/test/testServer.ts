@@ -72,8 +72,7 @@ export async function startTestServer(
   let now = new Date(INITIAL_TIME);
   const sentMails: Mail[] = [];
   const adapters: Adapters = {
-    ...createDevAdapters(),
-    clock: { now: () => now },
+    ...createDevAdapters({ now: () => now }),
     logger: createLogger('error'),
     mailer: { sendMail: (mail) => Promise.resolve(void sentMails.push(mail)) },
     ...adapterOverrides,
