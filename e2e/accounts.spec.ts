@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
-import { chooseOption, fillField, pressButton, signIn } from './support/pageActions';
+import { fillField, pressButton, signIn } from './support/pageActions';
 import { createTestClass, createTestUser } from './support/testData';
 
 async function signUp(page) {
@@ -31,8 +31,9 @@ test('acceptance check 1: a new user creates class 7b', async ({ openApp }) => {
   await pressButton(page, 'Create class');
   await fillField(page, 'Class', '7b');
   await fillField(page, 'School', 'Gymnasium am Stadtwald');
-  await pressButton(page, 'Federal state: Choose');
-  await chooseOption(page, 'Hesse');
+  await pressButton(page, 'Town: Search');
+  await page.getByRole('searchbox').fill('Koeln');
+  await pressButton(page, 'Köln, North Rhine-Westphalia');
   await pressButton(page, 'Create class');
 
   await expect(page.getByText('No exams coming up')).toBeVisible();

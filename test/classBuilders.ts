@@ -54,3 +54,7 @@ export function buildMember(overrides: Partial<Schemas['Member']> = {}): Schemas
     ...overrides,
   };
 }
+
+export function buildTown(overrides: Partial<Schemas['Town']> = {}): Schemas['Town'] {
+  return { name: 'Mainz', federalState: 'DE-RP', lat: 49.98, lon: 8.28, nearestCity: null, ...overrides };
+}

@@ -45,7 +45,7 @@ function ClassYear({
   );
 }
 
-export function NewSchoolYearScreen(): ReactElement {
+function NewSchoolYearForm(): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { startSchoolYear } = useClassRequests();
@@ -113,4 +113,9 @@ export function NewSchoolYearScreen(): ReactElement {
       </Section>
     </FormScreen>
   );
+}
+
+export function NewSchoolYearScreen(): ReactElement {
+  // A notification can change the active class while this screen is open.
+  return <NewSchoolYearForm key={useActiveClass().classId} />;
 }

@@ -1,13 +1,16 @@
 import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import School from 'lucide-react-native/icons/school';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/common/Icon';
-import { Row } from '@/components/common/Row';
+import { Row, RowFrame } from '@/components/common/Row';
 import { Spinner } from '@/components/common/Spinner';
 import { VStack } from '@/components/common/Stack';
+import { Text } from '@/components/common/Text';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useMemberships, useSchool, useUserClass } from '@/stores/classes';
+import { useParentSummary } from '@/stores/letters';
 
 interface ClassListProps {
   selectedClassId?: string;
@@ -18,18 +21,30 @@ function ClassRow({ classId, selectedClassId, onSelect }: ClassListProps & { cla
   const { t } = useTranslation();
   const userClass = useUserClass(classId);
   const school = useSchool(userClass?.schoolClass.schoolId ?? '');
+  const { childLabel, openLetterCount } = useParentSummary(classId);
   if (!userClass) {
     return <Row icon={School} title={t('common.loading')} trailing={<Spinner />} />;
   }
   const { schoolClass, role } = userClass;
+  const title = joinPhrases(childLabel, schoolClass.name);
+  const subtitle = joinPhrases(school?.name, schoolClass.schoolYear, t(`classes.roles.${role}`));
+  const letterSummary = openLetterCount > 0 && t('classes.openLetterCount', { count: openLetterCount });
   return (
-    <Row
-      icon={School}
-      title={schoolClass.name}
-      subtitle={joinPhrases(school?.name, schoolClass.schoolYear, t(`classes.roles.${role}`))}
-      trailing={classId === selectedClassId ? <Icon icon={Check} /> : undefined}
-      onPress={() => onSelect(classId)}
-    />
+    <RowFrame label={joinPhrases(`${title}, ${subtitle}`, letterSummary)} onPress={() => onSelect(classId)}>
+      <Icon icon={School} size={24} />
+      <VStack gap="none" fills>
+        <Text weight="medium">{title}</Text>
+        <Text variant="secondary" tone="textMuted">
+          {subtitle}
+        </Text>
+        {letterSummary && (
+          <Text variant="secondary" weight="medium" tone="warning">
+            {letterSummary}
+          </Text>
+        )}
+      </VStack>
+      <Icon icon={classId === selectedClassId ? Check : ChevronRight} size={20} />
+    </RowFrame>
   );
 }
 

@@ -1,5 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/common/Button';
 import { VStack } from '@/components/common/Stack';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/EmptyState';
@@ -8,7 +11,6 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useMemberships } from '@/stores/classes';
 import { useCurrentUser, useIsOnline, useSyncState } from '@/stores/records';
 import { useSession } from '@/stores/session';
-import { SignOutButton } from '../auth/SignOutButton';
 import { AddClassButtons } from './AddClassButtons';
 import { ClassList } from './ClassList';
 import { useOpenClass } from './useOpenClass';
@@ -35,6 +37,7 @@ function ClassPickerContent({ hasClasses }: { hasClasses: boolean }): ReactEleme
 
 export function ClassPickerScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { sync } = useSession();
   const user = useCurrentUser();
   const hasClasses = useMemberships().length > 0;
@@ -50,7 +53,14 @@ export function ClassPickerScreen(): ReactElement {
     <Screen
       title={t('classes.pickerTitle')}
       caption={user ? t('classes.greeting', { name: user.displayName }) : t('common.appName')}
-      headerAccessory={<SignOutButton hidesLabel />}
+      headerAccessory={
+        <IconButton
+          variant="outline"
+          icon={SlidersHorizontal}
+          label={t('shell.settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
       footer={footer}
       isNarrow
     >

@@ -8,7 +8,9 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
 import { ROW_GAP, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { joinPhrases } from '@/locales/joinPhrases';
 import { useActiveClass } from '@/stores/classes';
+import { useParentSummary } from '@/stores/letters';
 import { setPreferences } from '@/stores/preferences';
 import { useTheme } from '@/stores/theme';
 import { AddClassButtons } from './AddClassButtons';
@@ -21,6 +23,7 @@ export function ClassSwitcher({ tone = 'text' }: { tone?: 'text' | 'onSummaryCar
   const theme = useTheme();
   const { outline } = useSurfaceStyles();
   const { classId, schoolClass } = useActiveClass();
+  const name = joinPhrases(useParentSummary(classId).childLabel, schoolClass.name);
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
 
@@ -32,12 +35,12 @@ export function ClassSwitcher({ tone = 'text' }: { tone?: 'text' | 'onSummaryCar
   return (
     <>
       <Touchable
-        label={t('classes.switchClass', { name: schoolClass.name })}
+        label={t('classes.switchClass', { name })}
         onPress={() => setIsOpen(true)}
         style={[outline, styles.trigger, { borderColor: theme[tone] }]}
       >
-        <Text weight="medium" tone={tone} numberOfLines={1}>
-          {schoolClass.name}
+        <Text weight="medium" tone={tone} numberOfLines={1} ellipsizeMode="middle">
+          {name}
         </Text>
         <Icon icon={ChevronDown} size={16} tone={tone} />
       </Touchable>

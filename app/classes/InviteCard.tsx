@@ -8,25 +8,19 @@ import { Sheet } from '@/components/common/Sheet';
 import { HStack } from '@/components/common/Stack';
 import { buildInviteUrl, formatInviteCode } from '@/domain/inviteCode';
 import { useActiveClass } from '@/stores/classes';
-import type { InviteRole } from '@/stores/classRequests';
 import { useServices } from '@/stores/services';
 import { useTextSharing } from '../shell/useTextSharing';
 import { CodeCard } from './CodeCard';
 import { InviteQrCode } from './InviteQrCode';
 
-interface InviteCardProps {
-  headline: string;
-  code: string;
-  inviteRole?: InviteRole;
-}
-
 /** Shows a member or parent invite code of the active class, with share, QR code and copy. */
-export function InviteCard({ headline, code, inviteRole = 'member' }: InviteCardProps): ReactElement {
+export function InviteCard({ headline, code }: { headline: string; code: string }): ReactElement {
   const { t } = useTranslation();
   const { schoolClass } = useActiveClass();
   const { shareText, copyText } = useTextSharing();
   const [showsQrCode, setShowsQrCode] = useState(false);
   const url = buildInviteUrl(useServices().appUrl, code);
+  const inviteRole = code === schoolClass.parentInviteCode ? 'parent' : 'member';
   const message = t(`classes.inviteMessage.${inviteRole}`, {
     name: schoolClass.name,
     url,

@@ -53,7 +53,7 @@ export function ShareInviteScreen(): ReactElement {
       {code !== null && (
         <ScrollContent>
           {joiningClosed && <Banner icon={Lock} message={t('classes.joiningClosedNotice')} />}
-          <InviteCard headline={t(`classes.inviteHint.${inviteRole}`, { name })} code={code} inviteRole={inviteRole} />
+          <InviteCard headline={t(`classes.inviteHint.${inviteRole}`, { name })} code={code} />
           {isAdmin && <InviteControls inviteRole={inviteRole} />}
           <Section title={t('classes.qrCodeTitle')}>
             <InviteQrCode url={buildInviteUrl(appUrl, code)} />

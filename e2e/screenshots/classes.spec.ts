@@ -1,4 +1,4 @@
-import { chooseOption, fillField, pressButton } from '../support/pageActions';
+import { fillField, pressButton } from '../support/pageActions';
 import { expect, test } from '../support/screenshotFixtures';
 import { createTestClass, createTestUser } from '../support/testData';
 
@@ -9,8 +9,11 @@ test('a new class', async ({ server, openApp, captureScreen, t }) => {
   await pressButton(page, t('classes.create'));
   await fillField(page, t('classes.name'), '7b');
   await fillField(page, t('classes.school'), 'Gymnasium am Stadtwald');
-  await pressButton(page, `${t('classes.federalState')}: ${t('common.choose')}`);
-  await chooseOption(page, t('classes.federalStates.DE-NW'));
+  await pressButton(page, `${t('classes.town')}: ${t('common.search')}`);
+  await page.getByRole('searchbox').fill('Frankf');
+  await expect(page.getByText('Frankfurt (Oder)')).toBeVisible();
+  await captureScreen(page, 'town-search');
+  await pressButton(page, /^Frankfurt am Main/);
   await captureScreen(page, 'class-create');
   await pressButton(page, t('classes.create'));
   await expect(page.getByText(t('overview.noExams'))).toBeVisible();
@@ -38,9 +41,14 @@ test('More', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'), '/more');
   await expect(page.getByText(t('shell.language'))).toBeVisible();
   await captureScreen(page, 'more');
-  await pressButton(page, t('classes.switchClass', { name: '7b' }));
-  await captureScreen(page, 'class-switcher');
   await page.goto('/invite');
   await expect(page.getByText(t('classes.qrCodeHint'))).toBeVisible();
   await captureScreen(page, 'share-invite');
+});
+
+test("a parent's class switcher", async ({ openApp, getDemoUser, captureScreen, t }) => {
+  const page = await openApp(await getDemoUser('parent'), '/more');
+  await page.getByRole('button', { name: t('classes.switchClass', { name: '' }) }).click();
+  await expect(page.getByRole('dialog').getByText(/5a$/)).toBeVisible();
+  await captureScreen(page, 'class-switcher');
 });

@@ -20,6 +20,7 @@ export const classSettings = {
   groups: { admin: 'Admins', member: 'Mitglieder', parent: 'Eltern', removed: 'Entfernt' },
   joinedAt: 'beigetreten am {{date}}',
   parentOf: 'Elternteil von {{name}}',
+  parentVisibilityHint: 'Zum Schutz der Kinder sehen Sie nur die Namen der Admins.',
   actions: {
     promote: {
       label: 'Zum Admin machen',

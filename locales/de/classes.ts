@@ -13,6 +13,8 @@ export const classes = {
   joinCaption: 'Frag jemanden aus der Klasse nach dem Code',
   joinHint: 'Du hast einen QR-Code? Richte die Kamera deines Handys darauf.',
   switchClass: 'Klasse wechseln, gerade {{name}}',
+  openLetterCount_one: '1 offener Elternbrief',
+  openLetterCount_other: '{{count}} offene Elternbriefe',
   name: 'Klasse',
   namePlaceholder: 'z. B. 7b',
   nameRequired: 'Gib den Namen der Klasse ein.',

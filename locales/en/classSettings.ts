@@ -20,6 +20,7 @@ export const classSettings = {
   groups: { admin: 'Admins', member: 'Members', parent: 'Parents', removed: 'Removed' },
   joinedAt: 'joined {{date}}',
   parentOf: 'Parent of {{name}}',
+  parentVisibilityHint: 'To protect the children, parents see only the names of the admins.',
   actions: {
     promote: {
       label: 'Make admin',

@@ -12,6 +12,8 @@ export const classes = {
   joinCaption: 'Ask someone in the class for the code',
   joinHint: 'Got a QR code instead? Point your phone’s camera at it.',
   switchClass: 'Switch class, now {{name}}',
+  openLetterCount_one: '1 open letter',
+  openLetterCount_other: '{{count}} open letters',
   name: 'Class',
   namePlaceholder: 'e.g. 7b',
   nameRequired: 'Enter the name of the class.',

@@ -6,18 +6,24 @@ import { Icon } from '@/components/common/Icon';
 import { RowFrame } from '@/components/common/Row';
 import { VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { Avatar } from '@/components/ui/Avatar';
+import { formatChildNames } from '@/domain/letters';
 import { joinPhrases } from '@/locales/joinPhrases';
 import type { Schemas } from '@/services/api/types';
+import { useRecord } from '@/stores/records';
 import { useSession } from '@/stores/session';
 
 export function MemberRow({ member, onPress }: { member: Schemas['Member']; onPress?: () => void }): ReactElement {
   const { t } = useTranslation();
   const isSelf = useSession().userId === member.id;
+  const childLabel = formatChildNames(useRecord('parentProfiles', member.scopeId, member.id)?.childNames ?? []);
   const subtitle = joinPhrases(
+    member.role === 'parent' && childLabel && t('classSettings.parentOf', { name: childLabel }),
     ...member.responsibilities.map((responsibility) => t(`classSettings.responsibilities.labels.${responsibility}`)),
   );
   return (
     <RowFrame label={joinPhrases(member.displayName, subtitle, isSelf && t('common.you'))} onPress={onPress}>
+      <Avatar userId={member.id} name={member.displayName} />
       <VStack gap="none" fills>
         <Text weight="medium">{member.displayName}</Text>
         {subtitle !== '' && (

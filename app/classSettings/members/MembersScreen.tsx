@@ -7,6 +7,7 @@ import { IconButton } from '@/components/common/Button';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { BackButton } from '@/components/ui/BackButton';
 import { NoSearchResults } from '@/components/ui/EmptyState';
+import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeader } from '@/components/ui/Section';
@@ -80,6 +81,7 @@ export function MembersScreen(): ReactElement {
       footer={footer}
       isNarrow
     >
+      {role === 'parent' && <Hint text={t('classSettings.parentVisibilityHint')} />}
       <SectionedList
         sections={sections}
         renderItem={(member) => <MemberRow member={member} onPress={isAdmin ? () => openMember(member) : undefined} />}
