@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { unwrapData } from '@/services/api/apiClient';
 import type { Schemas } from '@/services/api/types';
 import { useActiveClass } from './classes';
 import { useRecord, useRecords, useRecordsById } from './records';
@@ -21,9 +22,14 @@ export function useClassSubjects(): Subject[] {
   );
 }
 
+/** Undefined until the user has chosen their subjects in the active class. */
+export function useSubjectSelection(): Schemas['SubjectSelection'] | undefined {
+  return useRecord('subjectSelections', useSession().userId, useActiveClass().classId);
+}
+
 /** The subjects that the user does not take. Every list and count leaves them out. */
 export function useHiddenSubjectIds(): ReadonlySet<string> {
-  const selection = useRecord('subjectSelections', useSession().userId, useActiveClass().classId);
+  const selection = useSubjectSelection();
   return useMemo(() => new Set(selection?.hiddenSubjectIds), [selection]);
 }
 
@@ -32,4 +38,14 @@ export function useOwnSubjects(): Subject[] {
   const subjects = useClassSubjects();
   const hiddenSubjectIds = useHiddenSubjectIds();
   return useMemo(() => subjects.filter(({ id }) => !hiddenSubjectIds.has(id)), [hiddenSubjectIds, subjects]);
+}
+
+export function useSaveHiddenSubjects(): (hiddenSubjectIds: string[]) => Promise<unknown> {
+  const { api, sync } = useSession();
+  const params = { path: { classId: useActiveClass().classId } };
+  return (hiddenSubjectIds) =>
+    sync.cacheResponse(
+      'subjectSelections',
+      unwrapData(api.PUT('/classes/{classId}/subject-selection', { params, body: { hiddenSubjectIds } })),
+    );
 }

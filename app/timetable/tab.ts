@@ -1,1 +1,3 @@
-export const timetableTab = {};
+import { TimetableScreen } from './TimetableScreen';
+
+export const timetableTab = { Timetable: { screen: TimetableScreen, linking: 'timetable' } };

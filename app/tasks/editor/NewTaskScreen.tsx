@@ -7,6 +7,7 @@ import { useServices } from '@/stores/services';
 import { useSession } from '@/stores/session';
 import { useSubjectsById } from '@/stores/subjects';
 import { useTaskWrites } from '@/stores/tasks';
+import { useCurrentOrLastLesson } from '@/stores/timetable';
 import { TaskForm } from './TaskForm';
 import type { TaskContent, TaskFormValues } from './taskFormValues';
 
@@ -17,6 +18,7 @@ export function NewTaskScreen({ route: { params = {} } }: StaticScreenProps<NewT
   const { classId } = useActiveClass();
   const { createRecord } = useTaskWrites();
   const subjectsById = useSubjectsById();
+  const recentLesson = useCurrentOrLastLesson();
   const [id] = useState(useServices().createId);
 
   // The parameters can come from a URL, so unknown values fall back to the defaults.
@@ -24,7 +26,7 @@ export function NewTaskScreen({ route: { params = {} } }: StaticScreenProps<NewT
   const defaultValues: TaskFormValues = {
     title: '',
     details: '',
-    subjectId: subjectsById[params.subjectId ?? '']?.id ?? '',
+    subjectId: subjectsById[params.subjectId ?? '']?.id ?? recentLesson?.subjectId ?? '',
     dueDate: isPlainDate(params.dueDate) ? params.dueDate : null,
     visibility: 'class',
   };

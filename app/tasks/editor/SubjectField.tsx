@@ -7,17 +7,32 @@ import { ErrorText } from '@/components/common/ErrorText';
 import { HStack } from '@/components/common/Stack';
 import { Section } from '@/components/ui/Section';
 import { SubjectChip } from '@/components/ui/SubjectChip';
+import { getLessonPhase } from '@/domain/timetable/daySummary';
 import { useOwnSubjects, useSubjectsById } from '@/stores/subjects';
+import { useNow } from '@/stores/time';
+import { useCurrentOrLastLesson } from '@/stores/timetable';
 import { NewSubjectSheet } from './NewSubjectSheet';
 import type { TaskFormValues } from './taskFormValues';
 
-export function SubjectField({ control, note }: { control: Control<TaskFormValues>; note?: string }): ReactElement {
+/** Explains why a subject is preselected. */
+function useRecentLessonNote(subjectId: string): string | undefined {
+  const { t } = useTranslation();
+  const now = useNow();
+  const lesson = useCurrentOrLastLesson();
+  if (lesson?.subjectId !== subjectId) {
+    return undefined;
+  }
+  return t(getLessonPhase(lesson, now) === 'running' ? 'timetable.runningLesson' : 'timetable.lastLesson');
+}
+
+export function SubjectField({ control }: { control: Control<TaskFormValues> }): ReactElement {
   const { t } = useTranslation();
   const [isAddingSubject, setIsAddingSubject] = useState(false);
   const {
     field: { value, onChange },
     fieldState,
   } = useController({ control, name: 'subjectId', rules: { required: t('tasks.subjectRequired') } });
+  const note = useRecentLessonNote(value);
   const ownSubjects = useOwnSubjects();
   const selectedSubject = useSubjectsById()[value];
   // A task keeps its subject after that was archived or hidden.

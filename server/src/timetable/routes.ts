@@ -1,53 +1,22 @@
+import { z } from 'zod';
 import { defineRoute, type Route } from '../http/route.ts';
-import { classParamsSchema, idParamsSchema, versionQuerySchema } from '../http/schemas.ts';
+import { classParamsSchema } from '../http/schemas.ts';
 import { setPeriodTimes } from './periodTimes.ts';
-import {
-  newSlotSchema,
-  periodScheduleInputSchema,
-  periodScheduleSchema,
-  slotPatchSchema,
-  timetableSlotSchema,
-} from './schemas.ts';
-import { clearTimetable, createSlot, editSlot } from './service.ts';
+import { periodScheduleInputSchema, periodScheduleSchema, slotEditsSchema, timetableSlotSchema } from './schemas.ts';
+import { editSlots } from './service.ts';
 
 export const timetableRoutes: Route[] = [
   defineRoute({
-    method: 'post',
-    path: '/timetable-slots',
-    operationId: 'createTimetableSlot',
-    summary: "Add one period of a subject to a class's timetable",
-    body: newSlotSchema,
-    response: timetableSlotSchema,
-    status: 201,
-    handle: ({ context, body }) => createSlot(context, body),
-  }),
-  defineRoute({
     method: 'patch',
-    path: '/timetable-slots/{id}',
-    operationId: 'updateTimetableSlot',
-    summary: 'Change or restore a timetable slot',
-    params: idParamsSchema,
-    body: slotPatchSchema,
-    response: timetableSlotSchema,
-    handle: ({ context, params, body }) => editSlot(context, params.id, body),
-  }),
-  defineRoute({
-    method: 'delete',
-    path: '/timetable-slots/{id}',
-    operationId: 'deleteTimetableSlot',
-    summary: 'Turn a timetable slot into a tombstone',
-    params: idParamsSchema,
-    query: versionQuerySchema,
-    response: timetableSlotSchema,
-    handle: ({ context, params, query }) => editSlot(context, params.id, { version: query.version, deleted: true }),
-  }),
-  defineRoute({
-    method: 'delete',
     path: '/classes/{classId}/timetable-slots',
-    operationId: 'clearTimetable',
-    summary: "Delete all of a class's timetable slots",
+    operationId: 'editTimetableSlots',
+    summary: "Create, change and delete slots of a class's timetable, all or none",
     params: classParamsSchema,
-    handle: ({ context, params }) => clearTimetable(context, params.classId),
+    body: slotEditsSchema,
+    response: z.object({ timetableSlots: z.array(timetableSlotSchema).describe('The edited slots') }),
+    handle: async ({ context, params, body }) => ({
+      timetableSlots: await editSlots(context, params.classId, body.edits),
+    }),
   }),
   defineRoute({
     method: 'put',

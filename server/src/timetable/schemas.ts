@@ -37,10 +37,20 @@ export const slotFieldsSchema = z.strictObject({
   endTime: timeSchema.nullable().optional(),
 });
 
-export const newSlotSchema = slotFieldsSchema.extend({ id: idSchema, classId: idSchema });
-export const slotPatchSchema = slotFieldsSchema
-  .partial()
-  .extend({ version: versionSchema, deleted: z.literal(false).optional() });
+const slotEditSchema = slotFieldsSchema
+  .extend({
+    id: idSchema,
+    version: versionSchema.optional().describe('The version that the edit is based on; absent for a new slot'),
+    deleted: z.boolean().optional(),
+  })
+  .meta({ id: 'SlotEdit' });
+
+export const slotEditsSchema = z.strictObject({
+  edits: z
+    .array(slotEditSchema)
+    .max(MAX_SLOTS_PER_CLASS)
+    .refine((edits) => new Set(edits.map(({ id }) => id)).size === edits.length, 'each id must occur once'),
+});
 
 const periodTimeSchema = z.strictObject({ startTime: timeSchema, endTime: timeSchema });
 
@@ -66,6 +76,5 @@ export const periodScheduleSchema = syncedRecordSchema
 
 export type TimetableSlot = z.infer<typeof timetableSlotSchema>;
 export type SlotFields = z.infer<typeof slotFieldsSchema>;
-export type NewSlot = z.infer<typeof newSlotSchema>;
-export type SlotPatch = z.infer<typeof slotPatchSchema>;
+export type SlotEdit = z.infer<typeof slotEditSchema>;
 export type PeriodSchedule = z.infer<typeof periodScheduleSchema>;

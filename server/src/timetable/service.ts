@@ -1,66 +1,62 @@
 import type { UserContext } from '../dependencies.ts';
-import { ApiError, VersionConflictError } from '../http/errors.ts';
+import { NotFoundError, VersionConflictError } from '../http/errors.ts';
 import { requireSubjectsInClass } from '../subjects/service.ts';
 import { loadAccess, requireRole } from '../sync/access.ts';
-import { getRow } from '../sync/collection.ts';
-import type { Deletion } from '../sync/editable.ts';
-import { runWrite, writeRecord } from '../sync/runWrite.ts';
+import { selectRowsById } from '../sync/collection.ts';
+import { runWrite } from '../sync/runWrite.ts';
 import type { Write } from '../sync/write.ts';
 import { timetableSlotCollection } from './collections.ts';
-import type { NewSlot, SlotPatch, TimetableSlot } from './schemas.ts';
-import { replaceClassSlots, requireSlotCountWithinLimit, requireValidSlotTimes, selectClassSlots } from './slots.ts';
+import { slotFieldsSchema, type SlotEdit, type TimetableSlot } from './schemas.ts';
+import { requireSlotCountWithinLimit, requireValidSlotTimes, selectClassSlots } from './slots.ts';
 import type { TimetableSlotRow } from './tables.ts';
 
-const IDENTIFYING_FIELDS = ['weekday', 'period', 'subjectId', 'room', 'teacher'] as const;
+const CONTENT_FIELDS = slotFieldsSchema.keyof().options;
 
-function isDuplicate(slot: TimetableSlotRow, otherSlot: TimetableSlotRow): boolean {
-  const sharesWeeks = slot.weekType === otherSlot.weekType || slot.weekType === 'all' || otherSlot.weekType === 'all';
-  return (
-    slot.id !== otherSlot.id && sharesWeeks && IDENTIFYING_FIELDS.every((field) => slot[field] === otherSlot[field])
-  );
-}
-
-/** Checks a slot after it was written, when defaults and the patch are applied. A failure rolls the write back. */
-async function validateWrittenSlot(write: Write, slot: TimetableSlotRow): Promise<void> {
-  requireValidSlotTimes(slot);
-  await requireSubjectsInClass(write.tx, slot.classId, [slot.subjectId]);
-  const classSlots = await selectClassSlots(write.tx, slot.classId);
-  requireSlotCountWithinLimit(classSlots.length);
-  if (classSlots.some((otherSlot) => isDuplicate(slot, otherSlot))) {
-    const message = `subjectId ${slot.subjectId} already has a slot on weekday ${slot.weekday}, period ${slot.period}`;
-    throw new ApiError(409, 'duplicate_slot', message);
+function isAlreadyApplied(slot: TimetableSlotRow, edit: SlotEdit): boolean {
+  if (slot.deleted || edit.deleted) {
+    return slot.deleted === edit.deleted;
   }
+  return CONTENT_FIELDS.every((field) => edit[field] === undefined || edit[field] === slot[field]);
 }
 
-export function createSlot(context: UserContext, input: NewSlot): Promise<TimetableSlot> {
-  return writeRecord(context, timetableSlotCollection, [input.classId], async (write, access) => {
-    requireRole(access, input.classId, ['admin']);
-    const slot = await write.insert(timetableSlotCollection, { ...input, scopeId: input.classId });
-    await validateWrittenSlot(write, slot);
+async function updateSlot(write: Write, slot: TimetableSlotRow, edit: SlotEdit): Promise<TimetableSlotRow> {
+  // Makes the request safe to repeat after a lost response.
+  if (isAlreadyApplied(slot, edit)) {
     return slot;
-  });
+  }
+  if (slot.deleted || edit.version !== slot.version) {
+    throw new VersionConflictError(slot);
+  }
+  return write.update(timetableSlotCollection, slot, { ...edit, version: slot.version + 1 });
 }
 
-export async function editSlot(context: UserContext, id: string, edit: SlotPatch | Deletion): Promise<TimetableSlot> {
-  const { classId } = await getRow(context.db, timetableSlotCollection, id);
-  return writeRecord(context, timetableSlotCollection, [classId], async (write, access) => {
-    requireRole(access, classId, ['admin']);
-    const slot = await getRow(write.tx, timetableSlotCollection, id);
-    const isRestore = edit.deleted === false;
-    if (edit.version !== slot.version || (slot.deleted && !isRestore)) {
-      throw new VersionConflictError(slot);
-    }
-    const editedSlot = await write.update(timetableSlotCollection, slot, { ...edit, version: slot.version + 1 });
-    if (!editedSlot.deleted) {
-      await validateWrittenSlot(write, editedSlot);
-    }
-    return editedSlot;
-  });
-}
-
-export function clearTimetable(context: UserContext, classId: string): Promise<void> {
+/** Creates, changes and deletes slots in one transaction, so that the class never sees half an edit. */
+export function editSlots(context: UserContext, classId: string, edits: SlotEdit[]): Promise<TimetableSlot[]> {
   return runWrite(context, [classId], async (write) => {
     requireRole(await loadAccess(write.tx, context.userId), classId, ['admin']);
-    await replaceClassSlots(write, classId, []);
+    await requireSubjectsInClass(write.tx, classId, [...new Set(edits.map(({ subjectId }) => subjectId))]);
+    const editedIds = edits.map(({ id }) => id);
+    const storedSlots = await selectRowsById(write.tx, timetableSlotCollection, classId, editedIds);
+    const storedSlotsById = new Map(storedSlots.map((slot) => [slot.id, slot]));
+
+    const slots: TimetableSlotRow[] = [];
+    const creations: SlotEdit[] = [];
+    for (const edit of edits) {
+      const storedSlot = storedSlotsById.get(edit.id);
+      if (storedSlot) {
+        slots.push(await updateSlot(write, storedSlot, edit));
+      } else if (edit.version === undefined) {
+        creations.push(edit);
+      } else {
+        throw new NotFoundError('Timetable slot');
+      }
+    }
+    const newRows = creations.filter(({ deleted }) => !deleted).map((edit) => ({ ...edit, scopeId: classId, classId }));
+    slots.push(...(await write.insertMany(timetableSlotCollection, newRows)));
+
+    // Checked on the written rows, where omitted fields have their stored values. A failure rolls the write back.
+    slots.forEach(requireValidSlotTimes);
+    requireSlotCountWithinLimit((await selectClassSlots(write.tx, classId)).length);
+    return slots;
   });
 }

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Row } from '@/components/common/Row';
+import { VStack } from '@/components/common/Stack';
+import { SPACING } from '@/constants/layout';
+import { useNeedsSubjectChoice, usePeriodTimes, useSlots, useWeekRotation } from '@/stores/timetable';
+import { useIsAdmin } from '../navigation/conditions';
+import { SubjectChoiceRow } from '../subjects/SubjectChoiceRow';
+import { WeekRotationSheet } from './settings/WeekRotationSheet';
+
+/** Asks for what the grid still lacks: the user's subjects, and after an import the period times or the A week. */
+export function SetupRows(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
+  const hasFortnightlySlots = useSlots().some(({ weekType }) => weekType !== 'all');
+  const needsRotation = useWeekRotation() === undefined && hasFortnightlySlots && isAdmin;
+  const needsTimes = usePeriodTimes().length === 0 && isAdmin;
+  const needsSubjectChoice = useNeedsSubjectChoice();
+  const [isRotationOpen, setIsRotationOpen] = useState(false);
+  if (!needsSubjectChoice && !needsTimes && !needsRotation) {
+    return null;
+  }
+  return (
+    <VStack style={styles.rows}>
+      <SubjectChoiceRow />
+      {needsTimes && (
+        <Row icon={Clock} title={t('timetable.times.missing')} onPress={() => navigation.navigate('PeriodTimes')} />
+      )}
+      {needsRotation && (
+        <Row icon={Repeat} title={t('timetable.rotation.missing')} onPress={() => setIsRotationOpen(true)} />
+      )}
+      {isRotationOpen && <WeekRotationSheet onClose={() => setIsRotationOpen(false)} />}
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({ rows: { paddingBottom: SPACING.sm } });

@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Marker } from '@/components/common/Marker';
+import { Touchable } from '@/components/common/Touchable';
+import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
+import { groupItems } from '@/domain/grouping';
+import { getLessonPhase } from '@/domain/timetable/daySummary';
+import { countChanges, isTakingPlace, type Lesson } from '@/domain/timetable/lesson';
+import { findTaskLesson } from '@/domain/timetable/lessonTasks';
+import { clusterLessons, type LessonCluster } from '@/domain/timetable/week';
+import { joinPhrases } from '@/locales/joinPhrases';
+import { useDateFormat } from '@/locales/useDateFormat';
+import type { Schemas } from '@/services/api/types';
+import { useTheme } from '@/stores/theme';
+import { useNow } from '@/stores/time';
+import { formatPeriods } from '../lessonText';
+import type { CellSize } from './CellBands';
+import { getCellFrame, gridStyles } from './gridLayout';
+import { GridText } from './GridText';
+import { LessonCell } from './LessonCell';
+
+const MIN_CELL_WIDTHS: [CellSize, number][] = [
+  ['detailed', 110],
+  ['regular', 58],
+  ['narrow', 40],
+];
+const MIN_LANE_WIDTH = 19;
+
+interface DayColumnProps {
+  date: string;
+  lessons: Lesson[];
+  /** The tasks due on `date`. */
+  tasks: Schemas['Task'][];
+  periodCount: number;
+  width: number;
+  onOpenLesson: (lesson: Lesson) => void;
+  onOpenCluster: (cluster: LessonCluster) => void;
+}
+
+function getCellSize(width: number): CellSize {
+  return MIN_CELL_WIDTHS.find(([, minWidth]) => width >= minWidth)?.[0] ?? 'tiny';
+}
+
+/** Stands for more parallel lessons than fit side by side. */
+function ClusterCell({
+  date,
+  cluster,
+  onPress,
+}: {
+  date: string;
+  cluster: LessonCluster;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const formatDate = useDateFormat();
+  const { surface } = useSurfaceStyles();
+  const lessons = cluster.lanes.flat();
+  const changeCount = countChanges(lessons);
+  const label = joinPhrases(
+    `${lessons.length} ${t('timetable.courses')}`,
+    `${formatDate(date, 'weekday')}, ${formatPeriods(t, cluster)}`,
+    changeCount > 0 && t('timetable.changeCount', { count: changeCount }),
+  );
+  return (
+    <Touchable label={label} onPress={onPress} style={[surface, styles.cluster]}>
+      <GridText variant="body" weight="semibold">
+        {lessons.length}
+      </GridText>
+      <GridText tone="textMuted">{t('timetable.courses')}</GridText>
+      {changeCount > 0 && <Marker shape="diamond" color={theme.warning} />}
+    </Touchable>
+  );
+}
+
+export function DayColumn({
+  date,
+  lessons,
+  tasks,
+  periodCount,
+  width,
+  onOpenLesson,
+  onOpenCluster,
+}: DayColumnProps): ReactElement {
+  const now = useNow();
+  const tasksByLesson = groupItems(tasks, (task) => findTaskLesson(lessons, task));
+
+  function renderCluster(cluster: LessonCluster): ReactElement | ReactElement[] {
+    const laneCount = cluster.lanes.length;
+    if (laneCount > 2 && width / laneCount < MIN_LANE_WIDTH) {
+      return (
+        <View key={cluster.firstPeriod} style={getCellFrame(cluster, periodCount)}>
+          <ClusterCell date={date} cluster={cluster} onPress={() => onOpenCluster(cluster)} />
+        </View>
+      );
+    }
+    return cluster.lanes.flatMap((lane, laneIndex) =>
+      lane.map((lesson) => (
+        <View key={lesson.id} style={getCellFrame(lesson, periodCount, laneIndex, laneCount)}>
+          <LessonCell
+            lesson={lesson}
+            tasks={tasksByLesson.get(lesson) ?? []}
+            size={getCellSize(width / laneCount)}
+            isRunning={isTakingPlace(lesson) && getLessonPhase(lesson, now) === 'running'}
+            onPress={() => onOpenLesson(lesson)}
+          />
+        </View>
+      )),
+    );
+  }
+
+  return <View style={gridStyles.column}>{clusterLessons(lessons).flatMap(renderCluster)}</View>;
+}
+
+const styles = StyleSheet.create({ cluster: { flex: 1, alignItems: 'center', justifyContent: 'center' } });
