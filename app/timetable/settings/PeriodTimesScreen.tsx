@@ -14,6 +14,7 @@ import {
   buildPresetIntervals,
   DEFAULT_PERIOD_PRESET,
   findIntervalProblem,
+  formatPeriodTime,
   MAX_PERIOD,
   parsePeriodTime,
   shiftPeriodsFrom,

@@ -7,6 +7,8 @@ import { pullUserChanges } from '../../test/testSync.ts';
 const server = await startTestServer();
 
 const createSubject = (user, classId, name) => user.api.post('/subjects').send({ id: randomUUID(), classId, name });
+const updateSubject = (user, subjectId, patch) =>
+  user.api.patch(`/subjects/${subjectId}`).send({ version: 1, ...patch });
 
 it('lets a member add a missing subject', async () => {
   const { id, member } = await createTestClass(server);
@@ -32,4 +34,54 @@ it("stores hidden subjects in the user's own scope", async () => {
   await member.api.put(`/classes/${id}/subject-selection`).send({ hiddenSubjectIds: [subjectId] });
 
   expect((await pullUserChanges(member)).subjectSelections).toMatchObject([{ id, hiddenSubjectIds: [subjectId] }]);
+});
+
+it("does not let a member set a new subject's other fields", async () => {
+  const { id, member } = await createTestClass(server);
+  const body = { id: randomUUID(), classId: id, name: 'Latin', feedNames: ['Ma'] };
+
+  expect((await member.api.post('/subjects').send(body)).status).toBe(403);
+});
+
+it('lets an admin change every field of a subject', async () => {
+  const { admin, subjectId } = await createTestClass(server);
+  const patch = {
+    name: 'Algebra',
+    shortName: 'Al',
+    colorIndex: 11,
+    icon: 'cpu',
+    teacher: 'Falk',
+    room: 'A 104',
+    feedNames: ['M'],
+  };
+
+  expect((await updateSubject(admin, subjectId, patch)).body).toMatchObject({ ...patch, version: 2 });
+});
+
+it('does not let a member change a subject', async () => {
+  const { member, subjectId } = await createTestClass(server);
+
+  expect((await updateSubject(member, subjectId, { room: 'B 12' })).status).toBe(403);
+});
+
+it('answers a stale version with the current subject', async () => {
+  const { admin, subjectId } = await createTestClass(server);
+  await updateSubject(admin, subjectId, { room: 'B 12' });
+
+  const { body } = await updateSubject(admin, subjectId, { room: 'C 3' });
+
+  expect(body).toMatchObject({ code: 'version_conflict', currentRecord: { room: 'B 12' } });
+});
+
+it("rejects renaming a subject to another one's name", async () => {
+  const { admin, subjectId } = await createTestClass(server);
+
+  expect((await updateSubject(admin, subjectId, { name: 'GERMAN' })).body.code).toBe('subject_name_taken');
+});
+
+it('unarchives a subject that is added again', async () => {
+  const { id, admin, member, subjectId } = await createTestClass(server);
+  await updateSubject(admin, subjectId, { archived: true }).expect(200);
+
+  expect((await createSubject(member, id, 'Maths')).body).toMatchObject({ id: subjectId, archived: false });
 });
