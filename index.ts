@@ -3,7 +3,9 @@ import { createElement } from 'react';
 import { App } from '@/app/App';
 import { createServices } from '@/services/createServices';
 import { readServerUrls } from '@/services/serverUrls';
+import { fetchNotifications } from '@/stores/push/delivery';
 
 const services = createServices(readServerUrls());
 
+services.pushGateway.defineBackgroundTask?.(() => fetchNotifications(services));
 registerRootComponent(() => createElement(App, { services }));

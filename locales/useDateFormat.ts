@@ -21,7 +21,6 @@ const DATE_PATTERNS = {
   shortMonthAndYear: { de: 'LLL yyyy', en: 'LLL yyyy' },
   monthAndYear: { de: 'LLLL yyyy', en: 'LLLL yyyy' },
   time: { de: 'H:mm', en: 'H:mm' },
-  weekdayAndTime: { de: 'EEEEEE, H:mm', en: 'EEE, H:mm' },
   dateAndTime: { de: 'd. MMM, H:mm', en: 'd MMM, H:mm' },
 };
 

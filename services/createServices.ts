@@ -14,6 +14,7 @@ import { textSharing } from './sharing/textSharing';
 import { openWebSocket } from './socket/openWebSocket';
 import { createSocketFactory } from './socket/socketFactory';
 import { createTabCoordinator } from './tabs/tabCoordinator';
+import { serverWeatherSource } from './weather/serverWeatherSource';
 
 export function createServices(serverUrls: ServerUrls): Services {
   return {
@@ -31,6 +32,7 @@ export function createServices(serverUrls: ServerUrls): Services {
     pushGateway: createPushGateway(),
     facebookLogin: createFacebookLogin(serverUrls.appUrl),
     location: createLocationService(systemClock),
+    weatherSource: serverWeatherSource,
     textSharing,
     signInShortcuts: [],
   };

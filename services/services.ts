@@ -11,6 +11,7 @@ import type { TextSharing } from './sharing/types';
 import type { SocketFactory } from './socket/types';
 import type { KeyValueStorage } from './storage';
 import type { TabCoordinator } from './tabs/types';
+import type { WeatherSource } from './weather/types';
 
 /** An account that Sign-in offers with one tap. */
 export interface SignInShortcut {
@@ -36,6 +37,7 @@ export interface Services extends ServerUrls {
   /** Null hides Facebook sign-in. */
   facebookLogin: FacebookLogin | null;
   location: LocationService;
+  weatherSource: WeatherSource;
   textSharing: TextSharing;
   signInShortcuts: SignInShortcut[];
 }

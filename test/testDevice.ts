@@ -9,6 +9,7 @@ import { CREDENTIALS_KEY } from '@/services/credentials/types';
 import type { Services } from '@/services/services';
 import { readJson } from '@/services/storage';
 import { createTabCoordinator } from '@/services/tabs/tabCoordinator';
+import { serverWeatherSource } from '@/services/weather/serverWeatherSource';
 import { buildSchoolCalendar, buildSubject, buildUser, CLASS_ID, GERMAN_ID, MATHS_ID, NOW, USER_ID } from './builders';
 import { buildClass, buildMember, buildMembership, buildSchool } from './classBuilders';
 
@@ -54,6 +55,8 @@ export function createTestDevice({ role = 'admin', isSignedIn = true, now = NOW 
   const server = new InMemoryServer(USER_ID, clock);
   server.putRecord('users', buildUser());
   server.stubRoute('GET', '/classes/{classId}/school-days', () => buildSchoolCalendar());
+  server.stubRoute('GET', '/weather-availability', () => ({ isAvailable: false }));
+  server.stubRoute('GET', '/chat', () => ({ messages: [], tombstones: [], hasMore: false }));
   if (role) {
     seedClass(server, role);
   }
@@ -86,6 +89,7 @@ export function createTestDevice({ role = 'admin', isSignedIn = true, now = NOW 
     pushGateway,
     facebookLogin: null,
     location: { requestLocation: () => Promise.resolve({ status: 'denied' }) },
+    weatherSource: serverWeatherSource,
     textSharing: { copyText, shareText: (text) => copyText(text).then(() => 'presented') },
     signInShortcuts: [],
   };

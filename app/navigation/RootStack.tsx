@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { attachmentsScreens } from '../attachments/screens';
 import { authScreens, verifyEmailScreens } from '../auth/screens';
 import { calendarScreens } from '../calendar/screens';
 import { calendarExchangeScreens } from '../calendarExchange/screens';
@@ -49,6 +50,7 @@ export const RootStack = createNativeStackNavigator({
     ...calendarExchangeScreens,
     ...weatherScreens,
     ...classSettingsScreens,
+    ...attachmentsScreens,
     ...nextcloudScreens,
     ...lettersScreens,
     ...remindersScreens,

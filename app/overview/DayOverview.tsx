@@ -4,6 +4,8 @@ import { Columns } from '@/components/ui/Columns';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import type { Schemas } from '@/services/api/types';
 import { useSession } from '@/stores/session';
+import { EventsSection } from '../calendar/EventsSection';
+import { OverviewRemindersSection } from '../reminders/OverviewRemindersSection';
 import { ExamsSection } from './ExamsSection';
 import { HomeworkSection } from './HomeworkSection';
 import { NewClassInvite } from './NewClassInvite';
@@ -23,6 +25,8 @@ export function DayOverview({ schoolDay }: { schoolDay: Schemas['SchoolDay'] }):
         <>
           <HomeworkSection date={date} />
           <ExamsSection date={date} />
+          <EventsSection date={date} />
+          <OverviewRemindersSection date={date} />
         </>
       </Columns>
     </ScrollContent>

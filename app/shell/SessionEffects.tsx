@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useResourceCleanup } from '@/stores/resources';
 import { usePendingInvite } from '../classes/usePendingInvite';
+import { useNotifications } from '../notifications/useNotifications';
 import { useLocaleUpload } from '../settings/useLocaleUpload';
 import { RejectedMutationHost } from '../sync/RejectedMutationHost';
 
 /** What runs for as long as a user is signed in, whichever screen is open. */
 export function SessionEffects(): ReactElement {
   useLocaleUpload();
+  useNotifications();
   usePendingInvite();
   useResourceCleanup();
   return <RejectedMutationHost />;

@@ -1,6 +1,7 @@
 import type { CollectionName } from '@/services/api/types';
 import { useGradeDescriber } from '../grades/useGradeDescriber';
 import { useNoteDescriber } from '../notes/useNoteDescriber';
+import { useReminderDescriber } from '../reminders/useReminderDescriber';
 import { useTaskDescriber } from '../tasks/useTaskDescriber';
 import type { RecordDescriber } from './recordDescriber';
 
@@ -10,5 +11,6 @@ export function useRecordDescribers(): Partial<Record<CollectionName, RecordDesc
     tasks: useTaskDescriber(),
     grades: useGradeDescriber(),
     notes: useNoteDescriber(),
+    reminders: useReminderDescriber(),
   };
 }

@@ -8,7 +8,9 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
 import type { Schemas } from '@/services/api/types';
 import { useTask } from '@/stores/tasks';
+import { TaskAttachmentSection } from '../attachments/tasks/TaskAttachmentSection';
 import { useIsStudent } from '../navigation/conditions';
+import { ReminderSection } from '../reminders/ReminderSection';
 import { AuthorshipRows } from '../sync/AuthorshipRows';
 import { TaskActions } from './TaskActions';
 import { TaskCard } from './TaskCard';
@@ -25,6 +27,8 @@ function TaskContent({ task }: { task: Schemas['Task'] }): ReactElement {
   return (
     <>
       <TaskCard task={task}>{task.details !== '' && <Text selectable>{task.details}</Text>}</TaskCard>
+      <TaskAttachmentSection task={task} />
+      <ReminderSection targetType="task" targetId={task.id} />
       <Section title={t('tasks.about')}>
         <ValueRow
           label={t('tasks.visibleTo')}

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactElement } from 'react';
@@ -9,6 +10,8 @@ import { useSubjectStyle } from '@/components/ui/subjectStyle';
 import { joinPhrases } from '@/locales/joinPhrases';
 import type { Schemas } from '@/services/api/types';
 import { useIsUnsent } from '@/stores/records';
+import { useHasReminder } from '@/stores/reminders';
+import { TaskAttachmentIcon } from '../attachments/tasks/TaskAttachmentIcon';
 
 interface TaskTextProps {
   task: Schemas['Task'];
@@ -23,6 +26,7 @@ export function TaskText({ task, subject, note, isDone }: TaskTextProps): ReactE
   const { t } = useTranslation();
   const { color } = useSubjectStyle(subject);
   const isUnsent = useIsUnsent('tasks', task.id);
+  const hasReminder = useHasReminder(task.id);
   const shownNote = joinPhrases(
     isUnsent ? t('sync.unsent') : note,
     task.visibility === 'private' && t('tasks.privateNote'),
@@ -40,6 +44,8 @@ export function TaskText({ task, subject, note, isDone }: TaskTextProps): ReactE
           {shownNote ? ` · ${shownNote}` : null}
         </Text>
       </VStack>
+      <TaskAttachmentIcon task={task} />
+      {hasReminder && <Icon icon={Bell} size={18} />}
       {task.visibility === 'private' && <Icon icon={LockKeyhole} size={18} />}
       {isUnsent && <Icon icon={Clock} size={18} />}
     </>

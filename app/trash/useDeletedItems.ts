@@ -1,3 +1,4 @@
+import { useDeletedEvents } from '../calendar/useDeletedEvents';
 import { useDeletedGrades } from '../grades/useDeletedGrades';
 import { useIsStudent } from '../navigation/conditions';
 import { useDeletedNotes } from '../notes/useDeletedNotes';
@@ -6,7 +7,7 @@ import type { DeletedItem } from './deletedItem';
 
 /** What the user can restore, latest deletion first. */
 export function useDeletedItems(): DeletedItem[] {
-  const studentItems = [...useDeletedTasks(), ...useDeletedGrades()];
+  const studentItems = [...useDeletedTasks(), ...useDeletedEvents(), ...useDeletedGrades()];
   const notes = useDeletedNotes();
   const items = [...notes, ...(useIsStudent() ? studentItems : [])];
   return items.sort((first, second) => second.deletedAt.localeCompare(first.deletedAt));

@@ -6,7 +6,7 @@ import { parseTrustedJson } from '@/services/storage';
 import { createEchoSocket } from './echoSocket';
 
 /** The collections that get the versioned routes POST /{collection} and PATCH and DELETE /{collection}/{id}. */
-const VERSIONED_COLLECTIONS: CollectionName[] = ['tasks', 'events', 'grades', 'notes'];
+const VERSIONED_COLLECTIONS: CollectionName[] = ['tasks', 'events', 'grades', 'notes', 'reminders'];
 const USER_SCOPED_COLLECTIONS: string[] = ['grades', 'notes', 'reminders'];
 
 type Fields = Record<string, unknown>;

@@ -10,6 +10,10 @@ import { Section } from '@/components/ui/Section';
 import { MAX_TASK_DETAILS_LENGTH, MAX_TASK_TITLE_LENGTH } from '@/constants/limits';
 import type { Schemas } from '@/services/api/types';
 import { useActiveClass } from '@/stores/classes';
+import { TaskAttachmentField } from '../../attachments/tasks/TaskAttachmentField';
+import { useTaskAttachmentDraft } from '../../attachments/tasks/useTaskAttachmentDraft';
+import { useDeferredSubmission } from '../../attachments/useDeferredSubmission';
+import { useTaskReminderField } from '../../reminders/useTaskReminderField';
 import { useDiscardGuard } from '../../shell/useDiscardGuard';
 import { useFormSubmission } from '../../shell/useFormSubmission';
 import { DueDateField } from './DueDateField';
@@ -36,19 +40,26 @@ export function TaskForm({ taskId, type, isNew, defaultValues, onSave }: TaskFor
   const suggestions = useDueDateSuggestions();
   const dueDate = chosenDueDate ?? suggestions[0].date;
 
-  const markSaved = useDiscardGuard(form.formState.isDirty);
+  const attachmentDraft = useTaskAttachmentDraft(taskId, visibility);
+  const reminder = useTaskReminderField(taskId, dueDate);
+
+  const markSaved = useDiscardGuard(form.formState.isDirty || attachmentDraft.isDirty || reminder.isDirty);
   const submission = useFormSubmission(form, async (values) => {
-    await onSave({ ...values, title: values.title.trim(), dueDate });
+    const title = values.title.trim();
+    await onSave({ ...values, title, dueDate });
+    await attachmentDraft.attachToTask();
+    await reminder.saveReminder(title);
     markSaved();
     goBack();
   });
+  const deferredSubmission = useDeferredSubmission(attachmentDraft, submission);
 
   return (
     <FormScreen
       title={t(isNew ? `tasks.newTitle.${type}` : `tasks.editTitle.${type}`)}
       caption={t('classes.className', { name: schoolClass.name })}
       submitLabel={t('common.save')}
-      {...submission}
+      {...deferredSubmission}
     >
       <TextField
         control={control}
@@ -92,6 +103,8 @@ export function TaskForm({ taskId, type, isNew, defaultValues, onSave }: TaskFor
             />
           </FormRow>
         )}
+        {reminder.field}
+        <TaskAttachmentField draft={attachmentDraft} />
       </Section>
     </FormScreen>
   );
