@@ -1,0 +1,24 @@
+import { useMemo, useState } from 'react';
+import { listUnreadMessages } from '@/domain/chat';
+import type { Schemas } from '@/services/api/types';
+import { useChatReader } from '@/stores/chat';
+import { useIsAppActive } from './useIsAppActive';
+
+/**
+ * Returns the messages under the "new" marker. It stays in place while they are being read, disappears when the user
+ * sends a message, and starts over when the app leaves the foreground.
+ */
+export function useNewMessages(messages: Schemas['ChatMessage'][], isSending: boolean): Schemas['ChatMessage'][] {
+  const { userId, joinedAt, lastReadSequence } = useChatReader();
+  const isAppActive = useIsAppActive();
+  const [markerSequence, setMarkerSequence] = useState(lastReadSequence);
+  if (!isAppActive && markerSequence !== lastReadSequence) {
+    setMarkerSequence(lastReadSequence);
+  } else if (isAppActive && isSending && markerSequence !== Infinity) {
+    setMarkerSequence(Infinity);
+  }
+  return useMemo(
+    () => listUnreadMessages(messages, { userId, joinedAt, lastReadSequence: markerSequence }),
+    [messages, userId, joinedAt, markerSequence],
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { LoadingState } from '@/components/ui/EmptyState';
+import { useActiveClass } from '@/stores/classes';
+import { useDraft } from '../../shell/useDraft';
+import { EMPTY_LETTER_DRAFT } from './letterDraft';
+import { LetterForm } from './LetterForm';
+
+function LetterDraftLoader({ classId }: { classId: string }): ReactElement {
+  const { value, setValue, isLoading } = useDraft(`letter/${classId}`, EMPTY_LETTER_DRAFT);
+  return isLoading ? <LoadingState /> : <LetterForm initialDraft={value} onDraftChange={setValue} />;
+}
+
+export function NewLetterScreen(): ReactElement {
+  const { classId } = useActiveClass();
+  return <LetterDraftLoader key={classId} classId={classId} />;
+}

@@ -1,0 +1,37 @@
+import Mail from 'lucide-react-native/icons/mail';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/common/Badge';
+import { Row } from '@/components/common/Row';
+import { joinPhrases } from '@/locales/joinPhrases';
+import { useDateFormat } from '@/locales/useDateFormat';
+import { useUserClass } from '@/stores/classes';
+import { useParentSummary, type ReceivedLetter } from '@/stores/letters';
+import type { LetterRowProps } from './types';
+
+interface ReceivedLetterRowProps extends LetterRowProps<ReceivedLetter> {
+  /** Names the child and the class instead of the status, for a list across classes. */
+  showsClass?: boolean;
+}
+
+export function ReceivedLetterRow({ letter, isSelected, showsClass, onOpen }: ReceivedLetterRowProps): ReactElement {
+  const { id, classId, title, sentAt, needsConfirm, isOpen, receipt } = letter;
+  const { t } = useTranslation();
+  const date = useDateFormat()(sentAt, 'shortDay');
+  const className = useUserClass(classId)?.schoolClass.name;
+  const { childLabel } = useParentSummary(classId);
+  const status = needsConfirm && t(isOpen ? 'letters.pleaseConfirm' : 'letters.confirmed');
+  const completeIcon = needsConfirm ? MailCheck : MailOpen;
+  return (
+    <Row
+      icon={isOpen ? Mail : completeIcon}
+      title={title}
+      subtitle={showsClass ? joinPhrases(childLabel, className, date) : joinPhrases(status, date)}
+      trailing={receipt ? undefined : <Badge label={t('letters.new')} />}
+      isSelected={isSelected}
+      onPress={() => onOpen(id)}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import { useMemo } from 'react';
+import { create } from 'zustand';
+import { getChatWindow, listEvictableIds, listUnreadMessages, type ChatReader, type ChatWindow } from '@/domain/chat';
+import { unwrapData } from '@/services/api/apiClient';
+import type { Schemas } from '@/services/api/types';
+import { useActiveClass } from './classes';
+import { useRecord, useRecords, useRecordsById, useSyncState } from './records';
+import { useSession, type Session } from './session';
+import { selectRecordsById } from './sync/selectors';
+
+const PAGE_SIZE = 50;
+const CACHED_MESSAGE_COUNT = 300;
+/** Above this count, further unread messages may not be loaded. */
+export const MAX_EXACT_UNREAD_COUNT = 99;
+
+/** How far the user has read on this device, by class id. It is ahead of the server's marker until that is uploaded. */
+const useLocalReadStore = create<Record<string, number>>(() => ({}));
+
+export function advanceReadMarker(classId: string, sequence: number): void {
+  useLocalReadStore.setState((sequences) => ({ [classId]: Math.max(sequences[classId] ?? 0, sequence) }));
+}
+
+export function clearReadMarkers(): void {
+  useLocalReadStore.setState({}, true);
+}
+
+/** Caches the page before the message `before`, or the latest page, and returns its records. */
+export function loadChatPage(
+  { api, sync }: Session,
+  classId: string,
+  before?: string,
+): Promise<Schemas['ChatMessage'][]> {
+  const page = unwrapData(api.GET('/chat', { params: { query: { classId, before, limit: PAGE_SIZE } } }));
+  return sync.cacheRecords(
+    'chatMessages',
+    page.then(({ messages, tombstones }) => [...tombstones, ...messages]),
+  );
+}
+
+/** Keeps a busy chat from filling the device's storage. Paging brings evicted messages back. */
+export function evictOldMessages({ sync }: Session): void {
+  const { confirmedScopes } = sync.store.getState();
+  for (const scopeId of Object.keys(confirmedScopes)) {
+    const messages = Object.values(selectRecordsById(confirmedScopes, 'chatMessages', scopeId));
+    const evictableIds = listEvictableIds(messages, CACHED_MESSAGE_COUNT);
+    if (evictableIds.length > 0) {
+      sync.evictRecords('chatMessages', scopeId, evictableIds);
+    }
+  }
+}
+
+/** The active class's loaded messages, without those of hidden users. */
+export function useChatWindow(): ChatWindow {
+  const { classId } = useActiveClass();
+  const messagesById = useRecordsById('chatMessages', classId);
+  const pulledRevision = useSyncState((state) => state.scopes[classId]?.revision ?? 0);
+  const hiddenUsers = useRecords('chatHiddenUsers', useSession().userId);
+  return useMemo(() => {
+    const { messages, previousPageCursor } = getChatWindow(Object.values(messagesById), pulledRevision);
+    const hiddenUserIds = new Set<string | null>(hiddenUsers.map(({ id }) => id));
+    return { messages: messages.filter(({ authorId }) => !hiddenUserIds.has(authorId)), previousPageCursor };
+  }, [messagesById, pulledRevision, hiddenUsers]);
+}
+
+export function useUploadedReadSequence(): number {
+  return useRecord('chatReadStates', useSession().userId, useActiveClass().classId)?.lastReadSequence ?? 0;
+}
+
+export function useChatReader(): ChatReader {
+  const { classId, userId, joinedAt } = useActiveClass().membership;
+  const localSequence = useLocalReadStore((sequences) => sequences[classId] ?? 0);
+  return { userId, joinedAt, lastReadSequence: Math.max(localSequence, useUploadedReadSequence()) };
+}
+
+/** The unread messages of the active class; 0 for a parent. */
+export function useUnreadChatCount(): number {
+  return listUnreadMessages(useChatWindow().messages, useChatReader()).length;
+}
+
+/** A mute applies only while its user has the role member. */
+export function useIsMuted(userId: string): boolean {
+  const { classId } = useActiveClass();
+  const mute = useRecord('chatMutes', classId, userId);
+  const member = useRecord('members', classId, userId);
+  return mute?.deleted === false && member?.role === 'member';
+}
+
+/** Sending needs both a reachable server and the active class's socket. */
+export function useIsChatConnected(): boolean {
+  const { classId } = useActiveClass();
+  return useSyncState((state) => state.isOnline && state.connectedClassIds.includes(classId));
+}
