@@ -1,0 +1,297 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
+import { buildSyncedFields, CLASS_ID, CLASSMATE_ID, USER_ID } from '@/test/builders';
+import { buildChatMessage } from '@/test/chatBuilders';
+import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
+import { createTestDevice } from '@/test/testDevice';
+
+const FIELD_LABEL = 'Message to 7b';
+
+function createChatDevice(messageOverrides = [], role = 'member') {
+  const device = createTestDevice({ role });
+  const { server } = device;
+  const putMessage = (overrides) =>
+    server.putRecord(
+      'chatMessages',
+      buildChatMessage({ sequence: server.listRecords('chatMessages').length + 1, ...overrides }),
+    );
+  messageOverrides.forEach(putMessage);
+  server.stubRoute('POST', '/chat', ({ body }) => putMessage({ ...body, authorId: USER_ID }));
+  server.stubRoute('PUT', '/classes/{classId}/chat/read-state', ({ body }) =>
+    server.putRecord('chatReadStates', { ...buildSyncedFields(USER_ID, CLASS_ID), ...body }),
+  );
+  server.stubRoute('PUT', '/classes/{classId}/chat/hidden-users/{userId}', ({ body }, _classId, userId) =>
+    server.putRecord('chatHiddenUsers', { ...buildSyncedFields(USER_ID, userId), deleted: !body.hidden }),
+  );
+  return device;
+}
+
+async function renderChat(messageOverrides, role) {
+  const device = createChatDevice(messageOverrides, role);
+  await renderApp(device, '/chat');
+  return device;
+}
+
+async function restartApp(device, path = '/chat') {
+  await screen.unmount();
+  await renderApp(device, path);
+}
+
+async function sendMessage(text) {
+  await fillField(FIELD_LABEL, text);
+  await pressButton('Send');
+}
+
+async function sendFailingMessage({ server }, text) {
+  const restoreRoute = server.stubRoute('POST', '/chat', () => buildErrorResponse(500, 'internal_error'));
+  await sendMessage(text);
+  restoreRoute();
+}
+
+describe('the history', () => {
+  it('explains an empty chat', async () => {
+    await renderChat();
+
+    expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();
+  });
+
+  it('loads the latest page after a retry', async () => {
+    const device = createChatDevice();
+    device.server.stubRoute('GET', '/chat', () => buildErrorResponse(500, 'internal_error'));
+    await renderApp(device, '/chat');
+    device.server.stubRoute('GET', '/chat', () => ({ messages: [buildChatMessage()], tombstones: [], hasMore: false }));
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+  });
+
+  it('stays readable after an offline restart', async () => {
+    const device = await renderChat([{ text: 'See you' }]);
+    await actAndSettle(() => device.server.setReachable(false));
+
+    await restartApp(device);
+
+    expect(await screen.findByText('See you')).toBeOnTheScreen();
+  });
+
+  it('keeps 300 messages on the device after a restart', async () => {
+    const device = createChatDevice(Array.from({ length: 320 }, () => ({})));
+    await renderApp(device, '/more');
+
+    await restartApp(device, '/more');
+
+    expect([...device.storage.entries.values()].join().match(/"text":"Message /g)).toHaveLength(300);
+  });
+
+  it('opens a link', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderChat([{ text: 'Look at www.example.org!' }]);
+
+    await pressControl('link', 'www.example.org');
+
+    expect(openUrl).toHaveBeenCalledWith('https://www.example.org');
+  });
+
+  it('copies a message', async () => {
+    const device = await renderChat([{ text: 'p. 42' }]);
+
+    await pressButton(/message options/);
+    await pressButton('Copy text');
+
+    expect(device.sharedTexts).toEqual(['p. 42']);
+  });
+});
+
+describe('sending', () => {
+  it('shows the message before the server answers', async () => {
+    const device = await renderChat();
+    device.server.stubRoute('POST', '/chat', () => new Promise(() => {}));
+
+    await sendMessage('Hello');
+
+    expect(screen.getByText('Hello')).toBeOnTheScreen();
+    expect(screen.getByText('Sending')).toBeOnTheScreen();
+  });
+
+  it('retries a failed message under the same idempotency key', async () => {
+    const device = await renderChat();
+    await sendFailingMessage(device, 'Hello');
+
+    await pressButton('Try again');
+
+    const [message] = device.server.listRecords('chatMessages');
+    const requests = device.server.requests.filter(({ method, path }) => method === 'POST' && path === '/chat');
+    expect(requests.map(({ idempotencyKey }) => idempotencyKey)).toEqual([message.id, message.id]);
+  });
+
+  it('keeps a failed message across a restart', async () => {
+    const device = await renderChat();
+    await sendFailingMessage(device, 'Hello');
+
+    await restartApp(device);
+
+    expect(await screen.findByText('Not sent')).toBeOnTheScreen();
+  });
+
+  it('discards a failed message', async () => {
+    await sendFailingMessage(await renderChat(), 'Hello');
+
+    await pressButton(/options for your message/);
+    await pressButton('Discard');
+
+    expect(screen.queryByText('Hello')).toBeNull();
+  });
+
+  it('keeps the draft across a restart', async () => {
+    const device = await renderChat();
+    await fillField(FIELD_LABEL, 'Half a sent');
+
+    await restartApp(device);
+
+    expect(await screen.findByDisplayValue('Half a sent')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['offline', (server) => server.setReachable(false), /back online/],
+    ['the socket is down', (server) => server.socket.closeAll(), /Connecting to the chat/],
+  ])('is disabled with a reason while %s', async (_description, disconnect, reason) => {
+    const device = await renderChat();
+    await fillField(FIELD_LABEL, 'Hello');
+
+    await actAndSettle(() => disconnect(device.server));
+
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+    expect(screen.getByText(reason)).toBeOnTheScreen();
+  });
+
+  it('names the limit of a message that is too long', async () => {
+    await renderChat();
+
+    await fillField(FIELD_LABEL, 'a'.repeat(2001));
+
+    expect(screen.getByText(/At most 2,000 characters/)).toBeOnTheScreen();
+  });
+});
+
+describe('the unread count', () => {
+  it('shows on the tab', async () => {
+    await renderApp(createChatDevice([{}, {}, { authorId: USER_ID }]), '/more');
+
+    expect(await screen.findByRole('tab', { name: 'Chat, 2 unread' })).toBeOnTheScreen();
+  });
+
+  it('leads from the Overview to the new messages', async () => {
+    await renderApp(createChatDevice([{}, {}]));
+
+    await pressButton(/2 unread messages/);
+
+    expect(await screen.findByText('2 new')).toBeOnTheScreen();
+  });
+
+  it('counts beyond the latest page on a new device', async () => {
+    const device = createChatDevice();
+    const messages = Array.from({ length: 70 }, (_item, index) => buildChatMessage({ sequence: index + 1 }));
+    device.server.stubRoute('GET', '/chat', ({ query }) => ({
+      messages: query.has('before') ? messages.slice(0, 20) : messages.slice(20),
+      tombstones: [],
+    }));
+
+    await renderApp(device, '/more');
+
+    expect(await screen.findByRole('tab', { name: 'Chat, 70 unread' })).toBeOnTheScreen();
+  });
+
+  it('follows the marker of another device', async () => {
+    const device = createChatDevice([{}, {}, {}]);
+    await renderApp(device, '/more');
+
+    const readState = { ...buildSyncedFields(USER_ID, CLASS_ID), lastReadSequence: 2 };
+    await actAndSettle(() => device.server.putRecord('chatReadStates', readState));
+
+    expect(screen.getByRole('tab', { name: 'Chat, 1 unread' })).toBeOnTheScreen();
+  });
+
+  it('uploads the marker for messages on the screen', async () => {
+    const { server } = await renderChat([{}, {}]);
+
+    await waitFor(() => expect(server.listRecords('chatReadStates')).toMatchObject([{ lastReadSequence: 2 }]));
+  });
+});
+
+describe('safety', () => {
+  it("deletes the user's own message after asking", async () => {
+    const { server } = await renderChat([{ authorId: USER_ID, text: 'Oops' }]);
+    server.stubRoute('DELETE', '/chat/{id}', () =>
+      server.putRecord('chatMessages', buildChatMessage({ deleted: true })),
+    );
+
+    await pressButton(/options for your message/);
+    await pressButton('Delete for everyone');
+    await pressButton('Delete');
+
+    expect(screen.queryByText('Oops')).toBeNull();
+  });
+
+  it("offers a member no moderation of another's message", async () => {
+    await renderChat([{}]);
+
+    await pressButton(/message options/);
+
+    expect(screen.queryByText(/Delete for everyone|Mute/)).toBeNull();
+  });
+
+  it("hides a member's messages", async () => {
+    await renderChat([{ text: 'Annoying' }]);
+
+    await pressButton(/message options/);
+    await pressButton(/^Hide Jonas/);
+
+    expect(screen.queryByText('Annoying')).toBeNull();
+  });
+
+  it('shows a hidden member again', async () => {
+    const device = createChatDevice([{ text: 'Annoying' }]);
+    device.server.putRecord('chatHiddenUsers', buildSyncedFields(USER_ID, CLASSMATE_ID));
+    await renderApp(device, '/chat');
+
+    await pressButton('Safety in the chat');
+    await pressButton('Show');
+
+    expect(await screen.findByText('Annoying')).toBeOnTheScreen();
+  });
+
+  it('reports a message with its reason', async () => {
+    const { server } = await renderChat([{}]);
+    server.stubRoute('POST', '/chat/{id}/reports', () => undefined);
+
+    await pressButton(/message options/);
+    await pressButton('Report message');
+    await pressControl('radio', 'Insults or bullying');
+    await pressButton('Send report');
+
+    expect(server.requests.find(({ path }) => path === '/chat/message-1/reports').body).toEqual({ reason: 'bullying' });
+  });
+
+  it('lets an admin mute the author', async () => {
+    const { server } = await renderChat([{}], 'admin');
+    server.stubRoute('PUT', '/classes/{classId}/chat/mutes/{userId}', ({ body }, classId, userId) =>
+      server.putRecord('chatMutes', { ...buildSyncedFields(classId, userId), deleted: !body.muted }),
+    );
+
+    await pressButton(/message options/);
+    await pressControl('switch', 'Mute Jonas');
+
+    expect(screen.getByRole('switch', { name: 'Mute Jonas' })).toBeChecked();
+  });
+
+  it("replaces a muted member's composer with the reason", async () => {
+    const { server } = await renderChat();
+
+    await actAndSettle(() => server.putRecord('chatMutes', buildSyncedFields(CLASS_ID, USER_ID)));
+
+    expect(screen.queryByLabelText(FIELD_LABEL)).toBeNull();
+    expect(screen.getByText(/An admin has muted you/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,163 @@
+import { unwrapData } from '@/services/api/apiClient';
+import { expect, test } from './support/fixtures';
+import { fillField, pressButton } from './support/pageActions';
+import { createTestClass } from './support/testData';
+import { sendTestMessage } from './support/testMessages';
+
+const FIELD_LABEL = 'Message to 7b';
+
+const getMessage = (page, number) => page.getByText(`Message ${number}`, { exact: true });
+
+async function sendNumberedMessages({ admin, classId }, firstNumber, lastNumber) {
+  for (let number = firstNumber; number <= lastNumber; number++) {
+    await sendTestMessage(admin, classId, `Message ${number}`);
+  }
+}
+
+/** Scrolls up until the first message shows, and returns the numbers of the messages rendered on the way. */
+async function collectNumbersToTop(page) {
+  const numbers = new Set();
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, -300);
+    for (const text of await page.getByText(/^Message \d+$/).allTextContents()) {
+      numbers.add(Number(text.replace('Message ', '')));
+    }
+    expect(numbers).toContain(1);
+  }).toPass({ intervals: [50] });
+  return numbers;
+}
+
+test('two browsers chat live', async ({ server, openApp }) => {
+  const { admin, member } = await createTestClass(server);
+  const adminPage = await openApp(admin, '/chat');
+  const memberPage = await openApp(member, '/chat');
+
+  await fillField(adminPage, FIELD_LABEL, 'Who has the sheet?');
+  await pressButton(adminPage, 'Send');
+  await expect(memberPage.getByText('Who has the sheet?')).toBeVisible();
+  await fillField(memberPage, FIELD_LABEL, 'I do');
+  await pressButton(memberPage, 'Send');
+
+  await expect(adminPage.getByText('I do')).toBeVisible();
+});
+
+test('two browsers exchange a picture', async ({ server, openApp }) => {
+  const { admin, member } = await createTestClass(server);
+  const adminPage = await openApp(admin, '/chat');
+  const memberPage = await openApp(member, '/chat');
+
+  await pressButton(memberPage, 'Attach');
+  const fileChooser = memberPage.waitForEvent('filechooser');
+  await pressButton(memberPage, /^Choose file/);
+  await (await fileChooser).setFiles('assets/icon.png');
+  await pressButton(memberPage, 'Send');
+
+  const picture = adminPage.getByRole('button', { name: /^Open icon/ }).locator('img');
+  await expect.poll(() => picture.evaluate(({ naturalWidth }) => naturalWidth)).toBeGreaterThan(0);
+});
+
+test('Enter sends from a hardware keyboard', async ({ server, openApp }) => {
+  const { classId, admin } = await createTestClass(server);
+  const page = await openApp(admin, '/chat', { hasTouch: false, isMobile: false });
+  await fillField(page, FIELD_LABEL, 'First line');
+  await expect(page.getByRole('button', { name: 'Send' })).toBeEnabled();
+
+  await page.keyboard.press('Shift+Enter');
+  await page.keyboard.type('Second line');
+  await page.keyboard.press('Enter');
+
+  await expect
+    .poll(() => unwrapData(admin.api.GET('/chat', { params: { query: { classId } } })))
+    .toMatchObject({ messages: [{ text: 'First line\nSecond line' }] });
+});
+
+test('paging back keeps the visible message in place', async ({ server, openApp }) => {
+  const testClass = await createTestClass(server);
+  await sendNumberedMessages(testClass, 1, 110);
+  const page = await openApp(testClass.admin, '/chat');
+  await expect(getMessage(page, 110)).toBeInViewport();
+  const { promise: pageRoute, resolve: holdRoute } = Promise.withResolvers();
+  await page.route(/\/chat\?.*before=/, holdRoute, { times: 1 });
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, -3000);
+    await expect(page.getByRole('button', { name: 'Load earlier messages' })).toBeInViewport({
+      ratio: 1,
+      timeout: 500,
+    });
+  }).toPass();
+  await getMessage(page, 61).hover();
+  const { y } = await getMessage(page, 61).boundingBox();
+
+  await (await pageRoute).continue();
+
+  await expect(getMessage(page, 60)).toBeAttached();
+  await expect.poll(async () => Math.abs((await getMessage(page, 61).boundingBox()).y - y)).toBeLessThan(2);
+});
+
+test('scrolling back reaches all 175 messages', async ({ server, openApp }) => {
+  const testClass = await createTestClass(server);
+  await sendNumberedMessages(testClass, 1, 175);
+  const page = await openApp(testClass.admin, '/chat');
+  await expect(getMessage(page, 175)).toBeInViewport();
+
+  expect((await collectNumbersToTop(page)).size).toBe(175);
+});
+
+test('the chat opens at the first unread message', async ({ server, openApp }) => {
+  const testClass = await createTestClass(server);
+  const { classId, member } = testClass;
+  await sendNumberedMessages(testClass, 1, 45);
+  await member.api.PUT('/classes/{classId}/chat/read-state', {
+    params: { path: { classId } },
+    body: { lastReadSequence: 10 },
+  });
+
+  const page = await openApp(member, '/chat');
+
+  await expect(page.getByText('35 new', { exact: true })).toBeInViewport();
+  await expect(getMessage(page, 11)).toBeInViewport();
+});
+
+test("jumping to the latest message clears the count on the user's other device", async ({ server, openApp }) => {
+  const testClass = await createTestClass(server);
+  await sendNumberedMessages(testClass, 1, 40);
+  const otherPage = await openApp(testClass.member);
+  await expect(otherPage.getByRole('tab', { name: 'Chat, 40 unread' })).toBeVisible();
+  const page = await openApp(testClass.member, '/chat');
+
+  await pressButton(page, /^Jump to latest/);
+
+  await expect(getMessage(page, 40)).toBeInViewport();
+  await expect(otherPage.getByRole('tab', { name: 'Chat', exact: true })).toBeVisible();
+});
+
+test('after a reconnect no message is missing', async ({ server, openApp }) => {
+  const testClass = await createTestClass(server);
+  await sendNumberedMessages(testClass, 1, 1);
+  const page = await openApp(testClass.member, '/chat');
+  await expect(getMessage(page, 1)).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByText('You can send again when you are back online.')).toBeVisible();
+  await sendNumberedMessages(testClass, 2, 70);
+
+  await page.context().setOffline(false);
+
+  await expect(getMessage(page, 70)).toBeInViewport();
+  expect((await collectNumbersToTop(page)).size).toBe(70);
+});
+
+test('after a reconnect a deleted message is gone', async ({ server, openApp }) => {
+  const { classId, admin, member } = await createTestClass(server);
+  const { id } = await sendTestMessage(admin, classId, 'Oops');
+  const page = await openApp(member, '/chat');
+  await expect(page.getByText('Oops')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByText('You can send again when you are back online.')).toBeVisible();
+  await admin.api.DELETE('/chat/{id}', { params: { path: { id } } });
+
+  await page.context().setOffline(false);
+
+  await expect(page.getByText('Nothing here yet')).toBeVisible();
+});

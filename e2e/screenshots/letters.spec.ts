@@ -1,0 +1,55 @@
+import { fillField, pressButton } from '../support/pageActions';
+import { expect, test } from '../support/screenshotFixtures';
+import { createTestClass } from '../support/testData';
+import { sendTestLetter } from '../support/testMessages';
+
+for (const role of ['admin', 'parent']) {
+  test(`letters of the ${role}`, async ({ openApp, getDemoUser, captureScreen }) => {
+    const page = await openApp(await getDemoUser(role), '/letters', { viewport: { width: 1360, height: 850 } });
+    await pressButton(page, /^Ausflug ins Museum/);
+    await captureScreen(page, `letters-${role}`);
+    await pressButton(page, /^Ausflug ins Museum/);
+    await captureScreen(page, `letter-${role}`);
+  });
+}
+
+test('letter composer', async ({ server, openApp, captureScreen, t }) => {
+  const page = await openApp((await createTestClass(server)).admin, '/letters');
+  await expect(page.getByText(t('letters.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'letters-empty');
+  await pressButton(page, t('letters.write'));
+  await fillField(page, t('letters.letterTitle'), 'Sportfest');
+  await fillField(
+    page,
+    t('letters.body'),
+    'Liebe Eltern,\n\nam Freitag ist Sportfest. Bitte geben Sie Ihrem Kind Sportzeug und genug zu trinken mit.',
+  );
+  await captureScreen(page, 'letter-composer');
+  await pressButton(page, t('letters.review'));
+  await captureScreen(page, 'letter-review');
+});
+
+test('parent invite', async ({ openApp, getDemoUser, captureScreen, t }) => {
+  const page = await openApp(await getDemoUser('admin'), '/letters/invite');
+  await expect(page.getByText(t('letters.parentCode'))).toBeVisible();
+  await captureScreen(page, 'letters-invite');
+});
+
+test('letter states', async ({ server, openApp, captureScreen, t }) => {
+  const { classId, admin, parent } = await createTestClass(server);
+  const title =
+    'Einverständniserklärung zur Teilnahme an der Klassenfahrt nach Norderney mit Wattwanderung und Besuch der Seehundstation';
+  const { id } = await sendTestLetter(admin, classId, {
+    title,
+    body: 'Alles Weitere steht auf www.example.org/fahrt.',
+  });
+  const page = await openApp(parent, `/letters/${id}`);
+  await pressButton(page, t('letters.confirm'));
+  await expect(page.getByText(t('letters.confirmHint'))).toBeHidden();
+  await captureScreen(page, 'letter-confirmed');
+  await page.getByText(t('letters.childQuestion')).click();
+  await captureScreen(page, 'letters-child-name');
+  await admin.api.DELETE('/letters/{id}', { params: { path: { id } } });
+  await expect(page.getByText(t('letters.withdrawnTitle'))).toBeVisible();
+  await captureScreen(page, 'letter-withdrawn');
+});
