@@ -14,6 +14,15 @@ async function sendNumberedMessages({ admin, classId }, firstNumber, lastNumber)
   }
 }
 
+async function sendPicture(page) {
+  await pressButton(page, 'Attach');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, /^Choose file/);
+  await (await fileChooser).setFiles('assets/icon.png');
+  await pressButton(page, 'Send');
+  await expect(page.getByRole('button', { name: /\d, options for your message/ })).toBeVisible();
+}
+
 /** Scrolls up until the first message shows, and returns the numbers of the messages rendered on the way. */
 async function collectNumbersToTop(page) {
   const numbers = new Set();
@@ -47,14 +56,25 @@ test('two browsers exchange a picture', async ({ server, openApp }) => {
   const adminPage = await openApp(admin, '/chat');
   const memberPage = await openApp(member, '/chat');
 
-  await pressButton(memberPage, 'Attach');
-  const fileChooser = memberPage.waitForEvent('filechooser');
-  await pressButton(memberPage, /^Choose file/);
-  await (await fileChooser).setFiles('assets/icon.png');
-  await pressButton(memberPage, 'Send');
+  await sendPicture(memberPage);
 
   const picture = adminPage.getByRole('button', { name: /^Open icon/ }).locator('img');
   await expect.poll(() => picture.evaluate(({ naturalWidth }) => naturalWidth)).toBeGreaterThan(0);
+});
+
+test('the list keeps its position while a picture is open', async ({ server, openApp }) => {
+  const testClass = await createTestClass(server);
+  await sendNumberedMessages(testClass, 1, 20);
+  const page = await openApp(testClass.admin, '/chat');
+  await sendPicture(page);
+  await sendNumberedMessages(testClass, 21, 32);
+  await expect(getMessage(page, 32)).toBeInViewport();
+
+  await pressButton(page, /^Open icon/);
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: /^Open icon/ })).toBeInViewport();
+  await expect(page.getByRole('button', { name: /^Jump to latest/ })).toBeVisible();
 });
 
 test('Enter sends from a hardware keyboard', async ({ server, openApp }) => {

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigationState } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { useOutbox } from './useOutbox';
 
 export function ChatScreen(): ReactElement {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
+  const isSelectedTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Chat');
   const outbox = useOutbox();
   const [showsSafetySheet, setShowsSafetySheet] = useState(false);
   const members = useRecords('members', useActiveClass().classId);
@@ -39,8 +39,8 @@ export function ChatScreen(): ReactElement {
       headerAccessory={headerAccessory}
       footer={<Composer onSend={outbox.sendMessage} />}
     >
-      {/* Mounted per visit: it opens at the first unread message, and marks nothing as read from another tab. */}
-      {isFocused && <Conversation outbox={outbox} />}
+      {/* Mounted per visit to the tab, so that it opens at the first unread message. */}
+      {isSelectedTab && <Conversation outbox={outbox} />}
       {showsSafetySheet && <SafetySheet onClose={() => setShowsSafetySheet(false)} />}
     </Screen>
   );

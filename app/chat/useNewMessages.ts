@@ -2,19 +2,19 @@ import { useMemo, useState } from 'react';
 import { listUnreadMessages } from '@/domain/chat';
 import type { Schemas } from '@/services/api/types';
 import { useChatReader } from '@/stores/chat';
-import { useIsAppActive } from './useIsAppActive';
+import { useIsScreenVisible } from './useIsScreenVisible';
 
 /**
  * Returns the messages under the "new" marker. It stays in place while they are being read, disappears when the user
- * sends a message, and starts over when the app leaves the foreground.
+ * sends a message, and starts over when the screen is hidden.
  */
 export function useNewMessages(messages: Schemas['ChatMessage'][], isSending: boolean): Schemas['ChatMessage'][] {
   const { userId, joinedAt, lastReadSequence } = useChatReader();
-  const isAppActive = useIsAppActive();
+  const isVisible = useIsScreenVisible();
   const [markerSequence, setMarkerSequence] = useState(lastReadSequence);
-  if (!isAppActive && markerSequence !== lastReadSequence) {
+  if (!isVisible && markerSequence !== lastReadSequence) {
     setMarkerSequence(lastReadSequence);
-  } else if (isAppActive && isSending && markerSequence !== Infinity) {
+  } else if (isVisible && isSending && markerSequence !== Infinity) {
     setMarkerSequence(Infinity);
   }
   return useMemo(

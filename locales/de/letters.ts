@@ -52,7 +52,6 @@ export const letters = {
   discardDraft: 'Entwurf verwerfen',
   discardDraftTitle: 'Entwurf verwerfen?',
   discardDraftMessage: 'Titel, Text und Anhang gehen verloren.',
-  uploadUnfinished: 'Der Anhang ist noch nicht hochgeladen. Warte darauf oder entferne ihn.',
   review: 'Prüfen und senden',
   reviewTitle: 'Stimmt alles?',
   reviewHint: 'Ein gesendeter Brief lässt sich nicht ändern, nur zurückziehen.',

@@ -52,7 +52,6 @@ export const letters = {
   discardDraft: 'Discard draft',
   discardDraftTitle: 'Discard this draft?',
   discardDraftMessage: 'Its title, text and attachment will be lost.',
-  uploadUnfinished: 'The attachment is not uploaded yet. Wait for it, or remove it.',
   review: 'Check and send',
   reviewTitle: 'Is everything right?',
   reviewHint: 'A sent letter cannot be changed, only withdrawn.',

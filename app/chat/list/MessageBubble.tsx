@@ -71,7 +71,7 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
         {!isOwn && caption}
         {attachment && (
           <View style={styles.attachment}>
-            <AttachmentView key={attachment.id} attachment={attachment} onLongPress={handleSelect} />
+            <AttachmentView attachment={attachment} onLongPress={handleSelect} />
           </View>
         )}
         {text !== '' && <LinkedText text={text} tone={isOwn ? 'onPrimary' : 'text'} onLinkError={showErrorToast} />}

@@ -12,7 +12,7 @@ import { useActiveClass } from '@/stores/classes';
 import { useIsOnline } from '@/stores/records';
 import { useSession } from '@/stores/session';
 import { useAsyncAction } from '../../shell/useAsyncAction';
-import { useIsAppActive } from '../useIsAppActive';
+import { useIsScreenVisible } from '../useIsScreenVisible';
 import { FailureNotice } from './FailureNotice';
 import { HistoryHeader } from './HistoryHeader';
 import { MessageBubble } from './MessageBubble';
@@ -55,7 +55,7 @@ export function MessageList({
   const session = useSession();
   const { classId } = useActiveClass();
   const isOnline = useIsOnline();
-  const isAppActive = useIsAppActive();
+  const isVisible = useIsScreenVisible();
   const unreadCount = useUnreadChatCount();
   const listRef = useRef<FlashListRef<ChatEntry>>(null);
   const [initialScrollIndex] = useState(() => findMarkerIndex(entries));
@@ -63,10 +63,10 @@ export function MessageList({
   const paging = useAsyncAction(() => loadChatPage(session, classId, previousPageCursor));
 
   useEffect(() => {
-    if (isAppActive && lastVisibleSequence !== undefined) {
+    if (isVisible && lastVisibleSequence !== undefined) {
       advanceReadMarker(classId, lastVisibleSequence);
     }
-  }, [classId, isAppActive, lastVisibleSequence]);
+  }, [classId, isVisible, lastVisibleSequence]);
 
   useEffect(() => {
     if (isSending) {

@@ -16,6 +16,7 @@ import { requestConfirmation } from '@/stores/dialog';
 import { useServices } from '@/stores/services';
 import { AttachmentField } from '../../attachments/AttachmentField';
 import { useAttachmentDraft } from '../../attachments/useAttachmentDraft';
+import { useDeferredSubmission } from '../../attachments/useDeferredSubmission';
 import { useAsyncAction } from '../../shell/useAsyncAction';
 import { EMPTY_LETTER_DRAFT, type LetterDraft } from './letterDraft';
 import { ReviewSheet } from './ReviewSheet';
@@ -32,7 +33,7 @@ export function LetterForm({ initialDraft, onDraftChange }: LetterFormProps): Re
   const { createId } = useServices();
   const { schoolClass } = useActiveClass();
   const [id, setId] = useState(() => initialDraft.id ?? createId());
-  const [step, setStep] = useState<'editing' | 'awaitingUpload' | 'reviewing' | 'alreadySent'>('editing');
+  const [step, setStep] = useState<'editing' | 'reviewing' | 'alreadySent'>('editing');
   const form = useForm({ defaultValues: initialDraft });
   const { control } = form;
   const [title, body, needsConfirm] = useWatch({ control, name: ['title', 'body', 'needsConfirm'] });
@@ -47,10 +48,16 @@ export function LetterForm({ initialDraft, onDraftChange }: LetterFormProps): Re
     [onDraftChange, id, title, body, needsConfirm, attachment],
   );
 
-  const handleSubmit = form.handleSubmit(() => {
-    Keyboard.dismiss();
-    setStep(attachmentDraft.isSettled ? 'reviewing' : 'awaitingUpload');
+  const submission = useDeferredSubmission(attachmentDraft, {
+    onSubmit: () => void form.handleSubmit(startReview)(),
+    isSubmitting: false,
+    errorMessage: step === 'alreadySent' ? t('letters.alreadySent') : undefined,
   });
+
+  function startReview(): void {
+    Keyboard.dismiss();
+    setStep('reviewing');
+  }
 
   function handleSent(): void {
     setStep('editing');
@@ -77,17 +84,13 @@ export function LetterForm({ initialDraft, onDraftChange }: LetterFormProps): Re
     }
   });
 
-  const uploadError =
-    step === 'awaitingUpload' && !attachmentDraft.isSettled ? t('letters.uploadUnfinished') : undefined;
   const hasContent = title !== '' || body !== '' || attachment !== null;
   return (
     <FormScreen
       title={t('letters.newTitle')}
       caption={t('classes.className', { name: schoolClass.name })}
       submitLabel={t('letters.review')}
-      onSubmit={() => void handleSubmit()}
-      isSubmitting={false}
-      errorMessage={step === 'alreadySent' ? t('letters.alreadySent') : uploadError}
+      {...submission}
       secondaryAction={
         hasContent && <IconButton icon={Trash2} label={t('letters.discardDraft')} onPress={discardAction.run} />
       }
