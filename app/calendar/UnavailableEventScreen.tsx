@@ -3,10 +3,8 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
-import { BackBar } from '@/components/ui/ActionBar';
+import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import { canEditEvent } from '@/domain/events';
 import type { Schemas } from '@/services/api/types';
 import { useActiveClass } from '@/stores/classes';
@@ -20,24 +18,22 @@ export function UnavailableEventScreen({ event }: { event: Schemas['Event'] | un
   const restoreAction = useAsyncAction(useEventWrites().restoreEvent);
   const isRestorable = event !== undefined && !event.purged;
   return (
-    <Screen footer={<BackBar />} isNarrow>
-      <ScrollContent>
-        <EmptyState
-          icon={isRestorable ? Trash2 : SearchX}
-          showsSubjects={false}
-          title={t(isRestorable ? 'calendar.deletedTitle' : 'calendar.missingTitle')}
-          message={isRestorable ? t('calendar.deletedMessage', { title: event.title }) : t('calendar.missingMessage')}
-        >
-          {isRestorable && canEditEvent(event, activeClass) && (
-            <Button
-              variant="outline"
-              label={t('common.restore')}
-              onPress={() => restoreAction.run(event)}
-              isLoading={restoreAction.isPending}
-            />
-          )}
-        </EmptyState>
-      </ScrollContent>
-    </Screen>
+    <DetailScreen>
+      <EmptyState
+        icon={isRestorable ? Trash2 : SearchX}
+        showsSubjects={false}
+        title={t(isRestorable ? 'calendar.deletedTitle' : 'calendar.missingTitle')}
+        message={isRestorable ? t('calendar.deletedMessage', { title: event.title }) : t('calendar.missingMessage')}
+      >
+        {isRestorable && canEditEvent(event, activeClass) && (
+          <Button
+            variant="outline"
+            label={t('common.restore')}
+            onPress={() => restoreAction.run(event)}
+            isLoading={restoreAction.isPending}
+          />
+        )}
+      </EmptyState>
+    </DetailScreen>
   );
 }

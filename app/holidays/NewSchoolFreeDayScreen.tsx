@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/common/Chip';
 import { HStack } from '@/components/common/Stack';
 import { TextField } from '@/components/common/TextField';
-import { useGoBack } from '@/components/ui/BackButton';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Hint } from '@/components/ui/Hint';
@@ -18,14 +17,12 @@ import { useSchoolFreeDayWrites } from '@/stores/holidays';
 import { useServices } from '@/stores/services';
 import { useToday } from '@/stores/time';
 import { showToast } from '@/stores/toast';
-import { useDiscardGuard } from '../shell/useDiscardGuard';
-import { useFormSubmission } from '../shell/useFormSubmission';
+import { useEditorSubmission } from '../shell/useEditorSubmission';
 
 const NAME_SUGGESTIONS = ['movableHoliday', 'staffTraining', 'bridgeDay', 'carnival'] as const;
 
 export function NewSchoolFreeDayScreen(): ReactElement {
   const { t } = useTranslation();
-  const goBack = useGoBack();
   const { schoolClass } = useActiveClass();
   const { createSchoolFreeDay } = useSchoolFreeDayWrites();
   const [id] = useState(useServices().createId);
@@ -41,13 +38,10 @@ export function NewSchoolFreeDayScreen(): ReactElement {
   });
   const rangeError = findSchoolFreeRangeError(range, today);
 
-  const markSaved = useDiscardGuard(form.formState.isDirty);
-  const submission = useFormSubmission(form, async (values) => {
+  const submission = useEditorSubmission(form, async (values) => {
     const name = values.name.trim();
     await createSchoolFreeDay({ id, name, ...values.range });
     showToast({ message: t('holidays.added', { name }) });
-    markSaved();
-    goBack();
   });
 
   return (

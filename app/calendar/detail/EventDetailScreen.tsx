@@ -10,6 +10,7 @@ import { Section } from '@/components/ui/Section';
 import { canEditEvent } from '@/domain/events';
 import { useActiveClass, useSchool } from '@/stores/classes';
 import { useEvent } from '@/stores/events';
+import { ReminderSection } from '../../reminders/ReminderSection';
 import { AuthorshipRows } from '../../sync/AuthorshipRows';
 import { UnavailableEventScreen } from '../UnavailableEventScreen';
 import { EventActions } from './EventActions';
@@ -35,6 +36,7 @@ export function EventDetailScreen({ route }: StaticScreenProps<{ eventId: string
     <Screen title={t('calendar.event')} caption={school?.name} footer={footer} isNarrow>
       <ScrollContent>
         <EventCard event={event} />
+        <ReminderSection targetType="event" targetId={event.id} />
         <Section title={t('calendar.about')}>
           <AuthorshipRows record={event} />
           {event.icsUid && <Hint text={t('calendar.importedHint')} />}
