@@ -1,1 +1,6 @@
-export const weatherScreens = {};
+import { useHasActiveClass } from '../navigation/conditions';
+import { WeatherScreen } from './WeatherScreen';
+
+export const weatherScreens = {
+  Weather: { screen: WeatherScreen, if: useHasActiveClass, linking: 'weather' },
+};
