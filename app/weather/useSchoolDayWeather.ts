@@ -3,6 +3,7 @@ import { DEFAULT_SCHOOL_HOURS, getSchoolDayWeather, type SchoolDayWeather } from
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import type { Resource } from '@/stores/resources';
+import { useDaySummary } from '@/stores/timetable';
 import { useForecast, useHomeLocation } from '@/stores/weather';
 
 export interface ShownWeather extends SchoolDayWeather {
@@ -15,7 +16,7 @@ export function useSchoolDayWeather(date: string): Resource<ShownWeather> {
   const { t } = useTranslation();
   const formatDate = useDateFormat();
   const hasHome = useHomeLocation() !== undefined;
-  const schoolHours = DEFAULT_SCHOOL_HOURS;
+  const schoolHours = useDaySummary(date)?.time ?? DEFAULT_SCHOOL_HOURS;
   const { data: forecast, error, retry } = useForecast(date);
   if (!forecast) {
     return { data: undefined, error, retry };

@@ -5,13 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { EmptyRow } from '@/components/ui/EmptyRow';
 import { Section } from '@/components/ui/Section';
 import { useDateFormat } from '@/locales/useDateFormat';
+import type { Schemas } from '@/services/api/types';
 import { useToday } from '@/stores/time';
 import { HolidayRow } from '../../holidays/HolidayRow';
 import { useIsStudent } from '../../navigation/conditions';
 import { ExamRow } from '../../tasks/ExamRow';
 import { useOpenTask } from '../../tasks/useOpenTask';
+import { useExamPeriods } from '../../timetable/useExamPeriods';
 import { EventRow } from '../EventRow';
 import { useCalendarDays } from './useCalendarDays';
+
+function DayExamRow({ exam }: { exam: Schemas['Task'] }): ReactElement {
+  const { t } = useTranslation();
+  const openTask = useOpenTask();
+  const periods = useExamPeriods(exam);
+  return <ExamRow task={exam} note={periods ?? t('tasks.types.exam')} onOpen={openTask} />;
+}
 
 export function DayAgenda({ date }: { date: string }): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +28,6 @@ export function DayAgenda({ date }: { date: string }): ReactElement {
   const formatDate = useDateFormat();
   const today = useToday();
   const isStudent = useIsStudent();
-  const openTask = useOpenTask();
   const getCalendarDay = useCalendarDays({ startDate: date, endDate: date });
   const { holidays, exams, events } = getCalendarDay(date);
   const addAction = { label: t('common.add'), onPress: () => navigation.navigate('NewEvent', { date }) };
@@ -29,7 +37,7 @@ export function DayAgenda({ date }: { date: string }): ReactElement {
         <HolidayRow key={holiday.id} holiday={holiday} isFilled />
       ))}
       {exams.map((exam) => (
-        <ExamRow key={exam.id} task={exam} note={t('tasks.types.exam')} onOpen={openTask} />
+        <DayExamRow key={exam.id} exam={exam} />
       ))}
       {events.map((event) => (
         <EventRow key={event.id} event={event} date={date} />
