@@ -12,6 +12,7 @@ import { lettersScreens } from '../letters/screens';
 import { nextcloudScreens } from '../nextcloud/screens';
 import { notesScreens } from '../notes/screens';
 import { notificationsScreens } from '../notifications/screens';
+import { overviewScreens } from '../overview/screens';
 import { remindersScreens } from '../reminders/screens';
 import { settingsScreens } from '../settings/screens';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
@@ -39,6 +40,7 @@ export const RootStack = createNativeStackNavigator({
     ...verifyEmailScreens,
     ...settingsScreens,
     ...legalScreens,
+    ...overviewScreens,
     ...taskScreens,
     ...trashScreens,
     ...timetableScreens,

@@ -1,26 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Columns } from '@/components/ui/Columns';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { joinPhrases } from '@/locales/joinPhrases';
 import type { Schemas } from '@/services/api/types';
 import { useSession } from '@/stores/session';
+import { useToday } from '@/stores/time';
+import { useSlots } from '@/stores/timetable';
 import { EventsSection } from '../calendar/EventsSection';
 import { OverviewRemindersSection } from '../reminders/OverviewRemindersSection';
+import { LessonsSection } from '../timetable/overview/LessonsSection';
+import { SchoolHoursLine } from '../timetable/overview/SchoolHoursLine';
+import { TodayRow } from '../timetable/overview/TodayRow';
+import { WeekSection } from '../timetable/overview/WeekSection';
 import { ExamsSection } from './ExamsSection';
 import { HomeworkSection } from './HomeworkSection';
 import { NewClassInvite } from './NewClassInvite';
 import { SummaryCard } from './SummaryCard';
 
-export function DayOverview({ schoolDay }: { schoolDay: Schemas['SchoolDay'] }): ReactElement {
+const THREE_COLUMN_MIN_WIDTH = 1240;
+
+export function DayOverview({ schoolDay: { date, weekType } }: { schoolDay: Schemas['SchoolDay'] }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { sync } = useSession();
-  const { date } = schoolDay;
+  const isToday = useToday() === date;
+  const hasTimetable = useSlots().length > 0;
+  const showsWeek = useWindowDimensions().width >= THREE_COLUMN_MIN_WIDTH && hasTimetable;
+  const caption = joinPhrases(
+    t(isToday ? 'common.today' : 'overview.nextSchoolDay'),
+    weekType && t('timetable.weekCaption', { weekType }),
+  );
   return (
     <ScrollContent onRefresh={sync.synchronize}>
       <Columns>
         <>
-          <SummaryCard caption={t('overview.nextSchoolDay')} date={date} />
+          {!isToday && <TodayRow onPress={() => navigation.navigate('Today')} />}
+          <SummaryCard caption={caption} date={date}>
+            <SchoolHoursLine date={date} />
+          </SummaryCard>
           <NewClassInvite />
+          <LessonsSection date={date} />
         </>
         <>
           <HomeworkSection date={date} />
@@ -28,6 +50,7 @@ export function DayOverview({ schoolDay }: { schoolDay: Schemas['SchoolDay'] }):
           <EventsSection date={date} />
           <OverviewRemindersSection date={date} />
         </>
+        {showsWeek && <WeekSection date={date} />}
       </Columns>
     </ScrollContent>
   );

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { useIsWideLayout } from '@/components/common/useLayout';
 import { ActionBar } from '@/components/ui/ActionBar';
-import { EmptyState, ErrorState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { getNextSchoolDay } from '@/domain/schoolCalendar';
 import { useDateFormat } from '@/locales/useDateFormat';
@@ -14,27 +12,9 @@ import { useSchoolCalendar } from '@/stores/schoolCalendar';
 import { useToday } from '@/stores/time';
 import { ClassSwitcher } from '../classes/ClassSwitcher';
 import { useIsStudent } from '../navigation/conditions';
-import { getErrorMessage } from '../shell/errorMessages';
+import { useSubjectChoiceOnJoin } from '../subjects/useSubjectChoiceOnJoin';
 import { DayOverview } from './DayOverview';
-
-function MissingSchoolDayState(): ReactElement {
-  const { t } = useTranslation();
-  const formatDate = useDateFormat();
-  const { data: calendar, error, retry } = useSchoolCalendar();
-  if (error) {
-    return <ErrorState message={getErrorMessage(error)} onRetry={retry} />;
-  }
-  if (!calendar) {
-    return <LoadingState />;
-  }
-  return (
-    <EmptyState
-      icon={CalendarOff}
-      title={t('overview.noDatesTitle')}
-      message={t('overview.noDatesMessage', { date: formatDate(calendar.endDate, 'shortDayWithYear') })}
-    />
-  );
-}
+import { MissingSchoolDayState } from './MissingSchoolDayState';
 
 export function OverviewScreen(): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +25,7 @@ export function OverviewScreen(): ReactElement {
   const isStudent = useIsStudent();
   const { data: calendar } = useSchoolCalendar();
   const schoolDay = calendar && getNextSchoolDay(calendar, today);
+  useSubjectChoiceOnJoin();
 
   const addButton = isStudent && (
     <Button

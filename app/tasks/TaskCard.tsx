@@ -11,6 +11,7 @@ import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
 import { useIsUnsent, useRecord } from '@/stores/records';
+import { useExamPeriods } from '../timetable/useExamPeriods';
 import { Countdown } from './Countdown';
 import type { TaskRowProps } from './HomeworkRow';
 
@@ -18,6 +19,7 @@ import type { TaskRowProps } from './HomeworkRow';
 export function TaskCard({ task, children }: { task: Schemas['Task']; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const formatDate = useDateFormat();
+  const periods = useExamPeriods(task);
   const isUnsent = useIsUnsent('tasks', task.id);
   const subject = useRecord('subjects', task.classId, task.subjectId);
   const { color, fillColor, icon } = useSubjectStyle(subject);
@@ -33,7 +35,7 @@ export function TaskCard({ task, children }: { task: Schemas['Task']; children?:
           </HStack>
           <Text variant="title">{task.title}</Text>
           <Text variant="secondary" tone="textMuted">
-            {joinPhrases(formatDate(task.dueDate, 'longDay'), isUnsent && t('sync.unsent'))}
+            {joinPhrases(formatDate(task.dueDate, 'longDay'), periods, isUnsent && t('sync.unsent'))}
           </Text>
         </VStack>
         <Countdown date={task.dueDate} color={color} isLarge />

@@ -8,5 +8,6 @@ export const overview = {
   exams: 'Arbeiten in den nächsten 7 Tagen',
   examsUntil: 'Arbeiten bis {{date}}',
   noExams: 'Keine Arbeiten in Sicht',
-  homework: 'Hausaufgabe',
+  noSchoolTitle: 'Heute ist schulfrei',
+  noSchoolMessage: 'Die Übersicht zeigt den nächsten Schultag.',
 };

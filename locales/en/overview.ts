@@ -8,5 +8,6 @@ export const overview = {
   exams: 'Exams in the next 7 days',
   examsUntil: 'Exams until {{date}}',
   noExams: 'No exams coming up',
-  homework: 'Homework',
+  noSchoolTitle: 'No school today',
+  noSchoolMessage: 'The Overview shows your next school day.',
 };

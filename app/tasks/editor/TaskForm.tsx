@@ -37,7 +37,7 @@ export function TaskForm({ taskId, type, isNew, defaultValues, onSave }: TaskFor
   const form = useForm({ defaultValues });
   const { control } = form;
   const [subjectId, chosenDueDate, visibility] = useWatch({ control, name: ['subjectId', 'dueDate', 'visibility'] });
-  const suggestions = useDueDateSuggestions();
+  const suggestions = useDueDateSuggestions(subjectId);
   const dueDate = chosenDueDate ?? suggestions[0].date;
 
   const attachmentDraft = useTaskAttachmentDraft(taskId, visibility);
