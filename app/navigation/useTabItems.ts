@@ -6,6 +6,9 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { en } from '@/locales/en';
+import { useUnreadChatCount } from '@/stores/chat';
+import { useActiveClass } from '@/stores/classes';
+import { useParentSummary } from '@/stores/letters';
 import { useIsStudent } from './conditions';
 
 export interface TabItem {
@@ -16,13 +19,15 @@ export interface TabItem {
 
 /** The tabs that the user has in the active class, in order. */
 export function useTabItems(): TabItem[] {
-  const chatItems: TabItem[] = useIsStudent() ? [{ name: 'Chat', icon: MessageSquare }] : [];
+  const unreadCount = useUnreadChatCount();
+  const { openLetterCount } = useParentSummary(useActiveClass().classId);
+  const chatItems: TabItem[] = useIsStudent() ? [{ name: 'Chat', icon: MessageSquare, badgeCount: unreadCount }] : [];
   return [
     { name: 'Overview', icon: Sunrise },
     { name: 'Timetable', icon: LayoutGrid },
     { name: 'Tasks', icon: SquareCheckBig },
     { name: 'Calendar', icon: CalendarDays },
     ...chatItems,
-    { name: 'More', icon: Ellipsis },
+    { name: 'More', icon: Ellipsis, badgeCount: openLetterCount },
   ];
 }

@@ -9,12 +9,17 @@ import type { Schemas } from '@/services/api/types';
 import { useSession } from '@/stores/session';
 import { useToday } from '@/stores/time';
 import { useSlots } from '@/stores/timetable';
+import { EmailVerificationRow } from '../auth/EmailVerificationRow';
 import { EventsSection } from '../calendar/EventsSection';
+import { UnreadChatSection } from '../chat/UnreadChatSection';
+import { OpenLettersSection, WaitingLettersSection } from '../letters/LettersSection';
+import { useIsStudent } from '../navigation/conditions';
 import { OverviewRemindersSection } from '../reminders/OverviewRemindersSection';
 import { LessonsSection } from '../timetable/overview/LessonsSection';
 import { SchoolHoursLine } from '../timetable/overview/SchoolHoursLine';
 import { TodayRow } from '../timetable/overview/TodayRow';
 import { WeekSection } from '../timetable/overview/WeekSection';
+import { WeatherStrip } from '../weather/WeatherStrip';
 import { ExamsSection } from './ExamsSection';
 import { HomeworkSection } from './HomeworkSection';
 import { NewClassInvite } from './NewClassInvite';
@@ -26,6 +31,7 @@ export function DayOverview({ schoolDay: { date, weekType } }: { schoolDay: Sche
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sync } = useSession();
+  const isStudent = useIsStudent();
   const isToday = useToday() === date;
   const hasTimetable = useSlots().length > 0;
   const showsWeek = useWindowDimensions().width >= THREE_COLUMN_MIN_WIDTH && hasTimetable;
@@ -40,7 +46,10 @@ export function DayOverview({ schoolDay: { date, weekType } }: { schoolDay: Sche
           {!isToday && <TodayRow onPress={() => navigation.navigate('Today')} />}
           <SummaryCard caption={caption} date={date}>
             <SchoolHoursLine date={date} />
+            <WeatherStrip date={date} />
           </SummaryCard>
+          <OpenLettersSection />
+          {!isStudent && <EmailVerificationRow />}
           <NewClassInvite />
           <LessonsSection date={date} />
         </>
@@ -49,6 +58,8 @@ export function DayOverview({ schoolDay: { date, weekType } }: { schoolDay: Sche
           <ExamsSection date={date} />
           <EventsSection date={date} />
           <OverviewRemindersSection date={date} />
+          <UnreadChatSection />
+          <WaitingLettersSection />
         </>
         {showsWeek && <WeekSection date={date} />}
       </Columns>

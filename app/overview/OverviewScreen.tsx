@@ -1,10 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/common/Button';
 import { useIsWideLayout } from '@/components/common/useLayout';
-import { ActionBar } from '@/components/ui/ActionBar';
 import { Screen } from '@/components/ui/Screen';
 import { getNextSchoolDay } from '@/domain/schoolCalendar';
 import { useDateFormat } from '@/locales/useDateFormat';
@@ -15,10 +11,10 @@ import { useIsStudent } from '../navigation/conditions';
 import { useSubjectChoiceOnJoin } from '../subjects/useSubjectChoiceOnJoin';
 import { DayOverview } from './DayOverview';
 import { MissingSchoolDayState } from './MissingSchoolDayState';
+import { AddHomeworkButton, OverviewActionBar } from './OverviewActionBar';
 
 export function OverviewScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const formatDate = useDateFormat();
   const today = useToday();
   const isWide = useIsWideLayout();
@@ -27,14 +23,6 @@ export function OverviewScreen(): ReactElement {
   const schoolDay = calendar && getNextSchoolDay(calendar, today);
   useSubjectChoiceOnJoin();
 
-  const addButton = isStudent && (
-    <Button
-      icon={Plus}
-      label={t('tasks.add.homework')}
-      onPress={() => navigation.navigate('NewTask', { type: 'homework' })}
-      fills={!isWide}
-    />
-  );
   // On a phone the summary card is the heading and holds the class switcher.
   const showsHeader = isWide || !schoolDay;
   return (
@@ -43,11 +31,11 @@ export function OverviewScreen(): ReactElement {
       caption={formatDate(today, 'longDay')}
       headerAccessory={
         <>
-          {isWide && addButton}
+          {isWide && isStudent && <AddHomeworkButton />}
           <ClassSwitcher />
         </>
       }
-      footer={!isWide && addButton && <ActionBar>{addButton}</ActionBar>}
+      footer={!isWide && isStudent && <OverviewActionBar />}
     >
       {schoolDay ? <DayOverview schoolDay={schoolDay} /> : <MissingSchoolDayState />}
     </Screen>

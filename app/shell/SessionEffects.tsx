@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useResourceCleanup } from '@/stores/resources';
+import { ChatEffects } from '../chat/ChatEffects';
 import { usePendingInvite } from '../classes/usePendingInvite';
 import { useNotifications } from '../notifications/useNotifications';
 import { useLocaleUpload } from '../settings/useLocaleUpload';
@@ -11,5 +12,10 @@ export function SessionEffects(): ReactElement {
   useNotifications();
   usePendingInvite();
   useResourceCleanup();
-  return <RejectedMutationHost />;
+  return (
+    <>
+      <ChatEffects />
+      <RejectedMutationHost />
+    </>
+  );
 }

@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.md },
   unpadded: { paddingHorizontal: 0 },
-  fill: { flex: 1 },
+  fill: { flex: 1, alignSelf: 'stretch' },
 });

@@ -8,6 +8,9 @@ export const overview = {
   exams: 'Arbeiten in den nächsten 7 Tagen',
   examsUntil: 'Arbeiten bis {{date}}',
   noExams: 'Keine Arbeiten in Sicht',
+  openLetters_one: '1 Brief offen',
+  openLetters_other: '{{count}} Briefe offen',
+  unreadMessages: '{{count}} ungelesen',
   noSchoolTitle: 'Heute ist schulfrei',
   noSchoolMessage: 'Die Übersicht zeigt den nächsten Schultag.',
 };

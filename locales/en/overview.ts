@@ -8,6 +8,9 @@ export const overview = {
   exams: 'Exams in the next 7 days',
   examsUntil: 'Exams until {{date}}',
   noExams: 'No exams coming up',
+  openLetters_one: '1 letter open',
+  openLetters_other: '{{count}} letters open',
+  unreadMessages: '{{count}} unread',
   noSchoolTitle: 'No school today',
   noSchoolMessage: 'The Overview shows your next school day.',
 };
