@@ -40,7 +40,7 @@ test('a user who joins a class with parallel lessons sees only the subject they 
   );
   const page = await openApp(await createTestUser(server, 'Mia'), `/join/${testClass.inviteCode}`);
 
-  await pressButton(page, /^Join/);
+  await pressButton(page, 'Join class');
   await page.getByRole('checkbox', { name: 'Music' }).click();
   await pressButton(page, 'Save');
 
@@ -62,6 +62,22 @@ test('a lesson entered for week B shows only in B weeks', async ({ server, openA
   await expect(findLessonCells(page)).toHaveCount(0);
   await pressButton(page, 'Next week');
   await expect(findLessonCells(page)).toHaveCount(1);
+});
+
+test('an admin cancels half a double lesson for the class in two taps', async ({ server, openApp }) => {
+  const testClass = await createTestClass(server);
+  const { admin, member, subjectId } = testClass;
+  await createTestSlots(
+    testClass,
+    [1, 2].map((period) => ({ subjectId, weekday: 1, period })),
+  );
+  const adminPage = await openApp(admin, '/timetable?date=2027-01-11');
+  const memberPage = await openApp(member);
+
+  await findLessonCells(adminPage).click();
+  await pressButton(adminPage, 'Cancel period 2 only');
+
+  await expect(memberPage.getByText('ends early')).toBeVisible();
 });
 
 test('the week reached by a swipe survives a reload', async ({ server, openApp }) => {

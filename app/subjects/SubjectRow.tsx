@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Row } from '@/components/common/Row';
-import { Text } from '@/components/common/Text';
 import { useSubjectStyle } from '@/components/ui/subjectStyle';
 import { joinPhrases } from '@/locales/joinPhrases';
 import type { Schemas } from '@/services/api/types';
@@ -17,12 +16,7 @@ export function SubjectRow({ subject, onPress }: SubjectRowProps): ReactElement 
       icon={icon}
       iconColor={color}
       title={subject.name}
-      subtitle={joinPhrases(subject.room, subject.teacher)}
-      trailing={
-        <Text weight="semibold" color={color}>
-          {subject.shortName}
-        </Text>
-      }
+      subtitle={joinPhrases(subject.shortName, subject.room, subject.teacher)}
       onPress={onPress}
       style={{ borderColor: color, backgroundColor: fillColor }}
     />

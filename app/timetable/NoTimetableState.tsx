@@ -20,6 +20,11 @@ export function NoTimetableState(): ReactElement {
       {isAdmin && (
         <VStack gap="sm">
           <Button label={t('timetable.create')} onPress={() => navigation.navigate('TimetableEditor')} />
+          <Button
+            variant="outline"
+            label={t('timetable.importFile')}
+            onPress={() => navigation.navigate('TimetableImport')}
+          />
         </VStack>
       )}
     </EmptyState>

@@ -12,6 +12,7 @@ import { useToday } from '@/stores/time';
 import { useTimetable } from '@/stores/timetable';
 import { ClassSwitcher } from '../classes/ClassSwitcher';
 import { getErrorMessage } from '../shell/errorMessages';
+import { useSubstitutionCaption } from '../substitutions/useSubstitutionCaption';
 import { WeekGrid } from './grid/WeekGrid';
 import { WeekHeader } from './grid/WeekHeader';
 import { NoTimetableState } from './NoTimetableState';
@@ -45,6 +46,7 @@ export function TimetableScreen({ route }: StaticScreenProps<{ date?: string } |
   const navigation = useNavigation();
   const { sync } = useSession();
   const today = useToday();
+  const caption = useSubstitutionCaption();
   const { slots, substitutions } = useTimetable();
   const isEmpty = slots.length === 0 && substitutions.length === 0;
   const date = route.params?.date;
@@ -56,6 +58,7 @@ export function TimetableScreen({ route }: StaticScreenProps<{ date?: string } |
   return (
     <Screen
       title={t('timetable.title')}
+      caption={caption}
       headerAccessory={<ClassSwitcher />}
       footer={!isEmpty && <WeekBar weekStart={weekStart} onStep={handleStep} onReset={() => showWeek()} />}
     >

@@ -22,7 +22,7 @@ test('timetable editor', async ({ openApp, getDemoUser, captureScreen, t }) => {
   await captureScreen(page, 'timetable-editor');
   await chooseOption(page, t('timetable.editor.details'));
   await page
-    .getByRole('button', { name: /: Physik$/ })
+    .getByRole('button', { name: /: Physik/ })
     .first()
     .click();
   await page.getByRole('switch').click();

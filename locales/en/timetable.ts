@@ -36,10 +36,10 @@ export const timetable = {
   },
   changeCount_one: '1 change',
   changeCount_other: '{{count}} changes',
-  changes: { cancelled: 'Cancelled', room: 'Room', teacher: 'Cover', moved: 'Moved', extra: 'Extra' },
+  changes: { cancelled: 'Cancelled', room: 'Room', teacher: 'Substitute', moved: 'Moved', extra: 'Extra' },
   bands: {
-    regular: { cancelled: 'Cancelled', room: 'Room', teacher: 'Cover', moved: 'Moved', extra: 'Extra' },
-    narrow: { cancelled: 'Off', room: 'Room', teacher: 'Cover', moved: 'Moved', extra: 'Extra' },
+    regular: { cancelled: 'Cancelled', room: 'Room', teacher: 'Substitute', moved: 'Moved', extra: 'Extra' },
+    narrow: { cancelled: 'Off', room: 'Room', teacher: 'Subst.', moved: 'Moved', extra: 'Extra' },
     tiny: { cancelled: 'Off', room: 'Rm', teacher: 'Sub', moved: 'New', extra: 'New', exam: 'Test' },
   },
   changeDescriptions: {
@@ -66,7 +66,7 @@ export const timetable = {
     changes: {
       cancelled: '{{subject}} is cancelled',
       room: '{{subject}} in another room',
-      teacher: 'Cover in {{subject}}',
+      teacher: 'Substitute in {{subject}}',
       moved: '{{subject}} is moved',
       extra: 'Extra: {{subject}}',
     },

@@ -16,19 +16,16 @@ import { GridText } from '../grid/GridText';
 const MAX_FULL_SIZE_SHORT_NAME_LENGTH = 4;
 
 interface SlotTileProps {
-  slot: DraftSlot;
   subject: Schemas['Subject'] | undefined;
+  title: string;
+  details: string;
   isSelected: boolean;
-  isShared: boolean;
+  isSmall: boolean;
 }
 
-function SlotTile({ slot, subject, isSelected, isShared }: SlotTileProps): ReactElement {
+function SlotTile({ subject, title, details, isSelected, isSmall }: SlotTileProps): ReactElement {
   const { surface } = useSurfaceStyles();
-  const isWide = useIsWideLayout();
   const { color, fillColor } = useSubjectStyle(subject);
-  const title = joinPhrases(isWide ? subject?.name : subject?.shortName, slot.weekType !== 'all' && slot.weekType);
-  const details = joinPhrases(slot.room || subject?.room, slot.teacher || subject?.teacher);
-  const isSmall = isShared || (!isWide && title.length > MAX_FULL_SIZE_SHORT_NAME_LENGTH);
   return (
     <View style={[surface, styles.tile, { borderColor: color, backgroundColor: isSelected ? color : fillColor }]}>
       <GridText
@@ -39,9 +36,7 @@ function SlotTile({ slot, subject, isSelected, isShared }: SlotTileProps): React
       >
         {title}
       </GridText>
-      {isWide && !isShared && details !== '' && (
-        <GridText tone={isSelected ? 'onPrimary' : 'textMuted'}>{details}</GridText>
-      )}
+      {details !== '' && <GridText tone={isSelected ? 'onPrimary' : 'textMuted'}>{details}</GridText>}
     </View>
   );
 }
@@ -65,23 +60,25 @@ export function EditorCell({
 }: EditorCellProps): ReactElement {
   const { t } = useTranslation();
   const { dashed } = useSurfaceStyles();
-  const slotNames = slots.map(({ subjectId, weekType }) =>
-    joinPhrases(subjectsById[subjectId]?.name, weekType !== 'all' && t(`timetable.weekTypes.${weekType}`)),
-  );
+  const isWide = useIsWideLayout();
+  const isShared = slots.length > 1;
+  const tiles = slots.map(({ id, subjectId, weekType, room, teacher }) => {
+    const subject = subjectsById[subjectId];
+    const title = joinPhrases(isWide ? subject?.name : subject?.shortName, weekType !== 'all' && weekType);
+    const details = isWide && !isShared ? joinPhrases(room || subject?.room, teacher || subject?.teacher) : '';
+    const isSmall = isShared || (!isWide && title.length > MAX_FULL_SIZE_SHORT_NAME_LENGTH);
+    return { id, subject, title, details, isSmall, isSelected: subjectId === selectedSubjectId };
+  });
+  const fullNames = isWide ? [] : tiles.map(({ subject }) => subject?.name);
+  const content = joinPhrases(...fullNames, ...tiles.flatMap(({ title, details }) => [title, details]));
   return (
     <Touchable
       {...pressHandlers}
-      label={`${label}: ${slotNames.join(', ') || t('timetable.editor.emptyCell')}`}
+      label={`${label}: ${content || t('timetable.editor.emptyCell')}`}
       style={[gridStyles.column, styles.cell]}
     >
-      {slots.map((slot) => (
-        <SlotTile
-          key={slot.id}
-          slot={slot}
-          subject={subjectsById[slot.subjectId]}
-          isSelected={slot.subjectId === selectedSubjectId}
-          isShared={slots.length > 1}
-        />
+      {tiles.map(({ id, ...tile }) => (
+        <SlotTile key={id} {...tile} />
       ))}
       {slots.length === 0 && <View style={[dashed, styles.tile]} />}
     </Touchable>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
+import FileUp from 'lucide-react-native/icons/file-up';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Settings2 from 'lucide-react-native/icons/settings-2';
@@ -11,6 +12,7 @@ import { Row } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
 import { removeFromWeek } from '@/domain/timetable/slotDraft';
 import { usePeriodTimes, useWeekRotation } from '@/stores/timetable';
+import { confirmDiscard } from '../../shell/useDiscardGuard';
 import { formatTime } from '../lessonText';
 import { WeekRotationSheet } from '../settings/WeekRotationSheet';
 import type { SlotDraft } from './useSlotDraft';
@@ -30,6 +32,15 @@ export function EditorMenu({ draft }: { draft: SlotDraft }): ReactElement {
   function openScreen(name: 'PeriodTimes' | 'Subjects'): void {
     closeSheet();
     navigation.navigate(name);
+  }
+
+  async function openImport(): Promise<void> {
+    closeSheet();
+    // An import replaces every slot that the draft is based on.
+    if (!draft.hasEdits || (await confirmDiscard())) {
+      draft.discardEdits();
+      navigation.navigate('TimetableImport');
+    }
   }
 
   function clearSlots(): void {
@@ -59,6 +70,12 @@ export function EditorMenu({ draft }: { draft: SlotDraft }): ReactElement {
             title={t('subjects.title')}
             subtitle={t('subjects.menuSubtitle')}
             onPress={() => openScreen('Subjects')}
+          />
+          <Row
+            icon={FileUp}
+            title={t('timetable.importFile')}
+            subtitle={t('timetable.editor.importSubtitle')}
+            onPress={() => void openImport()}
           />
           {draft.slots.length > 0 && (
             <Row

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Marker } from '@/components/common/Marker';
 import { Touchable } from '@/components/common/Touchable';
 import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
+import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { groupItems } from '@/domain/grouping';
 import { getLessonPhase } from '@/domain/timetable/daySummary';
 import { countChanges, isTakingPlace, type Lesson } from '@/domain/timetable/lesson';
@@ -15,17 +16,12 @@ import type { Schemas } from '@/services/api/types';
 import { useTheme } from '@/stores/theme';
 import { useNow } from '@/stores/time';
 import { formatPeriods } from '../lessonText';
-import type { CellSize } from './CellBands';
+import { getCellSize } from './cellContent';
 import { getCellFrame, gridStyles } from './gridLayout';
 import { GridText } from './GridText';
 import { LessonCell } from './LessonCell';
 
-const MIN_CELL_WIDTHS: [CellSize, number][] = [
-  ['detailed', 110],
-  ['regular', 58],
-  ['narrow', 40],
-];
-const MIN_LANE_WIDTH = 19;
+const MAX_LANES_AT_ANY_WIDTH = 2;
 
 interface DayColumnProps {
   date: string;
@@ -36,10 +32,6 @@ interface DayColumnProps {
   width: number;
   onOpenLesson: (lesson: Lesson) => void;
   onOpenCluster: (cluster: LessonCluster) => void;
-}
-
-function getCellSize(width: number): CellSize {
-  return MIN_CELL_WIDTHS.find(([, minWidth]) => width >= minWidth)?.[0] ?? 'tiny';
 }
 
 /** Stands for more parallel lessons than fit side by side. */
@@ -88,7 +80,7 @@ export function DayColumn({
 
   function renderCluster(cluster: LessonCluster): ReactElement | ReactElement[] {
     const laneCount = cluster.lanes.length;
-    if (laneCount > 2 && width / laneCount < MIN_LANE_WIDTH) {
+    if (laneCount > MAX_LANES_AT_ANY_WIDTH && width / laneCount < TOUCH_TARGET_SIZE) {
       return (
         <View key={cluster.firstPeriod} style={getCellFrame(cluster, periodCount)}>
           <ClusterCell date={date} cluster={cluster} onPress={() => onOpenCluster(cluster)} />

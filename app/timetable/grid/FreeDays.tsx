@@ -24,7 +24,7 @@ export function FreeDays({ column: { name, dayCount } }: { column: FreeDayColumn
     <View style={[surface, dashed, gridStyles.column, styles.block]}>
       {dayCount >= MIN_DAYS_FOR_UPRIGHT_LABEL ? (
         <>
-          <Icon icon={name === undefined ? CalendarOff : TreePalm} size={48} tone={tone} />
+          <Icon icon={name === undefined ? CalendarOff : TreePalm} size={36} tone={tone} />
           <Text weight="medium" tone={tone} align="center" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
             {label}
           </Text>

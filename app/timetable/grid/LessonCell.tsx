@@ -9,10 +9,11 @@ import { countPeriods, isTakingPlace, type Lesson } from '@/domain/timetable/les
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
-import { createThemedStyles } from '@/stores/theme';
+import { createThemedStyles, useTheme } from '@/stores/theme';
 import { formatPeriods } from '../lessonText';
 import { useLessonSubject } from '../useLessonSubject';
-import { CellBands, type CellSize } from './CellBands';
+import { getCellDetails, listCellBands, type CellSize } from './cellContent';
+import { gridStyles } from './gridLayout';
 import { GridText } from './GridText';
 import { HomeworkBadge } from './HomeworkBadge';
 
@@ -30,10 +31,11 @@ interface LessonCellProps {
 export function LessonCell({ lesson, tasks, size, isRunning, onPress }: LessonCellProps): ReactElement {
   const { t } = useTranslation();
   const formatDate = useDateFormat();
+  const theme = useTheme();
   const styles = useStyles();
   const { surface } = useSurfaceStyles();
   const { name, shortName, color, fillColor, icon } = useLessonSubject(lesson);
-  const { change, room, teacher } = lesson;
+  const { change } = lesson;
   const isCancelled = !isTakingPlace(lesson);
   const homework = tasks.filter(({ type }) => type === 'homework');
   const hasExam = tasks.some(({ type }) => type === 'exam');
@@ -41,17 +43,18 @@ export function LessonCell({ lesson, tasks, size, isRunning, onPress }: LessonCe
   const isTall = countPeriods(lesson) > 1;
   const title = size === 'detailed' ? name : shortName;
   const hasLongShortName = size !== 'detailed' && shortName.length > MAX_FULL_SIZE_SHORT_NAME_LENGTH;
-  const details = size === 'detailed' ? joinPhrases(room, teacher) : room;
-  const fitsDetails = size === 'detailed' ? isTall || !(change && hasExam) : size !== 'tiny' && !change && !hasExam;
+  const bands = listCellBands(t, lesson, hasExam, size);
+  const details = getCellDetails(lesson, bands, size);
   const contentColor = isCancelled ? undefined : color;
+  // Voice control needs the visible text in the label, and a screen reader needs what the abbreviations stand for.
+  const visibleTexts = [title, details, ...bands.map((band) => band.label)];
+  const changeName = change && t(`timetable.changes.${change.kind}`);
   const label = joinPhrases(
     name,
     `${formatDate(lesson.date, 'weekday')}, ${formatPeriods(t, lesson)}`,
-    room,
-    teacher,
-    change && t(`timetable.changes.${change.kind}`),
+    ...visibleTexts,
+    changeName && !visibleTexts.includes(changeName) && changeName,
     homework.length > 0 && t('tasks.types.homework'),
-    hasExam && t('tasks.types.exam'),
     isRunning && t('timetable.now'),
   );
 
@@ -79,9 +82,15 @@ export function LessonCell({ lesson, tasks, size, isRunning, onPress }: LessonCe
         >
           {title}
         </GridText>
-        {fitsDetails && details !== '' && <GridText tone="textMuted">{details}</GridText>}
+        {details !== '' && <GridText tone="textMuted">{details}</GridText>}
       </View>
-      <CellBands lesson={lesson} hasExam={hasExam} size={size} />
+      {bands.map((band) => (
+        <View key={band.tone} style={[styles.band, { backgroundColor: theme[band.tone] }]}>
+          <GridText weight="semibold" tone="onPrimary" style={gridStyles.smallText}>
+            {band.label}
+          </GridText>
+        </View>
+      ))}
       {homework.length > 0 && <HomeworkBadge homework={homework} color={color} />}
     </Touchable>
   );
@@ -90,6 +99,7 @@ export function LessonCell({ lesson, tasks, size, isRunning, onPress }: LessonCe
 const useStyles = createThemedStyles((theme) => ({
   cell: { flex: 1, overflow: 'hidden' },
   content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  band: { paddingVertical: 1 },
   titleBelowIcon: { marginTop: 4 },
   changed: { borderWidth: BORDER_WIDTH, borderColor: theme.warning },
   cancelled: {

@@ -59,17 +59,12 @@ export function LessonRow({ lesson, onPress }: { lesson: Lesson; onPress: () => 
   const hasTeacher = Boolean(teacher || planned?.teacher);
   const isCancelled = !isTakingPlace(lesson);
   const contentColor = isCancelled ? undefined : color;
-  const changeLabel = change && t(`timetable.changes.${change.kind}`);
   const note = change ? joinPhrases(describeMove(t, formatDate, change), change.note) : '';
   const frameStyle = isCancelled ? [dashed, styles.cancelled] : { borderColor: color, backgroundColor: fillColor };
   return (
     <HStack>
       <LessonTimes lesson={lesson} />
-      <RowFrame
-        label={joinPhrases(name, room, teacher, changeLabel, note)}
-        onPress={onPress}
-        style={[styles.frame, frameStyle]}
-      >
+      <RowFrame label={null} onPress={onPress} style={[styles.frame, frameStyle]}>
         <Icon icon={icon} tone="textMuted" color={contentColor} />
         <HStack gap="xs" fills wraps>
           <VStack gap="none" fills style={{ minWidth: MIN_TEXT_WIDTH * fontScale }}>
@@ -89,7 +84,7 @@ export function LessonRow({ lesson, onPress }: { lesson: Lesson; onPress: () => 
               </Text>
             )}
           </VStack>
-          {change && changeLabel && <Badge label={changeLabel} tone={getChangeTone(change)} />}
+          {change && <Badge label={t(`timetable.changes.${change.kind}`)} tone={getChangeTone(change)} />}
         </HStack>
       </RowFrame>
     </HStack>

@@ -9,12 +9,14 @@ import { Sheet } from '@/components/common/Sheet';
 import { HStack } from '@/components/common/Stack';
 import { Section } from '@/components/ui/Section';
 import { isTakingPlace, sharesPeriod, type Lesson } from '@/domain/timetable/lesson';
+import { listPeriods } from '@/domain/timetable/periodTimes';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
 import { useToday } from '@/stores/time';
 import { useLessons } from '@/stores/timetable';
 import { useIsStudent } from '../../navigation/conditions';
+import { LessonChangeActions } from '../../substitutions/LessonChangeActions';
 import { formatPeriods, formatTimeRange } from '../lessonText';
 import { useLessonSubject } from '../useLessonSubject';
 import { ChangeCard } from './ChangeCard';
@@ -53,6 +55,7 @@ export function LessonSheet({ openedLesson, onClose }: { openedLesson: Lesson; o
   }
 
   const { date, subjectId, time, change } = lesson;
+  const periods = listPeriods(lesson.firstPeriod, lesson.lastPeriod);
   const parallelLessons = dayLessons.filter((other) => other !== lesson && sharesPeriod(lesson, other));
   // Without a date, the editor suggests the subject's next lesson.
   const dueDate = date > today && isTakingPlace(lesson) ? date : undefined;
@@ -80,6 +83,11 @@ export function LessonSheet({ openedLesson, onClose }: { openedLesson: Lesson; o
       <LessonValueRow lesson={lesson} field="room" />
       <LessonValueRow lesson={lesson} field="teacher" />
       <LessonTasks lesson={lesson} onNavigate={onClose} />
+      <LessonChangeActions
+        key={lesson.id}
+        lesson={{ date, periods, subjectId: lesson.planned?.subjectId ?? subjectId }}
+        onDone={onClose}
+      />
       {parallelLessons.length > 0 && (
         <Section title={t('timetable.parallelLessons')}>
           {parallelLessons.map((other) => (

@@ -5,7 +5,6 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/common/Button';
 import { HStack } from '@/components/common/Stack';
-import { useGoBack } from '@/components/ui/BackButton';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Hint } from '@/components/ui/Hint';
 import { Section } from '@/components/ui/Section';
@@ -22,14 +21,12 @@ import {
 } from '@/domain/timetable/periodTimes';
 import { useActiveClass } from '@/stores/classes';
 import { usePeriodTimes, useSavePeriodTimes } from '@/stores/timetable';
-import { useDiscardGuard } from '../../shell/useDiscardGuard';
-import { useFormSubmission } from '../../shell/useFormSubmission';
+import { useEditorSubmission } from '../../shell/useEditorSubmission';
 import { PeriodTimeRow } from './PeriodTimeRow';
 import { PresetChoices } from './PresetChoices';
 
 export function PeriodTimesScreen(): ReactElement {
   const { t } = useTranslation();
-  const goBack = useGoBack();
   const { schoolClass } = useActiveClass();
   const savePeriodTimes = useSavePeriodTimes();
   const savedIntervals = usePeriodTimes().map(parsePeriodTime);
@@ -45,12 +42,7 @@ export function PeriodTimesScreen(): ReactElement {
     field: { value: intervals, onChange },
     fieldState,
   } = useController({ control: form.control, name: 'intervals', rules: { validate: validateIntervals } });
-  const markSaved = useDiscardGuard(form.formState.isDirty);
-  const submission = useFormSubmission(form, async (values) => {
-    await savePeriodTimes(values.intervals.map(formatPeriodTime));
-    markSaved();
-    goBack();
-  });
+  const submission = useEditorSubmission(form, (values) => savePeriodTimes(values.intervals.map(formatPeriodTime)));
 
   return (
     <FormScreen
