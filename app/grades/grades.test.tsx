@@ -1,0 +1,157 @@
+import { screen } from '@testing-library/react-native';
+import { buildClass, buildMembership } from '@/test/classBuilders';
+import { buildGrade } from '@/test/personalBuilders';
+import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
+import { createTestDevice } from '@/test/testDevice';
+
+const MATHS_GRADES = [{ value: 2 }, { value: 3, weight: 2, date: '2026-10-01' }];
+
+async function renderWithGrades(path, gradeOverrides = [], device = createTestDevice()) {
+  gradeOverrides.forEach((overrides) => device.server.putRecord('grades', buildGrade(overrides)));
+  await renderApp(device, path);
+  return device;
+}
+
+describe('the list', () => {
+  it('describes the trend to screen readers', async () => {
+    await renderWithGrades('/grades', MATHS_GRADES);
+
+    expect(await screen.findByLabelText('Your average went from 3.00 to 2.67')).toBeOnTheScreen();
+  });
+
+  it('shows a dash for a subject without grades', async () => {
+    await renderWithGrades('/grades', MATHS_GRADES);
+
+    expect(await screen.findByRole('button', { name: 'German, no grades' })).toHaveTextContent('German–');
+  });
+
+  it('filters by half-year', async () => {
+    await renderWithGrades('/grades', [{ value: 1 }, { value: 4, date: '2027-02-10' }]);
+
+    await pressButton('School year');
+    await pressControl('radio', '2nd half-year 2026/27');
+
+    expect(await screen.findByRole('button', { name: 'Maths, 1 grade, average 4.00' })).toBeOnTheScreen();
+  });
+
+  it("finds a subject by a grade's label", async () => {
+    await renderWithGrades('/grades', [{ label: 'Fractions' }, { subject: 'German' }]);
+
+    await fillField('Search', 'fractions');
+
+    expect(screen.getByRole('button', { name: /1 grade/ })).toHaveTextContent(/Maths/);
+  });
+
+  it('keeps the grades of a class that the user has left', async () => {
+    await renderWithGrades('/grades', [{ classId: 'class-left', subject: 'Latin' }]);
+
+    expect(await screen.findByRole('button', { name: /^Latin, 1 grade/ })).toBeOnTheScreen();
+  });
+
+  it("leaves out the grades of the user's other class", async () => {
+    const device = createTestDevice();
+    device.server.putRecord('memberships', buildMembership({ classId: 'class-choir' }));
+    device.server.putRecord('classes', buildClass({ id: 'class-choir' }));
+
+    await renderWithGrades('/grades', [{ classId: 'class-choir' }], device);
+
+    expect(await screen.findByText('No grades yet')).toBeOnTheScreen();
+  });
+
+  it('is not offered to a parent', async () => {
+    await renderWithGrades('/more', [], createTestDevice({ role: 'parent' }));
+    await screen.findByText('Notes');
+
+    expect(screen.queryByText('Grades')).toBeNull();
+  });
+});
+
+describe('the editor', () => {
+  async function openEditor() {
+    const device = await renderWithGrades('/grades');
+    await pressButton('Add grade');
+    await pressControl('radio', 'Maths');
+    return device;
+  }
+
+  it('shows what a grade with a plus counts as', async () => {
+    await openEditor();
+
+    await pressButton('2');
+    await pressButton('+');
+
+    expect(screen.getByText('counts as 1.75')).toBeOnTheScreen();
+  });
+
+  it('saves typed decimal commas as numbers', async () => {
+    const { server } = await openEditor();
+    await fillField('Grade', '1,5');
+    await fillField('Weight', '0,5');
+
+    await pressButton('Save');
+
+    expect(server.listRecords('grades')).toMatchObject([
+      { subject: 'Maths', value: 1.5, weight: 0.5, date: '2027-01-08' },
+    ]);
+  });
+
+  it('reports a value outside the scale beside the field', async () => {
+    await openEditor();
+    await fillField('Grade', '7');
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/^Enter a grade from 1\+ to 6/)).toBeOnTheScreen();
+  });
+
+  async function saveZeroPointsOffline() {
+    const { server } = await openEditor();
+    await actAndSettle(() => server.setReachable(false));
+    await pressControl('radio', 'Points 0–15');
+    await pressButton('0');
+    await pressButton('Save');
+  }
+
+  it('counts a grade that was saved offline', async () => {
+    await saveZeroPointsOffline();
+
+    expect(await screen.findByRole('button', { name: 'Maths, 1 grade, average 0.00' })).toBeOnTheScreen();
+  });
+
+  it('preselects the scale of the last new grade', async () => {
+    await saveZeroPointsOffline();
+
+    await pressButton('Add grade');
+
+    expect(await screen.findByRole('radio', { name: 'Points 0–15' })).toBeChecked();
+  });
+
+  it('changes an existing grade', async () => {
+    const { server } = await renderWithGrades('/grades/grade-1/edit', [{ id: 'grade-1', value: 1.75 }]);
+    await pressButton('-');
+
+    await pressButton('Save');
+
+    expect(server.listRecords('grades')).toMatchObject([{ value: 2.25 }]);
+  });
+
+  it('undoes a deletion', async () => {
+    const { server } = await renderWithGrades('/grades/grade-1/edit', [{ id: 'grade-1' }]);
+    await pressButton('Delete');
+
+    await pressButton('Undo');
+
+    expect(server.listRecords('grades')).toMatchObject([{ deleted: false, version: 3 }]);
+  });
+});
+
+it.each([
+  ['2,4', 'A 2'],
+  ['1', 'Out of reach'],
+])('answers "What do I need?" for the target %s with "%s"', async (target, expectedAnswer) => {
+  await renderWithGrades('/grades/subjects/Maths/target', MATHS_GRADES);
+
+  await fillField('Average', target);
+
+  expect(screen.getByText(expectedAnswer)).toBeOnTheScreen();
+});
