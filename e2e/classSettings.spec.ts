@@ -10,7 +10,7 @@ test('the last admin hands the class over before stepping down', async ({ server
   await pressButton(adminPage, 'Jonas');
   await pressButton(adminPage, /^Make admin,/);
   await pressButton(adminPage, 'Make admin');
-  await pressButton(adminPage, 'Lena · you');
+  await pressButton(adminPage, /^Lena/);
   await pressButton(adminPage, /^Step down as admin,/);
   await pressButton(adminPage, 'Step down as admin');
 

@@ -1,10 +1,10 @@
 import School from 'lucide-react-native/icons/school';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { HStack, VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { GradientCard } from '@/components/ui/GradientCard';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useActiveClass, useSchool } from '@/stores/classes';
 
@@ -13,20 +13,28 @@ export function ClassCard(): ReactElement {
   const { name, schoolYear, schoolId } = useActiveClass().schoolClass;
   const school = useSchool(schoolId);
   return (
-    <Card>
+    <GradientCard>
       <HStack>
         <VStack gap="none" fills>
-          <Text variant="secondary">{t('classSettings.schoolYear', { schoolYear })}</Text>
-          <Text variant="display">{t('classes.className', { name })}</Text>
+          <Text variant="secondary" tone="onSummaryCard">
+            {t('classSettings.schoolYear', { schoolYear })}
+          </Text>
+          <Text variant="display" tone="onSummaryCard">
+            {t('classes.className', { name })}
+          </Text>
         </VStack>
-        <Icon icon={School} size={40} />
+        <Icon icon={School} size={32} tone="onSummaryCard" />
       </HStack>
       {school && (
         <VStack gap="none">
-          <Text weight="medium">{school.name}</Text>
-          <Text variant="secondary">{joinPhrases(school.town, t(`classes.federalStates.${school.federalState}`))}</Text>
+          <Text weight="medium" tone="onSummaryCard">
+            {school.name}
+          </Text>
+          <Text variant="secondary" tone="onSummaryCard">
+            {joinPhrases(school.town, t(`classes.federalStates.${school.federalState}`))}
+          </Text>
         </VStack>
       )}
-    </Card>
+    </GradientCard>
   );
 }

@@ -10,7 +10,6 @@ import { Button } from '@/components/common/Button';
 import { Row } from '@/components/common/Row';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { BackButton } from '@/components/ui/BackButton';
-import { Columns } from '@/components/ui/Columns';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
@@ -89,37 +88,16 @@ export function ClassSettingsScreen(): ReactElement {
     </ActionBar>
   );
   return (
-    <Screen
-      title={t('classSettings.title')}
-      caption={t(`classSettings.ownRole.${role}`)}
-      footer={footer}
-      isNarrow={!isAdmin}
-    >
+    <Screen title={t('classSettings.title')} caption={t(`classSettings.ownRole.${role}`)} footer={footer} isNarrow>
       <ScrollContent onRefresh={sync.synchronize}>
         <ClassCard />
-        {isAdmin ? (
-          <Columns>
-            <>
-              <PeopleSection />
-              <ResponsibilitiesSection />
-            </>
-            <>
-              <SchoolSection />
-              <Section title={t('classSettings.leaveOrDelete')}>
-                <LeaveClassButton />
-                <DeleteClassButton />
-              </Section>
-            </>
-          </Columns>
-        ) : (
-          <>
-            <PeopleSection />
-            {role === 'member' && <ResponsibilitiesSection />}
-            <Section title={t('classSettings.membership')}>
-              <LeaveClassButton />
-            </Section>
-          </>
-        )}
+        <PeopleSection />
+        {role !== 'parent' && <ResponsibilitiesSection />}
+        {isAdmin && <SchoolSection />}
+        <Section title={t(isAdmin ? 'classSettings.leaveOrDelete' : 'classSettings.membership')}>
+          <LeaveClassButton />
+          {isAdmin && <DeleteClassButton />}
+        </Section>
       </ScrollContent>
     </Screen>
   );

@@ -135,7 +135,7 @@ describe('the member list', () => {
   ])('sends "%s" after confirmation', async (label, classmate, expectedRequest) => {
     const server = await renderScreen('/class/members', { classmate });
 
-    await pressButton('Jonas');
+    await pressButton(/Jonas/);
     await pressButton(new RegExp(`^${label},`));
     await pressButton(label);
 
@@ -145,7 +145,7 @@ describe('the member list', () => {
   it('removes nobody when the admin cancels', async () => {
     const server = await renderScreen('/class/members');
 
-    await pressButton('Jonas');
+    await pressButton(/Jonas/);
     await pressButton(/^Remove from class,/);
     await pressButton('Cancel');
 
@@ -156,7 +156,7 @@ describe('the member list', () => {
     const server = await renderScreen('/class/members');
     server.stubRoute('PATCH', '/classes/{classId}/members/{userId}', () => buildErrorResponse(409, 'last_admin'));
 
-    await pressButton('Lena · you');
+    await pressButton(/Lena/);
     await pressButton(/^Step down as admin,/);
     await pressButton('Step down as admin');
 

@@ -7,7 +7,7 @@ export const classSettings = {
   people: 'Personen',
   members: 'Mitglieder',
   invite: 'Einladen',
-  inviteSubtitle: 'Codes für die Klasse und für Eltern',
+  inviteSubtitle: 'Klassencode und Elterncode',
   joiningClosed: 'Der Beitritt ist geschlossen',
   membership: 'Mitgliedschaft',
   leaveOrDelete: 'Verlassen oder löschen',
@@ -24,7 +24,7 @@ export const classSettings = {
   actions: {
     promote: {
       label: 'Zum Admin machen',
-      hint: 'Verwaltet Mitglieder, Stundenplan und Briefe',
+      hint: 'Verwaltet die Klasse mit dir',
       title: '{{name}} zum Admin machen?',
       message: '{{name}} bekommt dieselben Rechte wie du und kann auch Mitglieder entfernen oder die Klasse löschen.',
       done: '{{name}} ist jetzt Admin',
@@ -45,7 +45,7 @@ export const classSettings = {
     },
     convertToParent: {
       label: 'Zum Elternteil machen',
-      hint: 'Für Eltern, die den Klassencode benutzt haben',
+      hint: 'Für Eltern mit dem falschen Code',
       title: 'Ist {{name}} ein Elternteil?',
       message:
         '{{name}} bekommt dann die Elternbriefe, verliert den Chat und kann nichts mehr eintragen. Wieder Mitglied wird nur, wer die Klasse verlässt und mit dem Klassencode neu beitritt.',

@@ -22,7 +22,7 @@ export function MemberRow({ member, onPress }: { member: Schemas['Member']; onPr
     ...member.responsibilities.map((responsibility) => t(`classSettings.responsibilities.labels.${responsibility}`)),
   );
   return (
-    <RowFrame label={joinPhrases(member.displayName, subtitle, isSelf && t('common.you'))} onPress={onPress}>
+    <RowFrame label={null} onPress={onPress}>
       <Avatar userId={member.id} name={member.displayName} />
       <VStack gap="none" fills>
         <Text weight="medium">{member.displayName}</Text>

@@ -5,6 +5,7 @@ import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
 import { useSession } from '@/stores/session';
+import { MuteSwitch } from '../../chat/safety/MuteSwitch';
 import { MemberActionRow } from './MemberActionRow';
 import { listMemberActions } from './memberActions';
 
@@ -18,6 +19,7 @@ export function MemberSheet({ member, onClose }: { member: Schemas['Member']; on
   );
   return (
     <Sheet title={member.displayName} description={description} onClose={onClose}>
+      <MuteSwitch userId={member.id} />
       {listMemberActions(member, isSelf).map((action) => (
         <MemberActionRow key={action} member={member} action={action} onDone={onClose} />
       ))}

@@ -1,45 +1,48 @@
+import Check from 'lucide-react-native/icons/check';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
-import { Checkbox } from '@/components/common/Checkbox';
+import { Chip } from '@/components/common/Chip';
 import { ErrorText } from '@/components/common/ErrorText';
 import { Sheet } from '@/components/common/Sheet';
-import { Spinner } from '@/components/common/Spinner';
-import { HStack, VStack } from '@/components/common/Stack';
+import { HStack } from '@/components/common/Stack';
+import { useUserColors } from '@/components/ui/Avatar';
 import type { Schemas } from '@/services/api/types';
 import { useClassRequests } from '@/stores/classRequests';
 import { useActiveMembers } from '@/stores/members';
 import { getErrorMessage } from '../../shell/errorMessages';
 import { useAsyncAction } from '../../shell/useAsyncAction';
 
-interface MemberCheckboxProps {
+interface MemberChipProps {
   member: Schemas['Member'];
   responsibility: Schemas['Responsibility'];
   onErrorChange: (message: string | undefined) => void;
 }
 
-function MemberCheckbox({ member, responsibility, onErrorChange }: MemberCheckboxProps): ReactElement {
+function MemberChip({ member, responsibility, onErrorChange }: MemberChipProps): ReactElement {
   const { updateMember } = useClassRequests();
+  const colors = useUserColors(member.id);
+  const isAssigned = member.responsibilities.includes(responsibility);
 
-  function saveAssignment(isAssigned: boolean): Promise<void> {
+  function toggleAssignment(): Promise<void> {
     const others = member.responsibilities.filter((candidate) => candidate !== responsibility);
     onErrorChange(undefined);
-    return updateMember(member.id, { responsibilities: isAssigned ? [...others, responsibility] : others });
+    return updateMember(member.id, { responsibilities: isAssigned ? others : [...others, responsibility] });
   }
 
-  const { run, isPending } = useAsyncAction(saveAssignment, (error) => onErrorChange(getErrorMessage(error)));
+  const { run, isPending } = useAsyncAction(toggleAssignment, (error) => onErrorChange(getErrorMessage(error)));
+  const idleIcon = isAssigned ? Check : Plus;
   return (
-    <HStack>
-      <VStack fills>
-        <Checkbox
-          label={member.displayName}
-          showsLabel
-          isChecked={member.responsibilities.includes(responsibility)}
-          onChange={run}
-        />
-      </VStack>
-      {isPending && <Spinner />}
-    </HStack>
+    <Chip
+      {...colors}
+      label={member.displayName}
+      icon={isPending ? Ellipsis : idleIcon}
+      selectionRole="checkbox"
+      isSelected={isAssigned}
+      onPress={run}
+    />
   );
 }
 
@@ -67,16 +70,11 @@ export function ResponsibilitySheet({
       onClose={onClose}
       actions={actions}
     >
-      <VStack gap="none">
+      <HStack wraps>
         {students.map((member) => (
-          <MemberCheckbox
-            key={member.id}
-            member={member}
-            responsibility={responsibility}
-            onErrorChange={setErrorMessage}
-          />
+          <MemberChip key={member.id} member={member} responsibility={responsibility} onErrorChange={setErrorMessage} />
         ))}
-      </VStack>
+      </HStack>
     </Sheet>
   );
 }
