@@ -36,7 +36,8 @@ function FileButton({ attachment, onLongPress }: AttachmentViewProps): ReactElem
   );
   return (
     <Touchable
-      label={t('attachments.open', { name })}
+      label={null}
+      accessibilityHint={t('attachments.open', { name })}
       onPress={() => openAction.run()}
       onLongPress={onLongPress}
       aria-busy={openAction.isPending}

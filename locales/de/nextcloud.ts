@@ -18,7 +18,7 @@ export const nextcloud = {
   },
   username: 'Kontoname',
   usernameRequired: 'Gib deinen Kontonamen bei Nextcloud ein.',
-  appPassword: 'App-Passwort',
+  appPassword: 'Passwort',
   appPasswordRequired: 'Gib das App-Passwort ein.',
   connect: 'Verbinden',
   connectNextcloud: 'Nextcloud verbinden',

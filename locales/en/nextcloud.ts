@@ -16,7 +16,7 @@ export const nextcloud = {
   },
   username: 'User name',
   usernameRequired: 'Enter your Nextcloud user name.',
-  appPassword: 'App password',
+  appPassword: 'Password',
   appPasswordRequired: 'Enter the app password.',
   connect: 'Connect',
   connectNextcloud: 'Connect Nextcloud',

@@ -8,7 +8,6 @@ import { getFile, TRANSFER_TIMEOUT_MS } from './files.ts';
 import { findResources } from './properties.ts';
 
 const UPLOAD_DIRECTORY = '/Ranzen';
-const MISSING_PARENT_STATUSES = [404, 409];
 // Nextcloud allows 250 bytes; the rest is left for the extension and a suffix.
 const MAX_STEM_BYTES = 200;
 
@@ -27,33 +26,34 @@ function buildUploadPath(name: string, suffix = ''): string {
   return `${UPLOAD_DIRECTORY}/${stem.slice(0, stemLength)}${suffix}${extension}`;
 }
 
+/** Precedes every PUT: a server that misses the parent can close the connection before its status is read. */
+async function ensureUploadDirectory(client: DavClient): Promise<void> {
+  const { status } = await client.sendRequest(UPLOAD_DIRECTORY, { method: 'MKCOL' });
+  // 405 means that the directory exists.
+  requireDavStatus(status, [201, 405]);
+}
+
 async function findUnusedPath(client: DavClient, name: string): Promise<string> {
   const path = buildUploadPath(name);
   const isUsed = (await findResources(client, path, 0)).length > 0;
   return isUsed ? buildUploadPath(name, ` (${randomBytes(4).toString('hex')})`) : path;
 }
 
-async function putFile(client: DavClient, path: string, file: LocalFile): Promise<number> {
+async function putFile(client: DavClient, path: string, file: LocalFile): Promise<void> {
   const { status } = await client.sendRequest(path, {
     method: 'PUT',
     headers: { 'content-length': String(file.sizeBytes), 'if-none-match': '*' },
     openBody: () => createReadStream(file.path),
     timeoutMs: TRANSFER_TIMEOUT_MS,
   });
-  return status;
+  requireDavStatus(status, [201, 204]);
 }
 
 /** Stores `file` in UPLOAD_DIRECTORY without overwriting another. */
 export async function saveFile(client: DavClient, file: LocalFile): Promise<NextcloudFileReference> {
+  await ensureUploadDirectory(client);
   const path = await findUnusedPath(client, file.name);
-  let status = await putFile(client, path, file);
-  if (MISSING_PARENT_STATUSES.includes(status)) {
-    const directoryResponse = await client.sendRequest(UPLOAD_DIRECTORY, { method: 'MKCOL' });
-    // 405 means that a parallel upload has created the directory.
-    requireDavStatus(directoryResponse.status, [201, 405]);
-    status = await putFile(client, path, file);
-  }
-  requireDavStatus(status, [201, 204]);
+  await putFile(client, path, file);
 
   // Some web server set-ups report success and store 0 bytes.
   const { reference, sizeBytes } = await getFile(client, path);
