@@ -39,6 +39,7 @@ export const reminders = {
   addAnother: 'Weitere Erinnerung',
   provisionalText: 'Erinnerung: {{text}}',
   about: 'Erinnere mich an',
+  targetType: 'Art der Erinnerung',
   targetTypes: { free: 'Freier Text', task: 'Aufgabe', event: 'Termin' },
   textPlaceholder: 'Woran willst du denken?',
   textRequired: 'Gib ein, woran wir dich erinnern sollen.',

@@ -39,6 +39,7 @@ export const reminders = {
   addAnother: 'Add another reminder',
   provisionalText: 'Reminder: {{text}}',
   about: 'Remind me of',
+  targetType: 'Kind of reminder',
   targetTypes: { free: 'Free text', task: 'Task', event: 'Event' },
   textPlaceholder: 'What should you remember?',
   textRequired: 'Enter what to remind you of.',

@@ -81,7 +81,7 @@ export function ReminderForm({
       {canChooseTarget && (
         <HStack>
           <SegmentedControl
-            label={t('reminders.about')}
+            label={t('reminders.targetType')}
             options={TARGET_TYPES.map((value) => ({ value, label: t(`reminders.targetTypes.${value}`) }))}
             value={targetType}
             onChange={handleTargetTypeChange}

@@ -1,0 +1,60 @@
+import { buildInstant, buildReminder } from '@/test/reminderBuilders';
+import { listOverviewReminders, listProvisionalOccurrences } from './reminders';
+import { suggestFireTimes } from './reminderTimes';
+
+describe('suggestFireTimes', () => {
+  it.each([
+    ['free text', undefined, '11:00', ['thisEvening', 'inOneHour', 'tomorrowMorning', 'tomorrowEvening']],
+    ['free text at night', undefined, '20:00', ['tomorrowMorning', 'inOneHour', 'tomorrowEvening', 'inOneWeek']],
+    [
+      'a distant task',
+      { date: '2027-01-21' },
+      '11:00',
+      ['eveningBefore', 'morningOf', 'threeDaysBefore', 'weekBefore'],
+    ],
+    [
+      "tomorrow's task",
+      { date: '2027-01-09' },
+      '16:00',
+      ['eveningBefore', 'morningOf', 'inOneHour', 'tomorrowEvening'],
+    ],
+    [
+      'a timed event',
+      { date: '2027-01-21', startAt: buildInstant('2027-01-21T19:00') },
+      '11:00',
+      ['eveningBefore', 'hourBefore', 'morningOf', 'threeDaysBefore'],
+    ],
+  ])('offers four distinct future times for %s', (_, target, time, expectedNames) => {
+    const suggestions = suggestFireTimes(target, new Date(`2027-01-08T${time}`));
+
+    expect(suggestions.map(({ name }) => name)).toEqual(expectedNames);
+  });
+});
+
+describe('listOverviewReminders', () => {
+  it.each([
+    ['fires on the shown day', { fireAt: buildInstant('2027-01-11T23:59') }, 1],
+    ['fires after the shown day', { fireAt: buildInstant('2027-01-12T00:00') }, 0],
+    ['was sent last evening', { state: 'sent', lastSentAt: buildInstant('2027-01-07T18:00') }, 1],
+    ['was sent more than a day ago', { state: 'sent', lastSentAt: buildInstant('2027-01-07T10:00') }, 0],
+    [
+      'has just moved on by a week',
+      { fireAt: buildInstant('2027-01-15T07:00'), lastSentAt: buildInstant('2027-01-08T07:00') },
+      1,
+    ],
+    ['is cancelled', { state: 'cancelled' }, 0],
+  ])('decides on a reminder that %s', (_, overrides, expectedCount) => {
+    const reminders = listOverviewReminders([buildReminder(overrides)], new Date('2027-01-08T11:00'), '2027-01-11');
+
+    expect(reminders).toHaveLength(expectedCount);
+  });
+});
+
+it('keeps the time of an unsent daily reminder across the change to summer time', () => {
+  const [nextOccurrence] = listProvisionalOccurrences(
+    { fireAt: buildInstant('2027-03-27T18:00'), notificationText: '' },
+    'daily',
+  );
+
+  expect(nextOccurrence.fireAt).toBe(buildInstant('2027-03-28T18:00'));
+});
