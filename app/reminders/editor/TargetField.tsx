@@ -10,8 +10,7 @@ import { getSubjectStyle } from '@/components/ui/subjectStyle';
 import { buildReminderTarget, type ReminderTarget } from '@/domain/reminders';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
-import { useActiveClass } from '@/stores/classes';
-import { useRecords } from '@/stores/records';
+import { useEvents } from '@/stores/events';
 import { useSubjectsById } from '@/stores/subjects';
 import { useDoneLookup, useTasks } from '@/stores/tasks';
 import { useTheme } from '@/stores/theme';
@@ -30,7 +29,7 @@ function useUpcomingTargets(targetType: TargetFieldProps['targetType']): Reminde
   const today = useToday();
   const isTaskDone = useDoneLookup();
   const tasks = useTasks();
-  const events = useRecords('events', useActiveClass().classId);
+  const events = useEvents();
   const items = targetType === 'task' ? tasks : events;
   return useMemo(
     () =>
