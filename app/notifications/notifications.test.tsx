@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { fetchNotifications } from '@/stores/push/delivery';
 import { signOut, suspendSession, useSessionStore } from '@/stores/session';
-import { buildSyncedFields, buildTask, USER_ID } from '@/test/builders';
+import { buildSyncedFields, buildTask, CLASS_ID, USER_ID } from '@/test/builders';
 import { buildClass, buildMembership } from '@/test/classBuilders';
 import { buildInstant, buildNotification, buildReminder } from '@/test/reminderBuilders';
 import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
@@ -232,6 +232,32 @@ describe('a tap', () => {
     await renderApp(device);
 
     expect(await screen.findByText('Details of 9a')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['task', 'Details of 7b'],
+    ['reminders', 'Nothing to remember yet'],
+    ['settings', 'Quiet from 21:00 to 6:00'],
+  ])('opens the target %s of the active class from a cold start', async (targetType, expectedText) => {
+    const device = createTestDevice();
+    const task = device.server.putRecord('tasks', buildTask({ details: 'Details of 7b' }));
+    device.pushGateway.tapNotification({ classId: task.classId, targetType, targetId: task.id });
+
+    await renderApp(device);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['chat', 'Chat'],
+    ['timetable', 'Timetable'],
+  ])('selects the tab of the target %s from a cold start', async (targetType, name) => {
+    const device = createTestDevice();
+    device.pushGateway.tapNotification({ classId: CLASS_ID, targetType, targetId: null });
+
+    await renderApp(device);
+
+    expect(await screen.findByRole('tab', { name, selected: true })).toBeOnTheScreen();
   });
 
   it('leaves an editor in its class when the user keeps editing', async () => {

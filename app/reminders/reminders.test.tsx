@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildTask } from '@/test/builders';
 import { buildInstant, buildReminder } from '@/test/reminderBuilders';
 import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
@@ -159,7 +159,12 @@ describe('the permission', () => {
 
     await saveFreeReminder();
 
-    expect(pushGateway).toMatchObject({ promptCount: 1, scheduledNotifications: [{ text: '7b · Reminder: Gym bag' }] });
+    await waitFor(() =>
+      expect(pushGateway).toMatchObject({
+        promptCount: 1,
+        scheduledNotifications: [{ text: '7b · Reminder: Gym bag' }],
+      }),
+    );
   });
 
   it('is not needed for a fired reminder to appear on the Overview', async () => {
