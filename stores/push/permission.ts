@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import type { NotificationPermission, PushGateway } from '@/services/push/types';
+import { runPushOperation } from './deliveryLog';
 
 const usePermissionStore = create<{ permission?: NotificationPermission }>(() => ({}));
 
@@ -18,6 +19,8 @@ export async function refreshPermission(pushGateway: PushGateway): Promise<Notif
 /** Shows the system's prompt if it still can. In a browser, call it in response to a click. */
 export async function requestPermission(pushGateway: PushGateway): Promise<void> {
   if ((await refreshPermission(pushGateway)) === 'requestable') {
-    usePermissionStore.setState({ permission: await pushGateway.requestPermission() });
+    await pushGateway.requestPermission();
+    // A delivery in progress would otherwise overwrite the answer with the permission that it read before.
+    await runPushOperation(() => refreshPermission(pushGateway));
   }
 }
