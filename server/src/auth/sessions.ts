@@ -1,9 +1,10 @@
 import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
-import { and, eq, gt, inArray, not, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, not, sql, type SQL } from 'drizzle-orm';
 import type { Request } from 'express';
 import { generateToken, hashToken } from '../crypto/tokens.ts';
 import type { Queryable } from '../database/database.ts';
+import { definePreparedQuery } from '../database/preparedQuery.ts';
 import type { Dependencies, RequestContext } from '../dependencies.ts';
 import { NotFoundError, UnauthorizedError } from '../http/errors.ts';
 import { getIpAddress, parseInput } from '../http/requestInput.ts';
@@ -19,8 +20,20 @@ const idempotencyKeySchema = idSchema.optional();
 
 type SessionRow = typeof sessions.$inferSelect;
 
+const getSessionQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('select_session'),
+);
+
+function getExpiryCutoff(now: Date): Date {
+  return subDays(now, SESSION_IDLE_DAYS);
+}
+
 function matchActiveSessions(now: Date): SQL {
-  return gt(sessions.lastUsedAt, subDays(now, SESSION_IDLE_DAYS));
+  return gt(sessions.lastUsedAt, getExpiryCutoff(now));
 }
 
 /** Returns the new session's token. Only its hash is stored. */
@@ -45,11 +58,11 @@ export async function findSession(
     return undefined;
   }
   const now = clock.now();
-  const [session] = await db
-    .select()
-    .from(sessions)
-    .where(and(eq(sessions.tokenHash, hashToken(token)), matchActiveSessions(now)));
-  if (session && session.lastUsedAt < subHours(now, RENEWAL_INTERVAL_HOURS)) {
+  const [session] = await getSessionQuery(db).execute({ tokenHash: hashToken(token) });
+  if (!session || session.lastUsedAt <= getExpiryCutoff(now)) {
+    return undefined;
+  }
+  if (session.lastUsedAt < subHours(now, RENEWAL_INTERVAL_HOURS)) {
     await db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, session.id));
   }
   return session;

@@ -1,7 +1,8 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
 import { ROLES, type Role } from '../classes/roles.ts';
 import { classes, memberships } from '../classes/tables.ts';
 import type { Queryable } from '../database/database.ts';
+import { definePreparedQuery, matchAny } from '../database/preparedQuery.ts';
 import { ForbiddenError, NotFoundError } from '../http/errors.ts';
 import type { Collection, Row, SyncedFields, SyncedTable } from './collection.ts';
 
@@ -28,13 +29,18 @@ export interface Access {
   classes: ClassAccess[];
 }
 
-export function selectClassAccess(db: Queryable, userIds: string[]): Promise<ClassAccess[]> {
+const getClassAccessQuery = definePreparedQuery((db) => {
   const { userId, classId, role, revision } = memberships;
   return db
     .select({ userId, classId, role, revision, schoolId: classes.schoolId })
     .from(memberships)
     .innerJoin(classes, eq(classes.id, classId))
-    .where(and(inArray(userId, userIds), eq(memberships.deleted, false)));
+    .where(and(matchAny(userId, 'userIds'), not(memberships.deleted)))
+    .prepare('select_class_access');
+});
+
+export function selectClassAccess(db: Queryable, userIds: string[]): Promise<ClassAccess[]> {
+  return getClassAccessQuery(db).execute({ userIds });
 }
 
 export async function loadAccess(db: Queryable, userId: string): Promise<Access> {

@@ -1,9 +1,19 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/database.ts';
+import { insertRow } from '../database/insertRow.ts';
+import { definePreparedQuery } from '../database/preparedQuery.ts';
 import type { UserContext } from '../dependencies.ts';
 import { NotFoundError, ValidationError } from '../http/errors.ts';
 import { selectRowsById, type Collection, type Row, type SyncedTable } from './collection.ts';
 import { idempotencyKeys } from './tables.ts';
+
+const getLookupQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(idempotencyKeys)
+    .where(and(eq(idempotencyKeys.userId, sql.placeholder('userId')), eq(idempotencyKeys.key, sql.placeholder('key'))))
+    .prepare('select_idempotency_key'),
+);
 
 /**
  * Returns the row that an earlier request with the same key wrote. It carries the version and revision that request
@@ -17,10 +27,7 @@ export async function findReplayedRow<Table extends SyncedTable>(
   if (idempotencyKey === undefined) {
     return undefined;
   }
-  const [outcome] = await tx
-    .select()
-    .from(idempotencyKeys)
-    .where(and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, idempotencyKey)));
+  const [outcome] = await getLookupQuery(tx).execute({ userId, key: idempotencyKey });
   if (!outcome) {
     return undefined;
   }
@@ -45,7 +52,7 @@ export async function saveIdempotencyKey(
   if (idempotencyKey === undefined) {
     return;
   }
-  await tx.insert(idempotencyKeys).values({
+  await insertRow(tx, idempotencyKeys, {
     userId,
     key: idempotencyKey,
     collection: collection.name,

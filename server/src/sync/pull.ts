@@ -1,5 +1,6 @@
 import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import { getFirstRow, type Queryable } from '../database/database.ts';
+import { readSnapshot } from '../database/transaction.ts';
 import type { UserContext } from '../dependencies.ts';
 import { NotFoundError } from '../http/errors.ts';
 import { findViewer, loadAccess } from './access.ts';
@@ -64,37 +65,34 @@ export function pullChanges(
   scopeId: string,
   since: string,
 ): Promise<ChangesPage> {
-  return db.transaction(
-    async (tx) => {
-      const viewer = findViewer(await loadAccess(tx, userId), scopeId);
-      if (!viewer) {
-        throw new NotFoundError('Scope');
-      }
-      const scope = getFirstRow(await tx.select().from(scopes).where(eq(scopes.id, scopeId)));
-      const clientCursor = parseCursor(since);
-      const isCursorValid = clientCursor.accessTag === viewer.accessTag && clientCursor.revision <= scope.revision;
-      const cursor = isCursorValid
-        ? clientCursor
-        : { revision: 0, historyRevision: scope.revision, accessTag: viewer.accessTag };
+  return readSnapshot(db, async (tx) => {
+    const viewer = findViewer(await loadAccess(tx, userId), scopeId);
+    if (!viewer) {
+      throw new NotFoundError('Scope');
+    }
+    const scope = getFirstRow(await tx.select().from(scopes).where(eq(scopes.id, scopeId)));
+    const clientCursor = parseCursor(since);
+    const isCursorValid = clientCursor.accessTag === viewer.accessTag && clientCursor.revision <= scope.revision;
+    const cursor = isCursorValid
+      ? clientCursor
+      : { revision: 0, historyRevision: scope.revision, accessTag: viewer.accessTag };
 
-      const { lastRevision, changedCollections } = await planPage(tx, collections, scope, cursor);
-      const recordsByCollection = new Map<string, SyncedFields[]>(collections.map(({ name }) => [name, []]));
-      for (const collection of changedCollections) {
-        const isOnPage = and(matchRowsAfter(collection, scopeId, cursor), lte(collection.table.revision, lastRevision));
-        const rows = await selectRows(tx, collection, isOnPage);
-        recordsByCollection.set(
-          collection.name,
-          rows.flatMap((row) => collection.toRecord(row, viewer) ?? []),
-        );
-      }
-      return {
-        cursor: formatCursor({ ...cursor, revision: lastRevision }),
-        revision: lastRevision,
-        hasMore: lastRevision < scope.revision,
-        reset: !isCursorValid && since !== INITIAL_CURSOR,
-        ...Object.fromEntries(recordsByCollection),
-      };
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+    const { lastRevision, changedCollections } = await planPage(tx, collections, scope, cursor);
+    const recordsByCollection = new Map<string, SyncedFields[]>(collections.map(({ name }) => [name, []]));
+    for (const collection of changedCollections) {
+      const isOnPage = and(matchRowsAfter(collection, scopeId, cursor), lte(collection.table.revision, lastRevision));
+      const rows = await selectRows(tx, collection, isOnPage);
+      recordsByCollection.set(
+        collection.name,
+        rows.flatMap((row) => collection.toRecord(row, viewer) ?? []),
+      );
+    }
+    return {
+      cursor: formatCursor({ ...cursor, revision: lastRevision }),
+      revision: lastRevision,
+      hasMore: lastRevision < scope.revision,
+      reset: !isCursorValid && since !== INITIAL_CURSOR,
+      ...Object.fromEntries(recordsByCollection),
+    };
+  });
 }

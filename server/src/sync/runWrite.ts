@@ -1,5 +1,7 @@
-import { inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Queryable } from '../database/database.ts';
+import { definePreparedQuery, matchAny } from '../database/preparedQuery.ts';
+import { runTransaction } from '../database/transaction.ts';
 import type { Dependencies, UserContext } from '../dependencies.ts';
 import { loadAccess, requireVisibleRecord, type Access } from './access.ts';
 import type { Collection, Row, SyncedFields, SyncedTable } from './collection.ts';
@@ -7,23 +9,32 @@ import { findReplayedRow, saveIdempotencyKey } from './idempotency.ts';
 import { scopes } from './tables.ts';
 import { Write } from './write.ts';
 
-/** Locks in id order, so that concurrent writes cannot deadlock and each scope's revisions commit in order. */
-async function lockScopes(tx: Queryable, scopeIds: string[]): Promise<Map<string, number>> {
-  const rows = await tx
+const getLockQuery = definePreparedQuery((db) =>
+  db
     .select()
     .from(scopes)
-    .where(inArray(scopes.id, scopeIds))
+    .where(matchAny(scopes.id, 'scopeIds'))
     .orderBy(scopes.id)
-    .for('no key update');
+    .for('no key update')
+    .prepare('lock_scopes'),
+);
+
+const getIncrementQuery = definePreparedQuery((db) =>
+  db
+    .update(scopes)
+    .set({ revision: sql`${scopes.revision} + 1` })
+    .where(matchAny(scopes.id, 'scopeIds'))
+    .prepare('increment_revisions'),
+);
+
+/** Locks in id order, so that concurrent writes cannot deadlock and each scope's revisions commit in order. */
+async function lockScopes(tx: Queryable, scopeIds: string[]): Promise<Map<string, number>> {
+  const rows = await getLockQuery(tx).execute({ scopeIds });
   return new Map(rows.map(({ id, revision }) => [id, revision]));
 }
 
-async function incrementRevisions(write: Write): Promise<void> {
-  const changedScopeIds = [...new Set(write.changes.map(({ row }) => row.scopeId))];
-  await write.tx
-    .update(scopes)
-    .set({ revision: sql`${scopes.revision} + 1` })
-    .where(inArray(scopes.id, changedScopeIds));
+async function incrementRevisions({ tx, changes }: Write): Promise<void> {
+  await getIncrementQuery(tx).execute({ scopeIds: [...new Set(changes.map(({ row }) => row.scopeId))] });
 }
 
 /**
@@ -36,7 +47,7 @@ export async function runWrite<Result>(
   scopeIds: string[],
   work: (write: Write) => Promise<Result>,
 ): Promise<Result> {
-  const { changes, result } = await dependencies.db.transaction(async (tx) => {
+  const { changes, result } = await runTransaction(dependencies.db, async (tx) => {
     const write = new Write(dependencies, tx, await lockScopes(tx, scopeIds));
     const result = await work(write);
     await incrementRevisions(write);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { getFirstRow, type Queryable } from '../database/database.ts';
+import { insertRow } from '../database/insertRow.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Job } from '../jobs/job.ts';
 import { enqueueJob } from '../jobs/jobQueue.ts';
@@ -48,7 +49,11 @@ export class Write {
   }
 
   async insert<Table extends SyncedTable>(collection: Collection<Table>, newRow: NewRow<Table>): Promise<Row<Table>> {
-    return getFirstRow(await this.insertMany(collection, [newRow]));
+    const row = await insertRow(this.tx, collection.table, {
+      ...newRow,
+      revision: this.getNextRevision(newRow.scopeId),
+    });
+    return getFirstRow(await this.trackChanges(collection, [row]));
   }
 
   async insertMany<Table extends SyncedTable>(
