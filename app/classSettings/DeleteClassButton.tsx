@@ -27,24 +27,9 @@ function DeleteClassSheet({ onClose }: { onClose: () => void }): ReactElement {
     return isMatch ? undefined : t('classSettings.deletion.nameMismatch', { name });
   }
 
+  // The field is outside the scrolling text, so that it stays above the keyboard on a small phone.
   const actions = (
     <>
-      <Button
-        variant="danger"
-        label={t('classSettings.deletion.confirm')}
-        onPress={onSubmit}
-        isLoading={isSubmitting}
-      />
-      <Button label={t('common.cancel')} onPress={onClose} />
-    </>
-  );
-  return (
-    <Sheet
-      title={t('classSettings.deletion.title', { name })}
-      description={t('classSettings.deletion.message')}
-      onClose={onClose}
-      actions={actions}
-    >
       <TextField
         control={form.control}
         name="typedName"
@@ -56,7 +41,21 @@ function DeleteClassSheet({ onClose }: { onClose: () => void }): ReactElement {
         returnKeyType="done"
       />
       <ErrorText message={errorMessage} />
-    </Sheet>
+      <Button
+        variant="danger"
+        label={t('classSettings.deletion.confirm')}
+        onPress={onSubmit}
+        isLoading={isSubmitting}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title={t('classSettings.deletion.title', { name })}
+      description={t('classSettings.deletion.message')}
+      onClose={onClose}
+      actions={actions}
+    />
   );
 }
 

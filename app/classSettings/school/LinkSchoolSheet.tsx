@@ -9,8 +9,6 @@ import { useClassRequests } from '@/stores/classRequests';
 import { showToast } from '@/stores/toast';
 import { useFormSubmission } from '../../shell/useFormSubmission';
 
-const MAX_TYPED_CODE_LENGTH = 40;
-
 export function LinkSchoolSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { linkSchool } = useClassRequests();
@@ -40,7 +38,6 @@ export function LinkSchoolSheet({ onClose }: { onClose: () => void }): ReactElem
         label={t('classSettings.school.code')}
         placeholder={t('classSettings.school.code')}
         requiredMessage={t('classes.inviteCodeRequired')}
-        maxLength={MAX_TYPED_CODE_LENGTH}
         autoFocus
         autoCapitalize="characters"
         autoComplete="off"

@@ -75,11 +75,14 @@ describe('joining a class', () => {
     expect(response.body).toMatchObject({ classId: id, role: 'member' });
   });
 
-  it('answers an unknown code with "Code not found"', async () => {
-    const response = await joinClass(await createTestUser(server), 'AAAAAAAA');
+  it.each(['AAAAAAAA', 'A pasted message that holds no invite code at all'])(
+    'answers "%s" with "Code not found"',
+    async (code) => {
+      const response = await joinClass(await createTestUser(server), code);
 
-    expect(response).toMatchObject({ status: 404, body: { message: 'Code not found' } });
-  });
+      expect(response).toMatchObject({ status: 404, body: { message: 'Code not found' } });
+    },
+  );
 
   it("keeps a parent's role when they enter the member code", async () => {
     const { parent, inviteCode } = await createTestClass(server);

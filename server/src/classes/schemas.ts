@@ -73,7 +73,8 @@ export const memberPatchSchema = z
   })
   .meta({ id: 'MemberPatch' });
 
-export const inviteCodeSchema = z.strictObject({ code: textSchema.max(40) });
+// The limit admits pasted text, which is answered like any other unknown code.
+export const inviteCodeSchema = z.strictObject({ code: textSchema.max(1000) });
 
 export const invitePreviewSchema = z
   .object({ className: z.string(), schoolName: z.string(), role: roleSchema })
