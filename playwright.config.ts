@@ -16,6 +16,8 @@ if (existsSync('server/.env')) {
   process.loadEnvFile('server/.env');
 }
 
+const executablePath = findChromium();
+
 export default defineConfig({
   testDir: 'e2e',
   // Each worker runs a server and a browser of its own.
@@ -25,7 +27,7 @@ export default defineConfig({
   forbidOnly: true,
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-GB',
@@ -33,7 +35,9 @@ export default defineConfig({
     actionTimeout: 30_000,
   },
   projects: [
-    { name: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testMatch: 'e2e/*.spec.ts' },
+    // Needs the production builds, Caddy and PostgreSQL's server programs.
+    { name: 'system', testDir: 'e2e/system', timeout: 300_000 },
     { name: 'screenshots-de', testDir: 'e2e/screenshots', use: { locale: 'de-DE' }, timeout: 600_000 },
     { name: 'screenshots-en', testDir: 'e2e/screenshots', timeout: 600_000 },
   ],

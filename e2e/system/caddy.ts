@@ -1,0 +1,61 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { createInterface } from 'node:readline';
+import type { ServerUrls } from '@/services/serverUrls';
+
+/** The origins that the production export under test was built for. */
+export const DEPLOYMENT_URLS: ServerUrls = {
+  appUrl: 'https://app.ranzen.localhost',
+  apiUrl: 'https://api.ranzen.localhost',
+};
+
+// Keeps Caddy on loopback, with a certificate of its own and no change to the system's trust store.
+const LOOPBACK_OPTIONS = [
+  'admin off',
+  'default_bind 127.0.0.1',
+  'local_certs',
+  'skip_install_trust',
+  'auto_https disable_redirects',
+];
+
+/** Serves the production web export and the API on `upstreamPort` through deploy/Caddyfile. */
+export async function startCaddy(httpsPort: number, upstreamPort: number): Promise<{ stop(): Promise<void> }> {
+  const dataDirectory = await mkdtemp(join(tmpdir(), 'ranzen-caddy-'));
+  const variables = {
+    APP_HOST: new URL(DEPLOYMENT_URLS.appUrl).host,
+    API_HOST: new URL(DEPLOYMENT_URLS.apiUrl).host,
+    API_UPSTREAMS: `127.0.0.1:${upstreamPort}`,
+    WEB_DIRECTORY: resolve('dist'),
+    XDG_DATA_HOME: dataDirectory,
+    XDG_CONFIG_HOME: dataDirectory,
+  };
+  const caddyfile = (await readFile('deploy/Caddyfile', 'utf8')).replace(
+    '{',
+    ['{', `https_port ${httpsPort}`, ...LOOPBACK_OPTIONS].join('\n'),
+  );
+  const child = spawn('caddy', ['run', '--adapter', 'caddyfile', '--config', '-'], {
+    env: { ...process.env, ...variables },
+  });
+  child.stdin.end(caddyfile);
+  await new Promise<void>((resolveStart, reject) => {
+    let lastLine = '';
+    let missingCertificateCount = Object.keys(DEPLOYMENT_URLS).length;
+    child.on('error', reject).on('exit', () => reject(new Error(`Caddy exited: ${lastLine}`)));
+    createInterface(child.stderr).on('line', (line) => {
+      lastLine = line;
+      if (line.includes('certificate obtained successfully') && --missingCertificateCount === 0) {
+        resolveStart();
+      }
+    });
+  });
+  return {
+    async stop() {
+      child.kill('SIGKILL');
+      await once(child, 'exit');
+      await rm(dataDirectory, { recursive: true });
+    },
+  };
+}

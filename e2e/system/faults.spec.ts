@@ -1,0 +1,185 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
+import { createMemoryStorage } from '@/dev/fakes/memoryStorage';
+import { createApiClient } from '@/services/api/apiClient';
+import { systemClock } from '@/services/clock';
+import { openWebSocket } from '@/services/socket/openWebSocket.web';
+import { createSocketFactory } from '@/services/socket/socketFactory';
+import { createTabCoordinator } from '@/services/tabs/tabCoordinator';
+import { selectRecords } from '@/stores/sync/selectors';
+import { createSyncClient } from '@/stores/sync/syncClient';
+import {
+  createJoinedUser,
+  createTestApi,
+  createTestClass,
+  createTestTask,
+  pullClassChanges,
+} from '../support/testData';
+import { runProgram } from './postgresCluster';
+import { test } from './systemFixtures';
+
+const CLIENT_COUNT = 30;
+const WRITES_PER_CLIENT = 20;
+const RECOVERY = { timeout: 120_000 };
+
+const runningClients = [];
+test.afterEach(() => Promise.all(runningClients.splice(0).map((client) => client.stop())));
+
+async function startClient({ apiUrl }, { userId, token }, onUnauthorized = () => {}) {
+  const options = { apiUrl, userId, token, fetch, clock: systemClock, onUnauthorized };
+  const client = createSyncClient({
+    ...options,
+    api: createApiClient(options),
+    socket: createSocketFactory(apiUrl, openWebSocket),
+    storage: createMemoryStorage(),
+    tabs: createTabCoordinator(),
+    createId: randomUUID,
+  });
+  runningClients.push(client);
+  await client.start();
+  await expect.poll(() => isConnected(client)).toBe(true);
+  return client;
+}
+
+const isConnected = (client) => client.store.getState().connectedClassIds.length === 1;
+const listConfirmedTasks = (client, classId) =>
+  selectRecords(client.store.getState().confirmedScopes, 'tasks', classId);
+const listSortedIds = (tasks) => tasks.map(({ id }) => id).sort();
+
+async function enqueueTasks(client, { classId, subjectId }) {
+  const ids = Array.from({ length: WRITES_PER_CLIENT }, () => randomUUID());
+  for (const id of ids) {
+    const body = { id, classId, subjectId, type: 'homework', title: id, dueDate: '2027-01-11' };
+    await client.enqueueMutation({
+      kind: 'create',
+      collection: 'tasks',
+      scopeId: classId,
+      recordId: id,
+      path: '/tasks',
+      body,
+    });
+  }
+  return ids;
+}
+
+function waitForTaskCount(client, classId, taskCount) {
+  return new Promise((resolve) =>
+    client.store.subscribe(() => listConfirmedTasks(client, classId).length >= taskCount && resolve()),
+  );
+}
+
+const FAULTS = {
+  'a killed server process': async ({ servers: [server], startServer }) => {
+    await server.stop('SIGKILL');
+    await startServer({ port: server.port });
+  },
+  'a PostgreSQL crash': ({ cluster }) => cluster.crashAndRestart(),
+};
+
+for (const [faultName, injectFault] of Object.entries(FAULTS)) {
+  test(`30 writing clients converge on every write after ${faultName}`, async ({ cluster, startServer }) => {
+    const servers = [await startServer(), await startServer()];
+    const testClass = await createTestClass(servers[1]);
+    const { classId, admin, inviteCode } = testClass;
+    const clients = await Promise.all(
+      Array.from({ length: CLIENT_COUNT }, async (_, index) =>
+        startClient(servers[index % 2], await createJoinedUser(servers[1], 'Mia', inviteCode)),
+      ),
+    );
+    const firstWrites = waitForTaskCount(clients[0], classId, 50);
+    const expectedIds = (await Promise.all(clients.map((client) => enqueueTasks(client, testClass)))).flat().sort();
+    await firstWrites;
+
+    await injectFault({ servers, cluster, startServer });
+
+    for (const client of clients) {
+      await expect.poll(() => listSortedIds(listConfirmedTasks(client, classId)), RECOVERY).toEqual(expectedIds);
+      await expect
+        .poll(() => client.store.getState(), RECOVERY)
+        .toMatchObject({ mutations: [], connectedClassIds: [classId] });
+    }
+    expect(listSortedIds((await pullClassChanges(admin, classId)).tasks)).toEqual(expectedIds);
+  });
+}
+
+test('LISTEN recovers after a PostgreSQL crash', async ({ cluster, startServer }) => {
+  const [writingServer, listeningServer] = [await startServer(), await startServer()];
+  const testClass = await createTestClass(writingServer);
+  const messageTypes = [];
+  const onMessage = ({ type }) => messageTypes.push(type);
+  createSocketFactory(listeningServer.apiUrl, openWebSocket).connect({
+    ...testClass.member,
+    onMessage,
+    onClose: () => {},
+  });
+  await expect.poll(() => messageTypes).toContain('heartbeat');
+
+  await cluster.crashAndRestart();
+
+  await expect(async () => {
+    await createTestTask(testClass.admin, testClass);
+    expect(messageTypes).toContain('task.changed');
+  }).toPass(RECOVERY);
+});
+
+test('a removal through one process reaches a client of the other', async ({ startServer }) => {
+  const { classId, admin, member } = await createTestClass(await startServer());
+  const client = await startClient(await startServer(), member);
+
+  await admin.api.DELETE('/classes/{classId}/members/{userId}', {
+    params: { path: { classId, userId: member.userId } },
+  });
+
+  await expect.poll(() => Object.keys(client.store.getState().scopes)).toEqual([member.userId]);
+});
+
+test('a sign-out through one process reaches a client of the other', async ({ startServer }) => {
+  const { member } = await createTestClass(await startServer());
+  let isSignedOut = false;
+  await startClient(await startServer(), member, () => (isSignedOut = true));
+
+  await member.api.POST('/auth/sign-out');
+
+  await expect.poll(() => isSignedOut).toBe(true);
+});
+
+test('SIGTERM ends a server with open sockets cleanly', async ({ startServer }) => {
+  const server = await startServer();
+  await startClient(server, (await createTestClass(server)).member);
+
+  expect(await server.stop()).toBe(0);
+});
+
+test.describe('a restored backup', () => {
+  async function restoreBackup({ cluster, databaseUrl, startServer }) {
+    const testClass = await createTestClass(await startServer());
+    await createTestTask(testClass.admin, testClass, { title: 'Before' });
+    const backupPath = test.info().outputPath('ranzen.dump');
+    const restoredUrl = await cluster.createDatabase(randomUUID());
+    await runProgram('deploy/backup', [databaseUrl, backupPath]);
+    await runProgram('deploy/restore', [restoredUrl, backupPath]);
+    return { testClass, server: await startServer({ databaseUrl: restoredUrl }) };
+  }
+
+  test('serves old and new writes', async ({ cluster, databaseUrl, startServer }) => {
+    const { testClass, server } = await restoreBackup({ cluster, databaseUrl, startServer });
+    const { email, password } = testClass.admin;
+    const { data } = await createTestApi(server).POST('/auth/sign-in', { body: { email, password } });
+    const admin = { api: createTestApi(server, data.token) };
+
+    await createTestTask(admin, testClass, { title: 'After' });
+
+    expect((await pullClassChanges(admin, testClass.classId)).tasks.map(({ title }) => title).sort()).toEqual([
+      'After',
+      'Before',
+    ]);
+  });
+
+  test('has no sessions', async ({ cluster, databaseUrl, startServer }) => {
+    const { testClass, server } = await restoreBackup({ cluster, databaseUrl, startServer });
+
+    await expect(createTestApi(server, testClass.admin.token).GET('/me/changes')).rejects.toMatchObject({
+      status: 401,
+    });
+  });
+});
