@@ -6,6 +6,10 @@ export interface DateRange {
   endDate: string;
 }
 
+export function includesDate({ startDate, endDate }: DateRange, date: string): boolean {
+  return startDate <= date && date <= endDate;
+}
+
 export function overlapsRange(first: DateRange, second: DateRange): boolean {
   return first.startDate <= second.endDate && second.startDate <= first.endDate;
 }

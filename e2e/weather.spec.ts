@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures';
 import { pressButton } from './support/pageActions';
 import { createTestClass } from './support/testData';
 
-const WEATHER_STRIP_NAME = /^Weather\./;
+const WEATHER_STRIP_NAME = /Quelle: Deutscher Wetterdienst/;
 
 test("acceptance check 11: with location permission denied, the Overview shows the school's weather", async ({
   server,

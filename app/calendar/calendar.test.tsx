@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
 import { buildSyncedFields, buildTask, SCHOOL_ID, USER_ID } from '@/test/builders';
 import { buildEvent, buildInstant } from '@/test/calendarBuilders';
 import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
@@ -140,6 +141,19 @@ describe('a new event', () => {
     await pressButton('Save');
 
     expect(server.listRecords('events')).toMatchObject([{ title: 'Second attempt' }]);
+  });
+
+  it('gets a new idempotency key when a retry makes it private', async () => {
+    const { server } = await renderWithEvents('/events/new');
+    server.stubRoute('POST', '/events', () => buildErrorResponse(504, 'timeout'));
+    await fillField('Title', 'Dentist');
+    await pressButton('Save');
+
+    await pressControl('radio', 'Only me');
+    await pressButton('Save');
+
+    const keys = server.requests.filter(({ path }) => path === '/events').map(({ idempotencyKey }) => idempotencyKey);
+    expect(new Set(keys).size).toBe(2);
   });
 });
 

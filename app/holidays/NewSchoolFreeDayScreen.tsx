@@ -11,9 +11,10 @@ import { Section } from '@/components/ui/Section';
 import { MAX_SCHOOL_FREE_DAY_NAME_LENGTH } from '@/constants/calendarLimits';
 import { moveRange } from '@/domain/dateRange';
 import { findSchoolFreeRangeError } from '@/domain/holidays';
-import { addPlainDays } from '@/domain/plainDate';
+import { getNextSchoolDay } from '@/domain/schoolCalendar';
 import { useActiveClass } from '@/stores/classes';
 import { useSchoolFreeDayWrites } from '@/stores/holidays';
+import { useSchoolCalendar } from '@/stores/schoolCalendar';
 import { useServices } from '@/stores/services';
 import { useToday } from '@/stores/time';
 import { showToast } from '@/stores/toast';
@@ -27,8 +28,9 @@ export function NewSchoolFreeDayScreen(): ReactElement {
   const { createSchoolFreeDay } = useSchoolFreeDayWrites();
   const [id] = useState(useServices().createId);
   const today = useToday();
-  const tomorrow = addPlainDays(today, 1);
-  const form = useForm({ defaultValues: { name: '', range: { startDate: tomorrow, endDate: tomorrow } } });
+  const { data: calendar } = useSchoolCalendar();
+  const date = (calendar && getNextSchoolDay(calendar, today)?.date) ?? today;
+  const form = useForm({ defaultValues: { name: '', range: { startDate: date, endDate: date } } });
   const {
     field: { value: range, onChange: setRange },
   } = useController({

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import PartyPopper from 'lucide-react-native/icons/party-popper';
+import Star from 'lucide-react-native/icons/star';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { getPaletteColors, type PaletteColors } from '@/components/ui/subjectStyle';
 import type { Theme } from '@/constants/palettes';
@@ -10,7 +10,7 @@ const GREEN_COLOR_INDEX = 3;
 
 export const HOLIDAY_ICONS: Record<HolidayEntry['kind'], LucideIcon> = {
   school: TreePalm,
-  public: PartyPopper,
+  public: Star,
   class: CalendarOff,
 };
 

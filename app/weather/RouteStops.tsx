@@ -8,6 +8,7 @@ import { Text } from '@/components/common/Text';
 import { BORDER_WIDTH, SPACING } from '@/constants/layout';
 import type { RouteStop } from '@/domain/weather';
 import { useTheme } from '@/stores/theme';
+import { useWeatherDescription } from './useWeatherDescription';
 import { formatTemperature, getWeatherIcon } from './weatherDisplay';
 
 interface RouteStopsProps {
@@ -19,6 +20,7 @@ interface RouteStopsProps {
 export function RouteStops({ stops, tone }: RouteStopsProps): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
+  const describeWeather = useWeatherDescription();
   return (
     <HStack gap="xs" wraps style={styles.stops}>
       {stops.map(({ name, weather }, index) => (
@@ -30,7 +32,13 @@ export function RouteStops({ stops, tone }: RouteStopsProps): ReactElement {
               </Svg>
             </View>
           )}
-          <VStack gap="none" isCentered>
+          <VStack
+            accessible
+            role="img"
+            aria-label={describeWeather(t(`weather.stops.${name}`), weather)}
+            gap="none"
+            isCentered
+          >
             <HStack gap="xs">
               <Icon icon={getWeatherIcon(weather)} tone={tone} size={24} />
               <Text weight="medium" tone={tone}>

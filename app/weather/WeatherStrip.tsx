@@ -13,12 +13,10 @@ import { SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useWeatherAvailability } from '@/stores/weather';
 import { RouteStops } from './RouteStops';
 import { useSchoolDayWeather } from './useSchoolDayWeather';
-import { useWeatherDescription } from './useWeatherDescription';
 
 function ForecastStrip({ date }: { date: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const describeWeather = useWeatherDescription();
   const { data, error, retry } = useSchoolDayWeather(date);
 
   if (!data) {
@@ -36,20 +34,14 @@ function ForecastStrip({ date }: { date: string }): ReactElement | null {
     return null;
   }
 
-  const hintText = hint && t(`weather.hints.${hint}`);
-  const stopDescriptions = stops.map(({ name, weather }) => describeWeather(t(`weather.stops.${name}`), weather));
   return (
-    <Touchable
-      label={[t('weather.title'), ...stopDescriptions, hintText, attribution].filter(Boolean).join('. ')}
-      onPress={() => navigation.navigate('Weather', { date })}
-      style={styles.strip}
-    >
+    <Touchable label={null} onPress={() => navigation.navigate('Weather', { date })} style={styles.strip}>
       <RouteStops stops={stops} tone="onSummaryCard" />
       <HStack>
         <VStack gap="none" fills>
-          {hintText && (
+          {hint && (
             <Text variant="secondary" weight="medium" tone="onSummaryCard">
-              {hintText}
+              {t(`weather.hints.${hint}`)}
             </Text>
           )}
           <Text variant="caption" tone="onSummaryCard" style={styles.attribution}>

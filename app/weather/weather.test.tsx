@@ -15,7 +15,7 @@ const FORECAST = buildForecast({
 
 const stubForecast = ({ server }, handler) => server.stubRoute('GET', '/classes/{classId}/weather', handler);
 const stubFailure = (device) => stubForecast(device, () => buildErrorResponse(502, 'weather_failed'));
-const findStrip = () => screen.findByRole('button', { name: /^Weather\./ });
+const findStrip = () => screen.findByRole('button', { name: /Deutscher Wetterdienst/ });
 
 function createWeatherDevice({ hasHome = false } = {}) {
   const device = createTestDevice();
@@ -85,7 +85,7 @@ describe('the Overview', () => {
     await renderApp(device);
     await screen.findByText('No events on Monday');
 
-    expect(screen.queryByRole('button', { name: /weather/i })).toBeNull();
+    expect(screen.queryByRole('button', { name: /weather|Wetterdienst/ })).toBeNull();
   });
 });
 

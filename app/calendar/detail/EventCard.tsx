@@ -30,22 +30,22 @@ export function EventCard({ event }: { event: Schemas['Event'] }): ReactElement 
   const audience = useEventAudience(event);
   return (
     <Card style={{ borderColor: color, backgroundColor: fillColor }}>
-      <HStack gap="md">
-        <VStack gap="xs" fills>
-          <HStack>
-            <Icon icon={icon} color={color} size={18} />
-            <Text weight="medium" color={color}>
-              {audience}
-            </Text>
-          </HStack>
-          <Text variant="title" selectable>
-            {event.title}
-          </Text>
-        </VStack>
-        <Countdown date={getEventDates(event).startDate} color={color} isLarge />
+      <HStack>
+        <Icon icon={icon} color={color} size={18} />
+        <Text weight="medium" color={color}>
+          {audience}
+        </Text>
       </HStack>
-      <DetailLine icon={Clock} text={formatPeriod(event)} />
-      {event.location !== '' && <DetailLine icon={MapPin} text={event.location} />}
+      <Text variant="title" selectable>
+        {event.title}
+      </Text>
+      <HStack gap="md">
+        <VStack gap="sm" fills>
+          <DetailLine icon={Clock} text={formatPeriod(event)} />
+          {event.location !== '' && <DetailLine icon={MapPin} text={event.location} />}
+        </VStack>
+        <Countdown date={getEventDates(event).startDate} color={color} />
+      </HStack>
       {event.description !== '' && (
         <>
           <Divider />

@@ -52,6 +52,8 @@ export function EventForm({ isNew, defaultValues, onSave }: EventFormProps): Rea
     }
   };
   const submission = useFormSubmission(form, (values) => onSave(values, closeEditor));
+  // The period's fields take no focus, so Save repeats their error, which may have scrolled out of view.
+  const errorMessage = form.formState.errors.period ? t('calendar.endBeforeStart') : submission.errorMessage;
 
   return (
     <FormScreen
@@ -59,7 +61,7 @@ export function EventForm({ isNew, defaultValues, onSave }: EventFormProps): Rea
       caption={t('classes.className', { name })}
       submitLabel={t('common.save')}
       {...submission}
-      errorMessage={isOnline ? submission.errorMessage : t('calendar.needsConnection')}
+      errorMessage={isOnline ? errorMessage : t('calendar.needsConnection')}
     >
       <TextField
         control={control}

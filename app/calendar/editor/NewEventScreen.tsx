@@ -13,7 +13,9 @@ export function NewEventScreen({ route }: StaticScreenProps<{ date?: string } | 
   const { classId } = useActiveClass();
   const { createEvent } = useEventWrites();
   const today = useToday();
-  const [id] = useState(useServices().createId);
+  const { createId } = useServices();
+  // A retry reuses its id. One id per visibility keeps a private retry from updating a shared first attempt.
+  const [idsByVisibility] = useState(() => ({ class: createId(), school: createId(), private: createId() }));
   const date = route.params?.date;
 
   const defaultValues: EventFormValues = {
@@ -25,7 +27,8 @@ export function NewEventScreen({ route }: StaticScreenProps<{ date?: string } | 
   };
 
   async function handleSave(values: EventFormValues, closeEditor: CloseEditor): Promise<void> {
-    await createEvent({ ...buildEventContent(values), id, classId, visibility: values.visibility });
+    const { visibility } = values;
+    await createEvent({ ...buildEventContent(values), id: idsByVisibility[visibility], classId, visibility });
     closeEditor(values.period.startDate);
   }
 

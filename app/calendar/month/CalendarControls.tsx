@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +32,12 @@ export function CalendarControls({ selectedDate, onPage, onShowToday }: Calendar
       />
       <Button variant="outline" label={t('common.today')} onPress={onShowToday} isCompact={isCompact} fills={!isWide} />
       <IconButton icon={ChevronRight} label={t('calendar.nextMonth')} onPress={() => onPage(1)} isCompact={isCompact} />
+      <IconButton
+        icon={Link}
+        label={t('calendar.exchange')}
+        onPress={() => navigation.navigate('CalendarExchange')}
+        isCompact={isCompact}
+      />
       {isStudent && (
         <IconButton
           variant="primary"

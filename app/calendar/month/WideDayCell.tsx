@@ -5,13 +5,13 @@ import { Marker } from '@/components/common/Marker';
 import { HStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { RADIUS, ROW_GAP, SPACING } from '@/constants/layout';
+import { BORDER_WIDTH, RADIUS, ROW_GAP } from '@/constants/layout';
 import { parsePlainDate } from '@/domain/plainDate';
 import { createThemedStyles, useTheme } from '@/stores/theme';
 import { getHolidayColors } from '../../holidays/holidayStyle';
 import type { DayCellProps } from './DayCell';
 
-const MAX_LINE_COUNT = 3;
+const MAX_ENTRY_COUNT = 3;
 const MIN_HEIGHT = 96;
 
 /** A day of the wide layout's month grid, with the titles of its entries. */
@@ -25,7 +25,7 @@ export const WideDayCell = memo(function WideDayCell({
   const theme = useTheme();
   const styles = useStyles();
   const { date, label, isMuted, entries, holidayBand } = cell;
-  const shownEntries = entries.length > MAX_LINE_COUNT ? entries.slice(0, MAX_LINE_COUNT - 1) : entries;
+  const shownEntries = entries.length > MAX_ENTRY_COUNT ? entries.slice(0, MAX_ENTRY_COUNT - 1) : entries;
   const hiddenCount = entries.length - shownEntries.length;
   const otherDayTone = isMuted ? 'textMuted' : 'text';
   return (
@@ -36,26 +36,26 @@ export const WideDayCell = memo(function WideDayCell({
       onPress={() => onSelect(date)}
       style={[styles.cell, !isMuted && styles.weekday, holidayBand && styles.holiday, isSelected && styles.selected]}
     >
-      <HStack gap="xs">
-        <View style={[styles.number, isToday && styles.today]}>
-          <Text variant="secondary" weight={isMuted ? 'regular' : 'medium'} tone={isToday ? 'onPrimary' : otherDayTone}>
-            {parsePlainDate(date).getDate()}
-          </Text>
-        </View>
-        <Text variant="caption" color={getHolidayColors(theme).color} numberOfLines={1}>
-          {holidayBand?.name}
+      <View style={[styles.number, isToday && styles.today]}>
+        <Text variant="secondary" weight={isMuted ? 'regular' : 'medium'} tone={isToday ? 'onPrimary' : otherDayTone}>
+          {parsePlainDate(date).getDate()}
         </Text>
-      </HStack>
+      </View>
+      {holidayBand?.name !== undefined && (
+        <Text variant="caption" color={getHolidayColors(theme).color} numberOfLines={1} style={styles.caption}>
+          {holidayBand.name}
+        </Text>
+      )}
       {shownEntries.map(({ id, title, shape, color, fillColor }) => (
-        <HStack key={id} gap="xs" style={[styles.entry, { backgroundColor: fillColor }]}>
+        <HStack key={id} gap="xs" style={[styles.entry, { borderColor: color, backgroundColor: fillColor }]}>
           <Marker shape={shape} color={color} />
-          <Text variant="caption" numberOfLines={entries.length === 1 ? 2 : 1}>
+          <Text variant="caption" numberOfLines={entries.length < MAX_ENTRY_COUNT ? 2 : 1}>
             {title}
           </Text>
         </HStack>
       ))}
       {hiddenCount > 0 && (
-        <Text variant="caption" tone="textMuted" style={styles.entry}>
+        <Text variant="caption" tone="textMuted" style={styles.caption}>
           {t('calendar.moreEntries', { count: hiddenCount })}
         </Text>
       )}
@@ -68,7 +68,7 @@ const useStyles = createThemedStyles((theme) => ({
     flex: 1,
     minHeight: MIN_HEIGHT,
     gap: 2,
-    padding: 2,
+    padding: 1,
     borderWidth: 2,
     borderColor: 'transparent',
     borderRadius: RADIUS.control,
@@ -76,7 +76,14 @@ const useStyles = createThemedStyles((theme) => ({
   weekday: { backgroundColor: theme.surface },
   holiday: { backgroundColor: getHolidayColors(theme).fillColor },
   selected: { borderColor: theme.primary },
-  number: { paddingHorizontal: ROW_GAP, paddingVertical: 2, borderRadius: RADIUS.control },
+  number: { alignSelf: 'flex-start', paddingHorizontal: ROW_GAP, paddingVertical: 2, borderRadius: RADIUS.control },
   today: { backgroundColor: theme.primary },
-  entry: { paddingHorizontal: SPACING.xs, paddingVertical: 2, borderRadius: RADIUS.control - 2 },
+  caption: { paddingLeft: 2 },
+  entry: {
+    paddingLeft: 3,
+    paddingVertical: 2,
+    borderLeftWidth: BORDER_WIDTH,
+    borderRightWidth: BORDER_WIDTH,
+    borderRadius: RADIUS.control - 2,
+  },
 }));

@@ -1,5 +1,5 @@
 import { useCallback, useMemo } from 'react';
-import { overlapsRange, type DateRange } from '@/domain/dateRange';
+import { includesDate, type DateRange } from '@/domain/dateRange';
 import { filterEventsInRange, listEventsOnDate } from '@/domain/events';
 import type { HolidayEntry } from '@/domain/holidays';
 import { listExamsBetween } from '@/domain/tasks';
@@ -25,7 +25,7 @@ export function useCalendarDays({ startDate, endDate }: DateRange): (date: strin
   return useCallback(
     (date) => ({
       date,
-      holidays: holidays.filter((holiday) => overlapsRange(holiday, { startDate: date, endDate: date })),
+      holidays: holidays.filter((holiday) => includesDate(holiday, date)),
       exams: exams.filter(({ dueDate }) => dueDate === date),
       events: listEventsOnDate(events, date),
     }),
