@@ -1,9 +1,11 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { HStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { ROW_GAP } from '@/constants/layout';
 import type { Schemas } from '@/services/api/types';
 import { useResponsibleNames } from '@/stores/members';
 
@@ -19,7 +21,7 @@ export function ResponsibilityNote({
     return null;
   }
   return (
-    <HStack gap="row">
+    <HStack gap="row" style={styles.note}>
       <Icon icon={ClipboardList} size={16} tone="textMuted" />
       <Text variant="caption" tone="textMuted" numberOfLines={2}>
         {t(`classSettings.responsibilities.assignments.${responsibility}`, { names })}
@@ -27,3 +29,5 @@ export function ResponsibilityNote({
     </HStack>
   );
 }
+
+const styles = StyleSheet.create({ note: { paddingBottom: ROW_GAP } });
