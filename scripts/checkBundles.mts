@@ -6,11 +6,20 @@ import { join } from 'node:path';
 const NON_PRODUCTION_SOURCE = /^\/?(dev|test|e2e|server)\//;
 const KNOWN_SOURCE = /^\/?app\/App\.tsx$/;
 
+interface SourceMap {
+  sources?: string[];
+  sections?: { map: SourceMap }[];
+}
+
+function listSources({ sources = [], sections = [] }: SourceMap): string[] {
+  return [...sources, ...sections.flatMap(({ map }) => listSources(map))];
+}
+
 function listBundledSources(platform: string): string[] {
   const directory = join('dist/_expo/static/js', platform);
   const sourceMapNames = readdirSync(directory).filter((name) => name.endsWith('.map'));
-  return sourceMapNames.flatMap(
-    (name) => (JSON.parse(readFileSync(join(directory, name), 'utf8')) as { sources: string[] }).sources,
+  return sourceMapNames.flatMap((name) =>
+    listSources(JSON.parse(readFileSync(join(directory, name), 'utf8')) as SourceMap),
   );
 }
 
