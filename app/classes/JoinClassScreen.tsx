@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '@/components/common/TextField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Hint } from '@/components/ui/Hint';
 import { extractInviteCode } from '@/domain/inviteCode';
 import { useFormSubmission } from '../shell/useFormSubmission';
+import { CodeField } from './CodeField';
 import { useJoinClass } from './useJoinClass';
 
 export function JoinClassScreen(): ReactElement {
@@ -22,20 +22,7 @@ export function JoinClassScreen(): ReactElement {
       submitLabel={t('classes.join')}
       {...submission}
     >
-      <TextField
-        control={form.control}
-        name="code"
-        variant="headline"
-        label={t('classes.inviteCode')}
-        placeholder={t('classes.inviteCode')}
-        requiredMessage={t('classes.inviteCodeRequired')}
-        autoFocus
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="go"
-        onSubmitEditing={submission.onSubmit}
-      />
+      <CodeField control={form.control} label={t('classes.inviteCode')} onSubmit={submission.onSubmit} />
       <Hint text={t('classes.joinHint')} />
     </FormScreen>
   );

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { ErrorText } from '@/components/common/ErrorText';
 import { Sheet } from '@/components/common/Sheet';
-import { TextField } from '@/components/common/TextField';
 import { useClassRequests } from '@/stores/classRequests';
 import { showToast } from '@/stores/toast';
+import { CodeField } from '../../classes/CodeField';
 import { useFormSubmission } from '../../shell/useFormSubmission';
 
 export function LinkSchoolSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -31,20 +31,7 @@ export function LinkSchoolSheet({ onClose }: { onClose: () => void }): ReactElem
       onClose={onClose}
       actions={<Button label={t('classSettings.school.link')} onPress={onSubmit} isLoading={isSubmitting} />}
     >
-      <TextField
-        control={form.control}
-        name="code"
-        variant="headline"
-        label={t('classSettings.school.code')}
-        placeholder={t('classSettings.school.code')}
-        requiredMessage={t('classes.inviteCodeRequired')}
-        autoFocus
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="go"
-        onSubmitEditing={onSubmit}
-      />
+      <CodeField control={form.control} label={t('classSettings.school.code')} onSubmit={onSubmit} />
       <ErrorText message={errorMessage} />
     </Sheet>
   );

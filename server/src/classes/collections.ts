@@ -33,17 +33,18 @@ function isMemberVisible(member: MemberRow, viewer: Viewer): boolean {
   return viewer.role === 'member' && member.role === 'member';
 }
 
+export const MEMBER_TOMBSTONE_FIELDS = {
+  deleted: true,
+  displayName: '',
+  role: 'member',
+  status: 'left',
+  responsibilities: [],
+  joinedAt: null,
+} satisfies Partial<MemberRow>;
+
 /** A role change can hide a member whom the viewer has cached, so hidden members arrive as empty tombstones. */
 function buildMemberTombstone(member: MemberRow): Member {
-  return {
-    ...pickSyncedFields(member),
-    deleted: true,
-    displayName: '',
-    role: 'member',
-    status: 'left',
-    responsibilities: [],
-    joinedAt: null,
-  };
+  return { ...pickSyncedFields(member), ...MEMBER_TOMBSTONE_FIELDS };
 }
 
 function buildMember(member: MemberRow, viewer: Viewer): Member {

@@ -5,7 +5,7 @@ import { selectClassAccess, type ClassAccess } from '../sync/access.ts';
 import { selectRows } from '../sync/collection.ts';
 import type { Write } from '../sync/write.ts';
 import { definePersonalData, type UserDataHandler } from '../userData/handlers.ts';
-import { classCollection, memberCollection, membershipCollection } from './collections.ts';
+import { classCollection, MEMBER_TOMBSTONE_FIELDS, memberCollection, membershipCollection } from './collections.ts';
 import { eraseClass, selectErasureScopeIds } from './deleteClass.ts';
 import { selectMemberListScopeIds } from './memberNames.ts';
 import { selectClassMemberships, updateMembership } from './members.ts';
@@ -53,14 +53,7 @@ const memberListData: UserDataHandler = {
   },
   async erase(write, userId) {
     for (const classId of await selectMemberListScopeIds(write.tx, userId)) {
-      await write.updateWhere(memberCollection, classId, eq(members.id, userId), {
-        deleted: true,
-        displayName: '',
-        role: 'member',
-        status: 'left',
-        responsibilities: [],
-        joinedAt: null,
-      });
+      await write.updateWhere(memberCollection, classId, eq(members.id, userId), MEMBER_TOMBSTONE_FIELDS);
     }
   },
 };
