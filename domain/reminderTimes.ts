@@ -40,8 +40,12 @@ export function combineDateAndTime(date: string, time: string): string {
   return parseISO(`${date}T${time}`).toISOString();
 }
 
+/** Instants from `toISOString` sort as text, which is much faster than parsing them. */
 export function compareFireTimes(first: { fireAt: string }, second: { fireAt: string }): number {
-  return Date.parse(first.fireAt) - Date.parse(second.fireAt);
+  if (first.fireAt === second.fireAt) {
+    return 0;
+  }
+  return first.fireAt < second.fireAt ? -1 : 1;
 }
 
 function resolvePresets<Name>(

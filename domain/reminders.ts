@@ -17,6 +17,7 @@ export interface ReminderTarget extends TargetTime {
   kind: Schemas['Task']['type'] | 'event';
   title: string;
   subjectId?: string;
+  eventVisibility?: Schemas['Event']['visibility'];
   deleted: boolean;
 }
 
@@ -28,7 +29,7 @@ export function buildReminderTarget(item: Schemas['Task'] | Schemas['Event']): R
   const time = item.allDay
     ? { date: item.start }
     : { date: formatPlainDate(new Date(item.start)), startAt: item.start };
-  return { id, title, deleted, kind: 'event', ...time };
+  return { id, title, deleted, kind: 'event', eventVisibility: item.visibility, ...time };
 }
 
 /** Scheduled reminders come soonest first, and finished ones latest first. */

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { HStack, VStack } from '@/components/common/Stack';
@@ -9,23 +8,17 @@ import { Touchable } from '@/components/common/Touchable';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
-import { useFireTimeFormat } from './useFireTimeFormat';
 import { useReminderAppearance } from './useReminderAppearance';
 import { useReminderStatus } from './useReminderStatus';
 
 export function NextReminderCard({ reminder }: { reminder: Schemas['Reminder'] }): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const formatDate = useDateFormat();
-  const { formatFireTime } = useFireTimeFormat();
   const { target, category, icon, color, fillColor } = useReminderAppearance(reminder);
   const subtitle = joinPhrases(category, useReminderStatus(reminder));
   const title = target?.title ?? reminder.text;
   return (
-    <Touchable
-      label={joinPhrases(t('reminders.provisionalText', { text: title }), formatFireTime(reminder.fireAt), subtitle)}
-      onPress={() => navigation.navigate('EditReminder', { reminderId: reminder.id })}
-    >
+    <Touchable label={null} onPress={() => navigation.navigate('EditReminder', { reminderId: reminder.id })}>
       <Card style={{ borderColor: color, backgroundColor: fillColor }}>
         <HStack>
           <VStack gap="none" fills>

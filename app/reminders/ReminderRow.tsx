@@ -25,7 +25,7 @@ export function ReminderRow({ reminder, dueAt }: ReminderRowProps): ReactElement
   const navigation = useNavigation();
   const theme = useTheme();
   const formatDate = useDateFormat();
-  const { formatFireDay, formatFireTime } = useFireTimeFormat();
+  const { formatFireDay } = useFireTimeFormat();
   const { target, category, icon, color } = useReminderAppearance(reminder);
   const status = useReminderStatus(reminder);
 
@@ -37,7 +37,7 @@ export function ReminderRow({ reminder, dueAt }: ReminderRowProps): ReactElement
   const subtitle = joinPhrases(category, isDue ? t('reminders.due') : status);
   return (
     <RowFrame
-      label={joinPhrases(t('reminders.provisionalText', { text: title }), formatFireTime(shownAt), subtitle)}
+      label={null}
       onPress={() => navigation.navigate('EditReminder', { reminderId: reminder.id })}
       style={{ borderColor: isActive ? color : theme.divider }}
     >

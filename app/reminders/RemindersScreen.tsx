@@ -5,23 +5,41 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { VStack } from '@/components/common/Stack';
+import { useIsWideLayout } from '@/components/common/useLayout';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { BackButton } from '@/components/ui/BackButton';
+import { Columns } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/Section';
-import { SectionedList } from '@/components/ui/SectionedList';
+import { SectionedList, type ListSection } from '@/components/ui/SectionedList';
 import { listRemindersInState } from '@/domain/reminders';
+import type { Schemas } from '@/services/api/types';
 import { useReminders } from '@/stores/reminders';
 import { useSession } from '@/stores/session';
 import { DeliveryHint } from './DeliveryHint';
 import { NextReminderCard } from './NextReminderCard';
 import { ReminderRow } from './ReminderRow';
 
+function ReminderList({ sections }: { sections: ListSection<Schemas['Reminder']>[] }): ReactElement {
+  const { t } = useTranslation();
+  const { sync } = useSession();
+  return (
+    <SectionedList
+      sections={sections}
+      renderItem={(reminder, sectionKey) =>
+        sectionKey === 'next' ? <NextReminderCard reminder={reminder} /> : <ReminderRow reminder={reminder} />
+      }
+      emptyState={<EmptyState icon={Bell} title={t('reminders.emptyTitle')} message={t('reminders.emptyMessage')} />}
+      onRefresh={sync.synchronize}
+    />
+  );
+}
+
 export function RemindersScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sync } = useSession();
+  const isWide = useIsWideLayout();
   const reminders = useReminders();
   const scheduledReminders = useMemo(() => listRemindersInState(reminders, 'scheduled'), [reminders]);
 
@@ -31,15 +49,17 @@ export function RemindersScreen(): ReactElement {
       <SectionHeader title={t('reminders.next')} />
     </VStack>
   );
-  const sections = [
+  const scheduledSections = [
     { key: 'next', header: nextHeader, items: scheduledReminders.slice(0, 1) },
     { key: 'later', header: <SectionHeader title={t('reminders.later')} />, items: scheduledReminders.slice(1) },
-    ...(['sent', 'cancelled'] as const).map((state) => ({
-      key: state,
-      header: <SectionHeader title={t(`reminders.states.${state}`)} note={t('reminders.retention')} />,
-      items: listRemindersInState(reminders, state),
-    })),
   ];
+  const finishedSections = (['sent', 'cancelled'] as const).map((state) => ({
+    key: state,
+    header: <SectionHeader title={t(`reminders.states.${state}`)} note={t('reminders.retention')} />,
+    items: listRemindersInState(reminders, state),
+  }));
+  const hasTwoColumns = isWide && scheduledReminders.length > 0 && scheduledReminders.length < reminders.length;
+
   const footer = (
     <ActionBar>
       <BackButton />
@@ -53,16 +73,16 @@ export function RemindersScreen(): ReactElement {
         scheduled: t('reminders.scheduledCount', { count: scheduledReminders.length }),
       })}
       footer={footer}
-      isNarrow
+      isNarrow={!hasTwoColumns}
     >
-      <SectionedList
-        sections={sections}
-        renderItem={(reminder, sectionKey) =>
-          sectionKey === 'next' ? <NextReminderCard reminder={reminder} /> : <ReminderRow reminder={reminder} />
-        }
-        emptyState={<EmptyState icon={Bell} title={t('reminders.emptyTitle')} message={t('reminders.emptyMessage')} />}
-        onRefresh={sync.synchronize}
-      />
+      {hasTwoColumns ? (
+        <Columns>
+          <ReminderList sections={scheduledSections} />
+          <ReminderList sections={finishedSections} />
+        </Columns>
+      ) : (
+        <ReminderList sections={[...scheduledSections, ...finishedSections]} />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import Bell from 'lucide-react-native/icons/bell';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { useSubjectStyle, type SubjectStyle } from '@/components/ui/subjectStyle';
 import type { ReminderTarget } from '@/domain/reminders';
@@ -7,6 +6,8 @@ import { joinPhrases } from '@/locales/joinPhrases';
 import { useActiveClass, useUserClass } from '@/stores/classes';
 import { useRecord } from '@/stores/records';
 import { useReminderTarget, type TargetReference } from '@/stores/reminders';
+import { useTheme } from '@/stores/theme';
+import { getEventStyle } from '../calendar/eventStyle';
 
 interface ReminderAppearance extends SubjectStyle {
   target: ReminderTarget | undefined;
@@ -16,16 +17,17 @@ interface ReminderAppearance extends SubjectStyle {
 
 export function useReminderAppearance(reference: TargetReference): ReminderAppearance {
   const { t } = useTranslation();
+  const theme = useTheme();
   const target = useReminderTarget(reference);
   const className = useUserClass(reference.classId)?.schoolClass.name;
   const isInActiveClass = useActiveClass().classId === reference.classId;
   const subject = useRecord('subjects', reference.classId ?? '', target?.subjectId ?? '');
   const subjectStyle = useSubjectStyle(subject);
   const isEvent = reference.targetType === 'event';
-  const fallbackIcon = isEvent ? CalendarDays : Bell;
   return {
     ...subjectStyle,
-    icon: subject ? subjectStyle.icon : fallbackIcon,
+    ...(!subject && { icon: Bell }),
+    ...(target?.eventVisibility && getEventStyle(theme, target.eventVisibility)),
     target,
     category: joinPhrases(!isInActiveClass && className, subject?.name, isEvent && t('reminders.targetTypes.event')),
   };

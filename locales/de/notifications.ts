@@ -17,7 +17,7 @@ export const notifications = {
   },
   kindDescriptions: {
     reminder: 'Zur eingestellten Zeit',
-    letter: 'Auch per E-Mail, sobald Ihre Adresse bestätigt ist',
+    letter: 'Auch per E-Mail, sobald die Adresse bestätigt ist',
     lessonChange: 'Heute und am nächsten Schultag',
     exam: 'Sobald jemand eine einträgt',
     homework: 'Sobald jemand welche einträgt',

@@ -15,6 +15,7 @@ import { useSubjectsById } from '@/stores/subjects';
 import { useDoneLookup, useTasks } from '@/stores/tasks';
 import { useTheme } from '@/stores/theme';
 import { useToday } from '@/stores/time';
+import { getEventStyle } from '../../calendar/eventStyle';
 import type { ReminderFormValues } from './reminderFormValues';
 
 // The sheet is not virtualized. A later item gets its reminder from its own detail screen.
@@ -70,10 +71,12 @@ export function TargetField({ control, targetType }: TargetFieldProps): ReactEle
       </>
     );
   }
-  const options = targets.map(({ id, title, date, subjectId }) => {
-    const { icon, color } = getSubjectStyle(theme, subjectsById[subjectId ?? '']);
+  const options = targets.map(({ id, title, date, subjectId, eventVisibility }) => {
+    const { icon, color } = eventVisibility
+      ? getEventStyle(theme, eventVisibility)
+      : getSubjectStyle(theme, subjectsById[subjectId ?? '']);
     const label = joinPhrases(title, formatDate(date, 'dayAndMonth'));
-    return { value: id, label, icon: targetType === 'task' ? icon : CalendarDays, iconColor: color };
+    return { value: id, label, icon, iconColor: color };
   });
   return (
     <SelectField

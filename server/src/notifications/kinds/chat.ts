@@ -26,8 +26,14 @@ function buildExcerpt(text: string): string {
 export const chatTrigger = defineTrigger(chatMessageCollection, async (write, changes) => {
   for (const { row, previousRow } of changes) {
     if (!previousRow && !row.deleted && row.authorId !== null) {
-      const items = [{ itemId: row.id, isNewItem: true, authorId: row.authorId }];
-      await enqueueNotifications(write, { classId: row.scopeId, kind: 'chat', items, delaySeconds: DELAY_SECONDS });
+      await enqueueNotifications(write, {
+        classId: row.scopeId,
+        kind: 'chat',
+        itemId: row.id,
+        isNewItem: true,
+        authorId: row.authorId,
+        delaySeconds: DELAY_SECONDS,
+      });
     }
   }
   // A notification holds the text and the author's name, so it survives neither deletion nor anonymization.

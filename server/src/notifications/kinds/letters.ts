@@ -13,8 +13,13 @@ export const letterTrigger = defineTrigger(letterCollection, async (write, chang
     const isNew = !previousRow && row.authorId !== null;
     const isReminded = previousRow && previousRow.remindedAt?.getTime() !== row.remindedAt?.getTime();
     if (isNew || isReminded) {
-      const items = [{ itemId: row.id, isNewItem: isNew, authorId: row.authorId }];
-      await enqueueNotifications(write, { classId: row.scopeId, kind: 'letter', items });
+      await enqueueNotifications(write, {
+        classId: row.scopeId,
+        kind: 'letter',
+        itemId: row.id,
+        isNewItem: isNew,
+        authorId: row.authorId,
+      });
     }
   }
   const withdrawnLetters = changes.map(({ row }) => row).filter(({ deleted }) => deleted);

@@ -25,15 +25,17 @@ export const substitutionTrigger = defineTrigger(substitutionCollection, async (
   for (const classId of new Set(lessonChanges.map(({ row }) => row.classId))) {
     const { schoolDays } = await loadSchoolCalendar(write.tx, classId, write.now);
     const nextSchoolDate = schoolDays.find(({ date }) => date > today)?.date;
-    const items = lessonChanges
-      .filter(({ row }) => row.classId === classId && (row.date === today || row.date === nextSchoolDate))
-      .map((change) => ({
+    const urgentChanges = lessonChanges.filter(
+      ({ row }) => row.classId === classId && (row.date === today || row.date === nextSchoolDate),
+    );
+    for (const change of urgentChanges) {
+      await enqueueNotifications(write, {
+        classId,
+        kind: 'lessonChange',
         itemId: change.row.id,
-        isNewItem: isInsertion(change, write.now) || change.previousRow?.deleted === true,
+        isNewItem: isInsertion(change, write.now),
         authorId: change.row.updatedBy,
-      }));
-    if (items.length > 0) {
-      await enqueueNotifications(write, { classId, kind: 'lessonChange', items });
+      });
     }
   }
 });

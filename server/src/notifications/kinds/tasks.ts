@@ -16,8 +16,13 @@ export const taskTrigger = defineTrigger(taskCollection, async (write, changes) 
   for (const { row } of changes.filter(
     (change) => change.row.visibility === 'class' && isInsertion(change, write.now),
   )) {
-    const items = [{ itemId: row.id, isNewItem: true, authorId: row.createdBy }];
-    await enqueueNotifications(write, { classId: row.classId, kind: row.type, items });
+    await enqueueNotifications(write, {
+      classId: row.classId,
+      kind: row.type,
+      itemId: row.id,
+      isNewItem: true,
+      authorId: row.createdBy,
+    });
   }
   const deletedTasks = changes.map(({ row }) => row).filter(({ deleted, purged }) => deleted && !purged);
   await enqueueRetraction(write, deletedTasks);
