@@ -25,10 +25,7 @@ interface ClassChange {
   delaySeconds?: number;
 }
 
-/**
- * Adds an outbox row for each subscriber, and none without one. Every new task passes through here, so it is a
- * single SQL statement: the query builder alone would take longer than the query.
- */
+/** Adds an outbox row for each subscriber. One statement, because the caller holds the class's lock. */
 export async function enqueueNotifications(write: Write, change: ClassChange): Promise<void> {
   const { classId, kind, itemId, isNewItem, authorId, delaySeconds = 0 } = change;
   await write.tx.execute(sql`
