@@ -3,7 +3,7 @@ import { excerptDifference, summarizeNote } from './notes';
 it('takes the first line as the heading of a note without a title', () => {
   expect(summarizeNote({ title: ' ', body: '\nShopping\nglue\npens' })).toEqual({
     heading: 'Shopping',
-    excerpt: 'glue pens',
+    excerpt: 'glue · pens',
   });
 });
 

@@ -21,7 +21,10 @@ export function summarizeNote({ title, body }: NoteText): { heading: string; exc
   const firstLine = title.trim() === '' ? sliceText(text.split('\n', 1)[0] ?? '', 0, MAX_HEADING_LENGTH) : '';
   return {
     heading: title.trim() || firstLine.trim(),
-    excerpt: text.slice(firstLine.length).replace(/\s+/g, ' ').trim(),
+    excerpt: text
+      .slice(firstLine.length)
+      .trim()
+      .replace(/\s*\n\s*/g, ' · '),
   };
 }
 

@@ -42,7 +42,7 @@ export function SubjectGradesScreen({ route }: StaticScreenProps<GradeFilter & {
           <Columns>
             <>
               {header}
-              <TrendChart grades={result.grades} scale={report.scale} />
+              <TrendChart grades={result.grades} scale={report.scale} color={color} />
             </>
             <>
               <Section title={t('grades.title')} note={String(result.grades.length)}>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { RowFrame } from '@/components/common/Row';
@@ -13,16 +12,11 @@ import { useSubjectStyleLookup } from './useSubjectStyleLookup';
 const MAX_SHOWN_GRADE_COUNT = 8;
 
 export function SubjectResultRow({ result, onPress }: { result: SubjectResult; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
   const { formatAverage, formatGrade, formatNumber } = useGradeFormat();
   const { name, grades, average } = result;
   const { color, fillColor, icon } = useSubjectStyleLookup()(name);
   return (
-    <RowFrame
-      label={t('grades.subjectLabel', { subject: name, count: grades.length, average: formatAverage(average) })}
-      onPress={onPress}
-      style={{ borderColor: color }}
-    >
+    <RowFrame label={null} onPress={onPress} style={{ borderColor: color }}>
       <Icon icon={icon} color={color} size={24} />
       <VStack gap="xs" fills>
         <Text weight="medium">{name}</Text>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { useIsSmallPhone } from '@/components/common/useLayout';
 import { Section } from '@/components/ui/Section';
 import { parseGradeValue, parseWeight } from '@/domain/grades/input';
 import type { SubjectResult } from '@/domain/grades/report';
@@ -19,6 +20,7 @@ export function TargetCalculator({ result, scale }: { result: SubjectResult; sca
   const { t } = useTranslation();
   const { formatAverage, formatGrade, formatNumber } = useGradeFormat();
   const { color, fillColor } = useSubjectStyleLookup()(result.name);
+  const isSmallPhone = useIsSmallPhone();
   const suggestedTarget = suggestTarget(result.grades, scale);
   const [averageText, setAverageText] = useState(formatNumber(suggestedTarget.average));
   const [weightText, setWeightText] = useState(formatNumber(suggestedTarget.weight));
@@ -45,7 +47,7 @@ export function TargetCalculator({ result, scale }: { result: SubjectResult; sca
         <Text variant="secondary">
           {t('grades.target.current', { subject: result.name, average: formatAverage(result.average) })}
         </Text>
-        <Text variant="hero" color={color}>
+        <Text variant={isSmallPhone ? 'display' : 'hero'} color={color}>
           {headline}
         </Text>
         <Text>{detail}</Text>

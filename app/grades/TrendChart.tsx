@@ -1,7 +1,8 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useId, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
+import { LinearGradient, Stop } from 'react-native-svg';
 import { HStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useIsWideLayout } from '@/components/common/useLayout';
@@ -18,11 +19,14 @@ import { useGradeFormat } from './useGradeFormat';
 const PLOT_HEIGHT = 96;
 const WIDE_PLOT_HEIGHT = 240;
 const AXIS_WIDTH = 32;
+const POINT_SIZE = 7;
 
-function Plot({ trend, width }: { trend: GradeTrend; width: number }): ReactElement {
+function Plot({ trend, width, color }: { trend: GradeTrend; width: number; color: string }): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
   const { formatNumber } = useGradeFormat();
+  // The default id is the same for every chart, and a browser would take the gradient of a hidden screen.
+  const gradientId = useId();
   const { averages, axisValues } = trend;
   const plotWidth = Math.max(width - AXIS_WIDTH, 2 * SPACING.lg);
   // The chart's axis can only rise, so it gets each value's distance from the worst one.
@@ -43,15 +47,19 @@ function Plot({ trend, width }: { trend: GradeTrend; width: number }): ReactElem
       spacing={(plotWidth - 2 * SPACING.lg) / (averages.length - 1)}
       disableScroll
       areaChart
-      color={theme.primary}
-      startFillColor={theme.primary}
-      endFillColor={theme.primary}
-      startOpacity={0.25}
-      endOpacity={0}
+      color={color}
+      areaGradientId={gradientId}
+      areaGradientComponent={() => (
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor={color} stopOpacity={0.3} />
+          <Stop offset="1" stopColor={color} stopOpacity={0} />
+        </LinearGradient>
+      )}
+      overflowBottom={POINT_SIZE}
       dataPointsShape="rectangular"
-      dataPointsWidth={7}
-      dataPointsHeight={7}
-      dataPointsColor={theme.primary}
+      dataPointsWidth={POINT_SIZE}
+      dataPointsHeight={POINT_SIZE}
+      dataPointsColor={color}
       rulesColor={theme.divider}
       xAxisColor={theme.divider}
       dashWidth={2}
@@ -60,9 +68,16 @@ function Plot({ trend, width }: { trend: GradeTrend; width: number }): ReactElem
   );
 }
 
+interface TrendChartProps {
+  grades: Schemas['Grade'][];
+  scale: GradeScale;
+  color?: string;
+}
+
 /** The running average over time. Better is always higher. */
-export function TrendChart({ grades, scale }: { grades: Schemas['Grade'][]; scale: GradeScale }): ReactElement {
+export function TrendChart({ grades, scale, color }: TrendChartProps): ReactElement {
   const { t } = useTranslation();
+  const theme = useTheme();
   const styles = useStyles();
   const formatDate = useDateFormat();
   const { formatAverage } = useGradeFormat();
@@ -80,7 +95,7 @@ export function TrendChart({ grades, scale }: { grades: Schemas['Grade'][]; scal
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       style={styles.chart}
     >
-      <Plot trend={trend} width={width} />
+      <Plot trend={trend} width={width} color={color ?? theme.primary} />
       <HStack style={styles.dates}>
         {labelDates.map((date) => (
           <Text key={date} variant="caption" tone="textMuted">

@@ -6,7 +6,7 @@ test('grades', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'), '/grades');
   await expect(page.getByText(t('grades.weightedAverage'))).toBeVisible();
   await captureScreen(page, 'grades');
-  await pressButton(page, /^Deutsch,/);
+  await pressButton(page, /^Deutsch/);
   await captureScreen(page, 'grades-subject');
   await page.goto('/grades/subjects/Mathe/target');
   await expect(page.getByText(t('grades.target.goal'))).toBeVisible();

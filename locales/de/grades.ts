@@ -14,9 +14,6 @@ export const grades = {
   subjects: 'Fächer',
   weightedAverage: 'gewichteter Schnitt',
   ungradedSubjects: 'Ohne Noten',
-  subjectLabel_zero: '{{subject}}, keine Noten',
-  subjectLabel_one: '{{subject}}, 1 Note, Schnitt {{average}}',
-  subjectLabel_other: '{{subject}}, {{count}} Noten, Schnitt {{average}}',
   trendLabel: 'Dein Schnitt ging von {{first}} auf {{last}}',
   trendHint: 'Dein Verlauf erscheint, sobald du Noten von zwei verschiedenen Tagen hast.',
   add: 'Note eintragen',
@@ -45,7 +42,7 @@ export const grades = {
   target: {
     title: 'Was brauche ich?',
     result: { '1-6': 'Eine {{grade}}', '0-15_one': '1 Punkt', '0-15_other': '{{grade}} Punkte' },
-    suggestion: '{{grade}} in der nächsten Arbeit in {{subject}}',
+    suggestion: '{{grade}} in der nächsten {{subject}}-Arbeit',
     suggestionDetail: 'Gewicht {{weight}}, bringt dich auf {{average}}',
     current: '{{subject}} · zurzeit {{average}}',
     headlines: { guaranteed: 'Schon sicher', unreachable: 'Nicht erreichbar' },

@@ -12,7 +12,7 @@ export const notes = {
   untitled: 'Empty note',
   fields: { title: 'Title', body: 'Text' },
   bodyPlaceholder: 'Start writing …',
-  statuses: { new: 'Private', unsaved: 'Saving …', unsent: 'On this device', saved: 'Saved' },
+  statuses: { new: 'Private', unsaved: 'Saving …', unsent: 'On device', saved: 'Saved' },
   length: '{{length, number}} / {{maxLength, number}}',
   tooLong: 'That was not added: it would make {{length, number}} characters, and {{maxLength, number}} fit here.',
   share: 'Share note',

@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
 import { createGrade } from '../../src/grades/service.ts';
 import { getSchoolYearStart } from '../../src/schoolCalendar/schoolDays.ts';
-import { addPlainDays } from '../../src/time/plainDate.ts';
 import type { DemoClass } from './demoClass.ts';
 
-const MAX_HISTORY_DAYS = 120;
+const MAX_HISTORY_SCHOOL_DAYS = 75;
 
 /** Oldest first. */
 const DEMO_GRADES = [
@@ -24,12 +21,14 @@ const DEMO_GRADES = [
   { subject: 'Englisch', value: 1.25, weight: 2, label: 'Klassenarbeit: Simple Past' },
 ];
 
-export async function seedGrades({ admin, member, classId, today }: DemoClass): Promise<void> {
+export async function seedGrades(demoClass: DemoClass): Promise<void> {
+  const { admin, member, classId, today } = demoClass;
   // All grades fall into the current school year, however young it is.
-  const schoolYearAgeDays = differenceInCalendarDays(parseISO(today), parseISO(`${getSchoolYearStart(today)}-08-01`));
-  const intervalDays = Math.min(MAX_HISTORY_DAYS, schoolYearAgeDays) / DEMO_GRADES.length;
+  const pastSchoolDays = Array.from({ length: MAX_HISTORY_SCHOOL_DAYS }, (_, index) => demoClass.getSchoolDay(-index))
+    .filter((date) => getSchoolYearStart(date) === getSchoolYearStart(today))
+    .sort();
   for (const [index, grade] of DEMO_GRADES.entries()) {
-    const date = addPlainDays(today, -Math.floor((DEMO_GRADES.length - index) * intervalDays));
+    const date = pastSchoolDays[Math.floor((index * pastSchoolDays.length) / DEMO_GRADES.length)] ?? today;
     await createGrade(admin, { ...grade, id: randomUUID(), classId, date });
     await createGrade(member, { ...grade, id: randomUUID(), classId, date, value: Math.ceil(grade.value) });
   }

@@ -17,14 +17,14 @@ const DEMO_NOTES = [
   },
   {
     author: 'Lena',
-    ageHours: 75,
+    ageHours: 73,
     title: 'Packliste Klassenfahrt',
     body: 'Bettwäsche\nHausschuhe\nTaschenlampe\nRegenjacke\nKartenspiel\n15 € Taschengeld',
   },
-  { author: 'Lena', ageHours: 200, title: '', body: 'Mia das Geodreieck zurückgeben\nSie sitzt in Kunst neben Daria.' },
+  { author: 'Lena', ageHours: 192, title: '', body: 'Mia das Geodreieck zurückgeben\nSie sitzt in Kunst neben Daria.' },
   {
     author: 'Lena',
-    ageHours: 620,
+    ageHours: 624,
     title: 'Unregelmäßige Verben',
     body: 'catch, caught, caught\nteach, taught, taught\nthink, thought, thought',
   },

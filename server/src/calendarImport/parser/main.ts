@@ -1,4 +1,4 @@
-// The entry point of the child process that `parseCalendarFile` starts for one file.
+// The entry point of the child process in `parserProcess.ts`. It exits when its parent disconnects.
 import { decodeText } from '../../text/decodeText.ts';
 import { parseIcs } from './parseIcs.ts';
 import { IcsError, type ParserRequest, type ParserResponse } from './types.ts';
@@ -12,4 +12,4 @@ function handleRequest({ bytes, options }: ParserRequest): ParserResponse {
   }
 }
 
-process.once('message', (request: ParserRequest) => process.send?.(handleRequest(request)));
+process.on('message', (request: ParserRequest) => process.send?.(handleRequest(request)));
