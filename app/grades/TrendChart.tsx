@@ -55,7 +55,6 @@ function Plot({ trend, width, color }: { trend: GradeTrend; width: number; color
           <Stop offset="1" stopColor={color} stopOpacity={0} />
         </LinearGradient>
       )}
-      overflowBottom={POINT_SIZE}
       dataPointsShape="rectangular"
       dataPointsWidth={POINT_SIZE}
       dataPointsHeight={POINT_SIZE}

@@ -90,7 +90,7 @@ describe('a trend', () => {
   });
 
   it.each([
-    ['1-6', [4, 1], [4, 3, 2]],
+    ['1-6', [4, 1], [5, 4, 3, 2]],
     ['1-6', [6, 6], [6, 5.5]],
     ['0-15', [15, 1], [6, 9, 12, 15]],
   ])('runs its axis on the scale %s for %j from worst to best', (scale, values, expectedAxisValues) => {

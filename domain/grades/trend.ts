@@ -5,6 +5,8 @@ import { SCALE_DEFINITIONS, type GradeScale } from './scales';
 
 const MAX_POINT_COUNT = 10;
 const MAX_DATE_LABEL_COUNT = 4;
+// Keeps the worst average off the bottom edge of the chart, which would cut its marker.
+const AXIS_MARGIN = 0.1;
 
 export interface GradeTrend {
   /** The running overall average at equal intervals from the first grade to the last. */
@@ -29,8 +31,9 @@ function getAxisStep(valueRange: number): number {
 }
 
 function listAxisValues(averages: number[], scale: GradeScale): number[] {
-  const { maxValue, isLowerBetter } = SCALE_DEFINITIONS[scale];
-  const [lowestAverage, highestAverage] = [Math.min(...averages), Math.max(...averages)];
+  const { minValue, maxValue, isLowerBetter } = SCALE_DEFINITIONS[scale];
+  const lowestAverage = Math.max(minValue, Math.min(...averages) - (isLowerBetter ? 0 : AXIS_MARGIN));
+  const highestAverage = Math.min(maxValue, Math.max(...averages) + (isLowerBetter ? AXIS_MARGIN : 0));
   const step = getAxisStep(highestAverage - lowestAverage);
   const lowestValue = Math.min(Math.floor(lowestAverage / step) * step, maxValue - step);
   const stepCount = Math.max(1, Math.ceil((highestAverage - lowestValue) / step));
