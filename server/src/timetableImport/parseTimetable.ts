@@ -1,5 +1,5 @@
 import { ApiError } from '../http/errors.ts';
-import { readDelimitedRecords } from '../substitutions/parsers/delimitedText.ts';
+import { parseDelimitedText } from '../substitutions/parsers/delimitedText.ts';
 import { parseWithinLimits } from '../substitutions/parsers/parseLimits.ts';
 import { decodeText } from '../text/decodeText.ts';
 import { requireSlotCountWithinLimit } from '../timetable/slots.ts';
@@ -9,10 +9,10 @@ import { parseUntisGpu001 } from './untisGpu001.ts';
 
 /** Recognizes the format of `bytes` by content. `className` selects the lessons from a file of the whole school. */
 export function parseTimetable(bytes: Buffer, className: string): ParsedTimetable {
-  const timetable = parseWithinLimits(() => {
-    const records = readDelimitedRecords(decodeText(bytes));
-    return parseUntisGpu001(records, className) ?? parseCsvGrid(records);
-  });
+  const text = decodeText(bytes);
+  const timetable = parseWithinLimits(() =>
+    parseDelimitedText(text, (records) => parseUntisGpu001(records, className) ?? parseCsvGrid(records)),
+  );
   if (!timetable) {
     throw new ApiError(422, 'timetable_unrecognized', 'The file is no GPU001 export and no CSV with weekday columns');
   }

@@ -48,7 +48,7 @@ async function runSchedule() {
 
 async function linkClass({ id, admin }, { admin: schoolAdmin, schoolId }) {
   const [{ schoolCode }] = (await pullSchoolChanges(schoolAdmin, schoolId)).schools;
-  await admin.api.put(`/classes/${id}/school-link`).send({ schoolCode }).expect(200);
+  await admin.api.post(`/classes/${id}/school-link`).send({ code: schoolCode }).expect(200);
   await server.runEnqueuedJobs();
 }
 
@@ -344,7 +344,7 @@ it.each([
 it("reads a renamed class's entries under its new name", async () => {
   const testClass = await createClassWithFeed(undefined, { className: '07B' });
 
-  await testClass.admin.api.patch(`/classes/${testClass.id}`).send({ name: '8a' }).expect(200);
+  await testClass.admin.api.patch(`/classes/${testClass.id}`).send({ version: 1, name: '8a' }).expect(200);
   await server.runEnqueuedJobs();
 
   expect(await pullSubstitutions(testClass)).toMatchObject([{ subject: 'E' }]);

@@ -1,5 +1,7 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import express from 'express';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { DEV_CONFIG } from '../../../dev/devConfig.ts';
 import { renderMonitorDay } from '../../../dev/fakeFeed.ts';
 import { PLAN_FIXTURE_DIRECTORY, startTestFeedServer } from '../../../test/testFeeds.ts';
@@ -129,10 +131,18 @@ it.each([
   ['http', 'feed_invalid_url'],
   ['https', 'feed_unreachable'],
 ])("rejects the test's own loopback server over %s with the production client", async (protocol, code) => {
-  const site = await startTestFeedServer(MONDAY_PAGE);
+  let connectionCount = 0;
+  const site = createServer((socket) => {
+    connectionCount++;
+    socket.destroy();
+  }).listen(0, '127.0.0.1');
+  onTestFinished(() => void site.close());
+  await once(site, 'listening');
 
-  const result = fetchTestFeed(site.url.replace('http', protocol), { outboundClient: createOutboundClient() });
+  const result = fetchTestFeed(`${protocol}://127.0.0.1:${site.address().port}/`, {
+    outboundClient: createOutboundClient(),
+  });
 
   await expect(result).rejects.toMatchObject({ code });
-  expect(site.requests).toEqual([]);
+  expect(connectionCount).toBe(0);
 });

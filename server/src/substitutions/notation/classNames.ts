@@ -10,6 +10,7 @@ const classNameCollator = new Intl.Collator('de', { numeric: true });
 
 function normalizeClassName(name: string): string {
   return name
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/^klassen? /, '')
     .replace(/(?<!\d)0+(?=\d)/g, '')

@@ -41,7 +41,7 @@ type DateParts = Partial<Record<'year' | 'month' | 'day', string>>;
 
 /** Returns 1 for a German or English name of Monday, up to 6 for Saturday. */
 export function parseWeekday(word: string): number | undefined {
-  const name = word.toLowerCase().replace(/\.$/, '');
+  const name = word.normalize('NFKC').toLowerCase().replace(/\.$/, '');
   const index = WEEKDAY_NAMES.findIndex((pattern) => pattern.test(name));
   return index === -1 ? undefined : index + 1;
 }

@@ -5,14 +5,14 @@ import { MAX_NOTE_LENGTH } from '../schemas.ts';
 import type { SubstitutionKind } from '../tables.ts';
 import type { ChangeText, PlanRow } from './types.ts';
 
-const CANCELLATION_TYPE = /entf(a|ä|ae)ll|ausfall|f(ä|ae)llt aus|freis(etzung|tunde|\.)|\bfrei$/i;
+const CANCELLATION_TYPE = /entf(a|ä|ae)ll|ausfall|f(ä|ae)llt aus|freis(etzung|tunde|\.)|\bfrei\.?$/i;
 const MOVED_AWAY_TYPE = /^auf .* verschoben|^verlegt (nach|auf)/i;
 const MOVE_TYPE = /verleg|tausch|verschoben|vorgezogen/i;
 const MOVE_NOTE = /verlegt von|\bstatt (Mo|Di|Mi|Do|Fr) \(|^von .* verschoben/i;
 const ROOM_TYPE = /^raum/i;
 const SELF_STUDY_NOTE = /\bselbst\.|[Ss]tillarbeit|\bEVA\b/;
 /** Types that say no more than the kind does. */
-const GENERIC_TYPE = /^(vertretung|absenz|entfall|entfällt|ausfall|fällt aus|frei|verlegung|raum\S*)$/i;
+const GENERIC_TYPE = /^(vertretung|absenz|entfall|entfällt|ausfall|fällt aus|frei|verlegung|raum\S*)\.?$/i;
 
 function isCancelled({ subject, teacher, room, type = '', movedTo }: PlanRow): boolean {
   const hasNoReplacement = subject.value === '' && teacher.value === '';

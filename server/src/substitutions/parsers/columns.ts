@@ -42,7 +42,10 @@ const VALUE_COLUMNS: Record<'plain' | 'replacement' | 'original', Column>[] = [
 ];
 
 export function identifyColumn(header: string): Column | undefined {
-  const name = header.toLowerCase().replace(/[^\p{L}\d()]/gu, '');
+  const name = header
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\d()]/gu, '');
   return HEADER_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0];
 }
 

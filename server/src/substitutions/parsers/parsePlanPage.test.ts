@@ -157,7 +157,10 @@ describe('CSV as spreadsheets save it', () => {
     ['commas', 'Datum,Klasse,Stunde,Fach\n11.01.2027,7b,2,M'],
     ['tabs', 'Datum\tKlasse\tStunde\tFach\r\n11.01.2027\t7b\t2\tM\r\n'],
     ['pipes, prefixes and surplus cells', 'Tag|Klasse|Stunde|Fach\n11.1.2027|7b|2|!M|||'],
-    ['a title and empty rows', 'Plan, Stand 8.1.2027\n\nDatum;Klasse;Stunde;Fach\n;;;\n11.01.2027;7b;2;M\n;;;'],
+    [
+      'a title and empty rows',
+      'Plan, Köln, Stand 8.1.2027\nErstellt am 3.5.2024, 8 Uhr, Olt\n\nDatum;Klasse;Stunde;Fach\n;;;\n11.1.;7b;2;M\n;;;',
+    ],
     ['a separator line', 'sep=;\nDatum;Klasse;Stunde;Fach\n11.01.2027;7b;2;M'],
     ['the date in the title', 'Montag, 11.01.2027;;\nKlasse;Stunde;Fach\n7b;2;M'],
     ['a merged date cell', 'Datum;Klasse;Stunde;Fach\n11.01.2027;5a;1;D\n;7b;2;M'],

@@ -6,7 +6,7 @@ import { PlanError } from '../planError.ts';
 import { buildChangeText } from './changeText.ts';
 import { parseCsv } from './csv.ts';
 import { parseDaVinci } from './daVinci.ts';
-import { readDelimitedRecords } from './delimitedText.ts';
+import { parseDelimitedText } from './delimitedText.ts';
 import { parseIndiwareHtml, parseIndiwareList } from './indiwareList.ts';
 import { parseIndiwareMobil } from './indiwareMobil.ts';
 import { listPageLinks } from './pageLinks.ts';
@@ -52,17 +52,20 @@ function parseHtmlPage(html: string, referenceDate: string): PlanPage {
 }
 
 function parseText(text: string, referenceDate: string): PlanPage {
-  if (text.trimStart().startsWith('<')) {
-    const markup = text.trimStart();
+  const markup = text.trimStart();
+  if (markup.startsWith('<')) {
     const parsedRows = parseIndiwareList(markup, referenceDate) ?? parseIndiwareMobil(markup, referenceDate);
     return parsedRows ? { plan: buildPlan(parsedRows), links: [] } : parseHtmlPage(markup, referenceDate);
   }
-  const records = readDelimitedRecords(text);
-  const parsedRows = parseCsv(records, referenceDate) ?? parseUntisGpu014(records, referenceDate);
+  const parsedRows = parseDelimitedText(
+    text,
+    (records) => parseCsv(records, referenceDate) ?? parseUntisGpu014(records, referenceDate),
+  );
   return { plan: parsedRows && buildPlan(parsedRows), links: [] };
 }
 
 /** Recognizes the format of `bytes` by content. Dates without a year are the ones nearest to `referenceDate`. */
 export function parsePlanPage(bytes: Buffer, referenceDate: string): PlanPage {
-  return parseWithinLimits(() => parseText(decodeText(bytes), referenceDate));
+  const text = decodeText(bytes);
+  return parseWithinLimits(() => parseText(text, referenceDate));
 }

@@ -39,16 +39,16 @@ function readPlainCell(cell: string | undefined): string {
 }
 
 function readDate({ date, day, headingDate }: MappedRow, referenceDate: string): string | undefined {
-  if (date) {
-    return parsePlanDate(date, headingDate ?? referenceDate);
+  const text = date ?? day;
+  // A cell that repeats the heading's day and month also has the heading's year.
+  if (!text || (headingDate && parsePlanDate(text, headingDate) === headingDate)) {
+    return headingDate;
   }
-  if (day) {
-    return parsePlanDate(day, headingDate ?? referenceDate) ?? headingDate ?? parseWeekdayDate(day, referenceDate);
-  }
-  return headingDate;
+  const weekdayDate = parseWeekdayDate(text, referenceDate);
+  return weekdayDate ? (headingDate ?? weekdayDate) : parsePlanDate(text, referenceDate);
 }
 
-function buildPlanRow(row: MappedRow, referenceDate: string): PlanRow {
+function buildPlanRow(row: MappedRow, date: string | undefined): PlanRow {
   const subjectCell = row.newSubject ?? row.subject ?? '';
   const teacherCell = row.newTeacher ?? row.teacher ?? '';
   const note = (row.note ?? '').replace(/^!|→$/g, '');
@@ -59,7 +59,7 @@ function buildPlanRow(row: MappedRow, referenceDate: string): PlanRow {
   const type = hasTypeAsTeacher ? teacherCell : row.type;
   return {
     classList: readPlainCell(row.classList) || readPlainCell(row.originalClassList) || (row.headingClassList ?? ''),
-    date: readDate(row, referenceDate),
+    date,
     dateText: row.date ?? row.day ?? '',
     periodText: readPlainCell(row.period),
     subject: parseValueChange(CANCELLATION_WORD.test(subjectCell) ? '---' : subjectCell, row.originalSubject),
@@ -124,5 +124,11 @@ export function readPlanTable(rows: TableRow[], referenceDate: string, dialect: 
   if (mappedRows.length > 0 && !(hasClasses && hasDates)) {
     throw new PlanError('plan_missing_column', `The plan has no column or heading ${hasClasses ? 'Datum' : 'Klasse'}`);
   }
-  return mappedRows.map((row) => buildPlanRow(row, referenceDate));
+  // Reading a date costs more than the rest of a row, and a plan has few distinct dates.
+  const datesByText = new Map<string, string | undefined>();
+  return mappedRows.map((row) => {
+    const dateText = [row.headingDate, row.date, row.day].join();
+    datesByText.set(dateText, datesByText.get(dateText) ?? readDate(row, referenceDate));
+    return buildPlanRow(row, datesByText.get(dateText));
+  });
 }
