@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/common/TextField';
 import { Hint } from '@/components/ui/Hint';
 import { Section } from '@/components/ui/Section';
+import { MAX_FEED_LOGIN_LENGTH, MAX_FEED_URL_LENGTH, MAX_PLAN_CLASS_NAME_LENGTH } from '@/constants/substitutionLimits';
 import type { Schemas } from '@/services/api/types';
-import { MAX_FEED_LOGIN_LENGTH, MAX_FEED_URL_LENGTH, MAX_PLAN_CLASS_NAME_LENGTH } from './limits';
 
 // The school's login must not be filled in with, or saved as, the user's Ranzen account.
 const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/common/Button';
+import { useGoBack } from '@/components/ui/BackButton';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Hint } from '@/components/ui/Hint';
 import { unwrapData } from '@/services/api/apiClient';
@@ -33,7 +33,7 @@ const FIELDS_BY_ERROR_CODE = {
 /** Two steps: the admin enters the URL and login, then checks what the feed holds before saving. */
 export function FeedSetupScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { api, sync } = useSession();
   const { classId } = useActiveClass();
   const feed = useSubstitutionFeed();
@@ -48,7 +48,7 @@ export function FeedSetupScreen(): ReactElement {
 
   function closeWithMessage(message: string): void {
     markSaved();
-    navigation.goBack();
+    goBack();
     showToast({ message });
   }
 

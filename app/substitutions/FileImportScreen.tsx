@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/common/Button';
 import { ActionBar } from '@/components/ui/ActionBar';
-import { BackButton } from '@/components/ui/BackButton';
+import { BackButton, useGoBack } from '@/components/ui/BackButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -45,7 +44,7 @@ export function FileImportScreen({
   children,
 }: FileImportScreenProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { name } = useActiveClass().schoolClass;
   const [saveErrorMessage, setSaveErrorMessage] = useState<string>();
   const hasPreview = fileName !== undefined;
@@ -59,7 +58,7 @@ export function FileImportScreen({
       }
       await onSave();
       markSaved();
-      navigation.goBack();
+      goBack();
       showToast({ message: savedMessage });
     },
     (error) => setSaveErrorMessage(getErrorMessage(error)),

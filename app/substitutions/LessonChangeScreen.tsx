@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,10 @@ import { TextField } from '@/components/common/TextField';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Hint } from '@/components/ui/Hint';
 import { Section } from '@/components/ui/Section';
+import { MAX_ROOM_LENGTH, MAX_TEACHER_LENGTH } from '@/constants/subjectLimits';
+import { MAX_SUBSTITUTION_NOTE_LENGTH } from '@/constants/substitutionLimits';
 import { isPlainDate } from '@/domain/plainDate';
+import { listPeriods, MAX_PERIOD } from '@/domain/timetable/periodTimes';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
@@ -16,11 +19,10 @@ import { useSubjectsById } from '@/stores/subjects';
 import { useLessonChangeWrites, useLessonSubstitutions } from '@/stores/substitutions';
 import { showToast } from '@/stores/toast';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
-import { useDiscardGuard } from '../shell/useDiscardGuard';
-import { useFormSubmission } from '../shell/useFormSubmission';
+import { useEditorSubmission } from '../shell/useEditorSubmission';
+import { formatPeriods } from '../timetable/lessonText';
 import { KIND_ICONS } from './kindIcons';
-import { MAX_ROOM_LENGTH, MAX_SUBSTITUTION_NOTE_LENGTH, MAX_TEACHER_LENGTH } from './limits';
-import { MoveTargetFields, PERIODS, type LessonChangeValues } from './MoveTargetFields';
+import { MoveTargetFields, type LessonChangeValues } from './MoveTargetFields';
 
 const KINDS = ['room', 'teacher', 'moved', 'cancelled'] as const;
 const FIELDS_BY_ERROR_CODE = {
@@ -40,7 +42,6 @@ interface LessonChangeFormProps {
 
 function LessonChangeForm({ lesson, subjectName, initialKind }: LessonChangeFormProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const formatDate = useDateFormat();
   const { saveChange } = useLessonChangeWrites();
   const { date, periods } = lesson;
@@ -51,19 +52,16 @@ function LessonChangeForm({ lesson, subjectName, initialKind }: LessonChangeForm
   });
   const { control } = form;
   const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
-  const markSaved = useDiscardGuard(Object.keys(form.formState.dirtyFields).some((field) => field !== 'kind'));
   const hasTeacher = kind === 'teacher' || kind === 'moved';
 
   async function saveValues({ targetDate, targetPeriod, ...values }: LessonChangeValues): Promise<void> {
     const target = kind === 'moved' && targetPeriod ? { date: targetDate, period: targetPeriod } : undefined;
     await saveChange({ ...lesson, ...values, teacher: hasTeacher ? values.teacher : '', target });
-    markSaved();
-    navigation.goBack();
     showToast({ message: t('substitutions.savedToast') });
   }
 
-  const submission = useFormSubmission(form, saveValues, FIELDS_BY_ERROR_CODE);
-  const periodLabel = t('substitutions.periods', { count: periods.length, first: periods[0], last: periods.at(-1) });
+  const submission = useEditorSubmission(form, saveValues, FIELDS_BY_ERROR_CODE);
+  const periodLabel = formatPeriods(t, { firstPeriod: Math.min(...periods), lastPeriod: Math.max(...periods) });
   return (
     <FormScreen
       title={subjectName}
@@ -77,7 +75,7 @@ function LessonChangeForm({ lesson, subjectName, initialKind }: LessonChangeForm
             <Chip
               key={option}
               icon={KIND_ICONS[option]}
-              label={t(`substitutions.kinds.${option}`)}
+              label={t(`timetable.changes.${option}`)}
               isSelected={option === kind}
               onPress={() => setKind(option)}
             />
@@ -127,7 +125,7 @@ function LessonChangeForm({ lesson, subjectName, initialKind }: LessonChangeForm
 export function LessonChangeScreen({ route: { params } }: StaticScreenProps<LessonChangeParams>): ReactElement {
   // The parameters can come from a URL.
   const subject = useSubjectsById()[params.subjectId];
-  const periods = PERIODS.filter((period) => params.periods.split('-').includes(String(period)));
+  const periods = listPeriods(1, MAX_PERIOD).filter((period) => params.periods.split('-').includes(String(period)));
   if (!subject || periods.length === 0 || !isPlainDate(params.date)) {
     return <NotFoundScreen />;
   }

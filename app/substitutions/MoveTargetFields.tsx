@@ -3,9 +3,9 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { SelectField } from '@/components/ui/SelectField';
+import { listPeriods, MAX_PERIOD } from '@/domain/timetable/periodTimes';
 import type { Schemas } from '@/services/api/types';
-
-export const PERIODS = Array.from({ length: 12 }, (_, index) => index + 1);
+import { formatPeriods } from '../timetable/lessonText';
 
 export interface LessonChangeValues extends Pick<Schemas['Substitution'], 'kind' | 'room' | 'teacher' | 'note'> {
   targetDate: string;
@@ -26,9 +26,9 @@ export function MoveTargetFields({ control, periodCount }: MoveTargetFieldsProps
     name: 'targetPeriod',
     rules: { required: t('substitutions.periodRequired') },
   });
-  const periodOptions = PERIODS.slice(0, PERIODS.length - periodCount + 1).map((first) => ({
-    value: first,
-    label: t('substitutions.periods', { count: periodCount, first, last: first + periodCount - 1 }),
+  const periodOptions = listPeriods(1, MAX_PERIOD - periodCount + 1).map((firstPeriod) => ({
+    value: firstPeriod,
+    label: formatPeriods(t, { firstPeriod, lastPeriod: firstPeriod + periodCount - 1 }),
   }));
   return (
     <>

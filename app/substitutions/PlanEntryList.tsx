@@ -13,6 +13,7 @@ import type { MergedPlanEntry } from '@/domain/substitutions';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import { useSubjectsById } from '@/stores/subjects';
+import { formatPeriods } from '../timetable/lessonText';
 
 // The list is not virtualized, and an export can hold a whole school year.
 const MAX_SHOWN_ENTRIES = 50;
@@ -26,11 +27,7 @@ function PlanEntryRow({ entry }: { entry: MergedPlanEntry }): ReactElement {
   const { color, fillColor, icon } = useSubjectStyle(subject);
   const isCancelled = entry.kind === 'cancelled';
   const details = joinPhrases(
-    t('substitutions.periods', {
-      count: entry.lastPeriod - entry.period + 1,
-      first: entry.period,
-      last: entry.lastPeriod,
-    }),
+    formatPeriods(t, { firstPeriod: entry.period, lastPeriod: entry.lastPeriod }),
     isReplaced && t('substitutions.insteadOf', { subject: scheduledSubject?.name ?? entry.originalSubject }),
     entry.room,
     entry.teacher,
@@ -45,7 +42,7 @@ function PlanEntryRow({ entry }: { entry: MergedPlanEntry }): ReactElement {
               {subject?.name ?? (entry.subject || t('substitutions.unnamedLesson'))}
             </Text>
           </VStack>
-          <Badge label={t(`substitutions.kinds.${entry.kind}`)} tone={isCancelled ? 'danger' : 'warning'} />
+          <Badge label={t(`timetable.changes.${entry.kind}`)} tone={isCancelled ? 'danger' : 'warning'} />
         </HStack>
         <Text variant="secondary">{details}</Text>
         {entry.note !== '' && (

@@ -1,12 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/common/Icon';
-import { VStack } from '@/components/common/Stack';
+import { HStack, VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { RADIUS, SPACING } from '@/constants/layout';
-import { useTheme } from '@/stores/theme';
+import { GradientCard } from '@/components/ui/GradientCard';
 
 interface StatusCardProps {
   icon: LucideIcon;
@@ -14,29 +11,21 @@ interface StatusCardProps {
   subtitle: string;
 }
 
-/** The focal point of a screen about a plan: its state, or what was found in it. */
+/** The state of a plan, or what was found in it. */
 export function StatusCard({ icon, title, subtitle }: StatusCardProps): ReactElement {
   return (
-    <LinearGradient colors={useTheme().summaryCardGradient} style={styles.card}>
-      <Icon icon={icon} tone="onSummaryCard" size={32} />
-      <VStack gap="xs" fills>
-        <Text role="heading" aria-level={2} variant="title" tone="onSummaryCard">
-          {title}
-        </Text>
-        <Text variant="secondary" tone="onSummaryCard">
-          {subtitle}
-        </Text>
-      </VStack>
-    </LinearGradient>
+    <GradientCard>
+      <HStack gap="md">
+        <Icon icon={icon} tone="onSummaryCard" size={32} />
+        <VStack gap="xs" fills>
+          <Text role="heading" aria-level={2} variant="title" tone="onSummaryCard">
+            {title}
+          </Text>
+          <Text variant="secondary" tone="onSummaryCard">
+            {subtitle}
+          </Text>
+        </VStack>
+      </HStack>
+    </GradientCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.lg,
-    padding: SPACING.lg,
-    borderRadius: RADIUS.sheet,
-  },
-});

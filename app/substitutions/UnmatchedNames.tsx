@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/common/Row';
 import { OptionSheet } from '@/components/ui/OptionList';
 import { Section } from '@/components/ui/Section';
+import { MAX_FEED_NAME_COUNT } from '@/constants/subjectLimits';
 import { listUnmatchedNames } from '@/domain/substitutions';
 import { unwrapData } from '@/services/api/apiClient';
 import type { Schemas } from '@/services/api/types';
@@ -34,7 +35,7 @@ export function UnmatchedNames(): ReactElement | null {
   const assignAction = useAsyncAction(async (name: string, subjectId: string) => {
     const subject = subjects.find(({ id }) => id === subjectId);
     if (subject) {
-      const savedSubject = await saveFeedNames(subject, [...subject.feedNames, name]);
+      const savedSubject = await saveFeedNames(subject, [...subject.feedNames, name].slice(-MAX_FEED_NAME_COUNT));
       const message = t('substitutions.assignedToast', { name, subject: subject.name });
       showUndoToast(message, () => saveFeedNames(savedSubject, subject.feedNames));
     }

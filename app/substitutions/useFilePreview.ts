@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { MAX_PLAN_FILE_BYTES } from '@/constants/substitutionLimits';
 import type { PickedFile } from '@/services/files/types';
 import { useServices } from '@/stores/services';
 import { getErrorMessage, translateErrorCode } from '../shell/errorMessages';
 import { useAsyncAction } from '../shell/useAsyncAction';
-import { MAX_PLAN_FILE_BYTES } from './limits';
 
 export interface FilePreviewState {
   isLoading: boolean;

@@ -7,14 +7,14 @@ import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
 import { useSubjectStyle } from '@/components/ui/subjectStyle';
 import { LARGE_FONT_SCALE } from '@/constants/layout';
 import { groupItems } from '@/domain/grouping';
-import { addPlainDays, getWeekStart } from '@/domain/plainDate';
+import { listPeriods } from '@/domain/timetable/periodTimes';
+import { WEEKDAYS } from '@/domain/timetable/week';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
 import { useSubjectsById } from '@/stores/subjects';
-import { useToday } from '@/stores/time';
+import { formatTime, formatWeekday } from '../timetable/lessonText';
 
-const WEEKDAYS = [1, 2, 3, 4, 5];
 const GRID_TEXT = { align: 'center', numberOfLines: 1, maxFontSizeMultiplier: LARGE_FONT_SCALE } as const;
 
 type Course = Schemas['ImportedCourse'];
@@ -53,19 +53,17 @@ export function PreviewGrid({
 }): ReactElement {
   const { t } = useTranslation();
   const formatDate = useDateFormat();
-  const monday = getWeekStart(useToday());
-  const days = WEEKDAYS.map((weekday) => ({ weekday, date: addPlainDays(monday, weekday - 1) }));
   const lessons = courses.flatMap((course) => course.slots.map((slot) => ({ ...slot, course })));
   const lessonsByCell = groupItems(lessons, ({ weekday, period }) => `${weekday}/${period}`);
-  const periods = Array.from({ length: Math.max(...lessons.map(({ period }) => period)) }, (_, index) => index + 1);
+  const periods = listPeriods(1, Math.max(...lessons.map(({ period }) => period)));
 
   return (
     <VStack gap="xs">
       <HStack gap="xs">
         <View style={styles.periodLabel} />
-        {days.map(({ date }) => (
-          <Text {...GRID_TEXT} key={date} variant="caption" style={styles.cell}>
-            {formatDate(date, 'shortWeekday')}
+        {WEEKDAYS.map((weekday) => (
+          <Text {...GRID_TEXT} key={weekday} variant="caption" style={styles.cell}>
+            {formatWeekday(formatDate, weekday, 'shortWeekday')}
           </Text>
         ))}
       </HStack>
@@ -77,18 +75,21 @@ export function PreviewGrid({
             </Text>
             {periodTimes && (
               <Text {...GRID_TEXT} variant="caption" tone="textMuted" maxFontSizeMultiplier={1}>
-                {periodTimes[period - 1]?.startTime.replace(/^0/, '')}
+                {formatTime(periodTimes[period - 1]?.startTime ?? '')}
               </Text>
             )}
           </View>
-          {days.map(({ weekday, date }) => (
+          {WEEKDAYS.map((weekday) => (
             <View key={weekday} style={styles.cell}>
               {lessonsByCell.get(`${weekday}/${period}`)?.map(({ course, weekType }, index) => (
                 <LessonTile
                   key={index}
                   course={course}
                   weekType={weekType}
-                  positionLabel={t('timetableImport.position', { weekday: formatDate(date, 'weekday'), period })}
+                  positionLabel={t('timetableImport.position', {
+                    weekday: formatWeekday(formatDate, weekday, 'weekday'),
+                    period,
+                  })}
                 />
               ))}
             </View>

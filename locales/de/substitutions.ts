@@ -25,9 +25,6 @@ export const substitutions = {
     csv: 'CSV-Tabelle',
   },
 
-  kinds: { cancelled: 'Entfall', room: 'Raum', teacher: 'Vertretung', moved: 'Verlegt' },
-  periods_one: '{{first}}. Stunde',
-  periods_other: '{{first}}.–{{last}}. Stunde',
   insteadOf: 'statt {{subject}}',
   unnamedLesson: 'Unterricht',
   changeCount_one: '{{count}} Änderung',
@@ -93,8 +90,8 @@ export const substitutions = {
 
   changeLesson: 'Änderung eintragen',
   forWholeClass: 'für die ganze Klasse',
-  cancelLesson: 'Fällt aus',
-  cancelPeriod: 'Nur die {{period}}. fällt aus',
+  cancelLesson: 'Stunde entfällt',
+  cancelPeriod: 'Nur die {{period}}. entfällt',
   actions: { room: 'Raum', teacher: 'Vertretung', moved: 'Verlegen' },
   withdraw: 'Änderung zurücknehmen',
   cancelledToast: 'Ausfall eingetragen',

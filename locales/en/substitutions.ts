@@ -24,9 +24,6 @@ export const substitutions = {
     csv: 'CSV table',
   },
 
-  kinds: { cancelled: 'Cancelled', room: 'Room', teacher: 'Substitute', moved: 'Moved' },
-  periods_one: 'Period {{first}}',
-  periods_other: 'Periods {{first}}–{{last}}',
   insteadOf: 'instead of {{subject}}',
   unnamedLesson: 'Lesson',
   changeCount_one: '{{count}} change',
