@@ -6,12 +6,12 @@ import { createTestClass } from './support/testData';
 
 const HEADER = 'Datum;Klasse;Stunde;Fach;Art;Bemerkung';
 
-test("a change in the school's feed reaches a member's open app", async ({ server, openApp }) => {
+test("a change in the school's feed reaches a member's open Overview", async ({ server, openApp }) => {
   const { classId, admin, member } = await createTestClass(server);
   let feedRow = '11.01.2027;07B;1;M;Entfall;Teacher at a conference';
   const school = await startLoopbackServer((_request, response) => response.end(`${HEADER}\n${feedRow}`));
   try {
-    const memberPage = await openApp(member, '/substitutions');
+    const memberPage = await openApp(member);
     const adminPage = await openApp(admin, '/substitutions');
     await pressButton(adminPage, 'Connect plan');
     await fillField(adminPage, 'Address', school.url);
@@ -40,7 +40,7 @@ test('an uploaded entry follows the assignment of its abbreviation', async ({ se
   await chooseOption(page, 'Physics');
 
   await expect(page.getByText('NWT', { exact: true })).toHaveCount(0);
-  await expect(page.getByText('Physics', { exact: true })).toBeVisible();
+  await expect(page.getByText('Physics', { exact: true }).filter({ visible: true })).toBeVisible();
 });
 
 test("an imported grid appears in a member's timetable", async ({ server, openApp }) => {

@@ -90,9 +90,7 @@ export function TimetableImportScreen(): ReactElement {
   }
 
   async function saveTimetable({ courses, periodTimes }: Schemas['TimetablePreview']): Promise<void> {
-    await unwrapData(
-      api.POST('/classes/{classId}/timetable-imports', { params: { path }, body: { courses, periodTimes } }),
-    );
+    await api.POST('/classes/{classId}/timetable-imports', { params: { path }, body: { courses, periodTimes } });
     await sync.synchronize();
   }
 

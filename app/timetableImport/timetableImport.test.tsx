@@ -42,6 +42,14 @@ it('imports a course as the subject that the admin picks', async () => {
   expect(imports).toMatchObject([{ courses: [{ planName: 'L', subjectId: GERMAN_ID }] }]);
 });
 
+it('confirms the import', async () => {
+  await chooseFile();
+
+  await pressButton('Import');
+
+  expect(await screen.findByText('Timetable imported')).toBeOnTheScreen();
+});
+
 it('asks before replacing a timetable', async () => {
   const imports = await chooseFile(PREVIEW, [{}]);
 
