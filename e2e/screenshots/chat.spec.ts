@@ -40,11 +40,11 @@ test('chat states', async ({ server, openApp, captureScreen, t }) => {
   await expect(page.getByText(t('chat.mutedNotice'))).toBeVisible();
   await captureScreen(page, 'chat-muted');
 
+  await pressButton(page, t('chat.safetyTitle'));
   await member.api.PUT('/classes/{classId}/chat/hidden-users/{userId}', {
     params: { path: { classId, userId: admin.userId } },
     body: { hidden: true },
   });
-  await pressButton(page, t('chat.safetyTitle'));
   await expect(page.getByText(t('chat.unhide'))).toBeVisible();
   await captureScreen(page, 'chat-safety');
 });

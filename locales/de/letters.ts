@@ -34,6 +34,7 @@ export const letters = {
   childNamesHint: 'Den Namen sehen nur die Admins der {{className}}, neben Ihren Bestätigungen.',
   changeChildNames: 'Namen Ihres Kindes ändern',
   childName: 'Kind',
+  childNamePlaceholder: 'Vorname',
   otherChildName: '{{number}}. Kind',
   childNameRequired: 'Bitte geben Sie den Namen Ihres Kindes ein.',
   addChild: 'Weiteres Kind in dieser Klasse',

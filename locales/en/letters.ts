@@ -34,6 +34,7 @@ export const letters = {
   childNamesHint: 'Only the admins of {{className}} see the name, beside your confirmations.',
   changeChildNames: 'Change your child’s name',
   childName: 'Child',
+  childNamePlaceholder: 'First name',
   otherChildName: 'Child {{number}}',
   childNameRequired: 'Please enter your child’s name.',
   addChild: 'Another child in this class',

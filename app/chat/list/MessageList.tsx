@@ -24,7 +24,8 @@ const SCROLL_ANCHORING = {
   // An animation that is still running when the next message arrives would count as scrolling away from the bottom.
   animateAutoScrollToBottom: false,
 };
-const VIEWABILITY = { minimumViewTime: 100 };
+// A delayed report could name an entry that has been deleted in the meantime.
+const VIEWABILITY = { minimumViewTime: 0 };
 const JUMP_BUTTON_MIN_ENTRY_COUNT = 3;
 
 interface MessageListProps {

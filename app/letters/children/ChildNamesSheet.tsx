@@ -39,7 +39,7 @@ export function ChildNamesSheet({ classId, onClose }: { classId: string; onClose
           control={form.control}
           name={`children.${index}.name`}
           label={index === 0 ? t('letters.childName') : t('letters.otherChildName', { number: index + 1 })}
-          placeholder={index === 0 ? undefined : t('common.optional')}
+          placeholder={t(index === 0 ? 'letters.childNamePlaceholder' : 'common.optional')}
           requiredMessage={index === 0 ? t('letters.childNameRequired') : undefined}
           maxLength={MAX_CHILD_NAME_LENGTH}
           autoFocus={index === 0}
