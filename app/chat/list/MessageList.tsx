@@ -1,22 +1,22 @@
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { ROW_GAP } from '@/constants/layout';
 import type { ChatEntry, MessageContent } from '@/domain/chatEntries';
 import { joinPhrases } from '@/locales/joinPhrases';
-import { advanceReadMarker, loadChatPage, useUnreadChatCount } from '@/stores/chat';
+import { loadChatPage, useUnreadChatCount } from '@/stores/chat';
 import { useActiveClass } from '@/stores/classes';
 import { useIsOnline } from '@/stores/records';
 import { useSession } from '@/stores/session';
 import { useAsyncAction } from '../../shell/useAsyncAction';
-import { useIsScreenVisible } from '../useIsScreenVisible';
 import { FailureNotice } from './FailureNotice';
 import { HistoryHeader } from './HistoryHeader';
 import { MessageBubble } from './MessageBubble';
 import { Separator } from './Separator';
+import { useReadingPosition } from './useReadingPosition';
 
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
@@ -26,7 +26,7 @@ const SCROLL_ANCHORING = {
 };
 // A delayed report could name an entry that has been deleted in the meantime.
 const VIEWABILITY = { minimumViewTime: 0 };
-const JUMP_BUTTON_MIN_ENTRY_COUNT = 3;
+const JUMP_BUTTON_MIN_MESSAGE_COUNT = 3;
 
 interface MessageListProps {
   entries: ChatEntry[];
@@ -36,38 +36,21 @@ interface MessageListProps {
   onRetry: (message: MessageContent) => void;
 }
 
-function getSequence(entry: ChatEntry): number {
-  return (entry.type === 'message' && entry.sequence) || 0;
-}
-
-function findMarkerIndex(entries: ChatEntry[]): number | undefined {
-  const index = entries.findIndex((entry) => entry.type === 'separator' && entry.newCount !== undefined);
-  return index === -1 ? undefined : index;
-}
-
 export function MessageList({
   entries,
   previousPageCursor,
   isSending,
   onSelect,
   onRetry,
-}: MessageListProps): ReactElement {
+}: MessageListProps): ReactElement | null {
   const { t } = useTranslation();
   const session = useSession();
   const { classId } = useActiveClass();
   const isOnline = useIsOnline();
-  const isVisible = useIsScreenVisible();
+  const position = useReadingPosition(entries);
   const unreadCount = useUnreadChatCount();
   const listRef = useRef<FlashListRef<ChatEntry>>(null);
-  const [initialScrollIndex] = useState(() => findMarkerIndex(entries));
-  const [lastVisibleSequence, setLastVisibleSequence] = useState<number>();
   const paging = useAsyncAction(() => loadChatPage(session, classId, previousPageCursor));
-
-  useEffect(() => {
-    if (isVisible && lastVisibleSequence !== undefined) {
-      advanceReadMarker(classId, lastVisibleSequence);
-    }
-  }, [classId, isVisible, lastVisibleSequence]);
 
   useEffect(() => {
     if (isSending) {
@@ -75,11 +58,9 @@ export function MessageList({
     }
   }, [isSending]);
 
-  function handleViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken<ChatEntry>[] }): void {
-    setLastVisibleSequence(Math.max(0, ...viewableItems.map(({ item }) => getSequence(item))) || undefined);
+  if (!position.isListMounted) {
+    return null;
   }
-
-  const entryCountBelow = entries.filter((entry) => getSequence(entry) > (lastVisibleSequence ?? Infinity)).length;
   return (
     <>
       <FlashList
@@ -96,16 +77,16 @@ export function MessageList({
           </View>
         )}
         ListHeaderComponent={<HistoryHeader paging={previousPageCursor === undefined ? undefined : paging} />}
-        initialScrollIndex={initialScrollIndex}
+        initialScrollIndex={position.initialScrollIndex}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={() => previousPageCursor !== undefined && isOnline && paging.run()}
         onStartReachedThreshold={1}
         viewabilityConfig={VIEWABILITY}
-        onViewableItemsChanged={handleViewableItemsChanged}
+        onViewableItemsChanged={position.onViewableItemsChanged}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
-      {entryCountBelow >= JUMP_BUTTON_MIN_ENTRY_COUNT && (
+      {position.messageCountBelow >= JUMP_BUTTON_MIN_MESSAGE_COUNT && (
         <View style={styles.jumpButton}>
           <Button
             variant="surface"
