@@ -4,7 +4,8 @@ import { getChatWindow, listEvictableIds, listUnreadMessages, type ChatReader, t
 import { unwrapData } from '@/services/api/apiClient';
 import type { Schemas } from '@/services/api/types';
 import { useActiveClass } from './classes';
-import { useRecord, useRecords, useRecordsById, useSyncState } from './records';
+import { useIsSocketConnected } from './connection';
+import { useIsOnline, useRecord, useRecords, useRecordsById, useSyncState } from './records';
 import { useSession, type Session } from './session';
 import { selectRecordsById } from './sync/selectors';
 
@@ -87,6 +88,6 @@ export function useIsMuted(userId: string): boolean {
 
 /** Sending needs both a reachable server and the active class's socket. */
 export function useIsChatConnected(): boolean {
-  const { classId } = useActiveClass();
-  return useSyncState((state) => state.isOnline && state.connectedClassIds.includes(classId));
+  const isSocketConnected = useIsSocketConnected(useActiveClass().classId);
+  return useIsOnline() && isSocketConnected;
 }

@@ -8,10 +8,10 @@ import {
   MAX_EXACT_UNREAD_COUNT,
   useChatReader,
   useChatWindow,
-  useIsChatConnected,
   useUploadedReadSequence,
 } from '@/stores/chat';
 import { useActiveClass } from '@/stores/classes';
+import { useIsSocketConnected } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { useIsStudent } from '../navigation/conditions';
 import { useRequest } from '../shell/useRequest';
@@ -21,7 +21,7 @@ import { useLatestPage } from './useLatestPage';
 function useUnreadPages(): void {
   const session = useSession();
   const { classId } = useActiveClass();
-  const isConnected = useIsChatConnected();
+  const isConnected = useIsSocketConnected(classId);
   const reader = useChatReader();
   const { messages, previousPageCursor } = useChatWindow();
   const [oldestMessage] = messages;
@@ -37,7 +37,7 @@ function useUnreadPages(): void {
 function useReadMarkerUpload(): void {
   const { api, sync } = useSession();
   const { classId } = useActiveClass();
-  const isConnected = useIsChatConnected();
+  const isConnected = useIsSocketConnected(classId);
   const { lastReadSequence } = useChatReader();
   const isAhead = lastReadSequence > useUploadedReadSequence();
   useRequest(`${classId}/${lastReadSequence}/${isConnected}`, async () => {

@@ -67,6 +67,17 @@ describe('the history', () => {
     expect(await screen.findByText('Message 1')).toBeOnTheScreen();
   });
 
+  it('does not repeat a blocked request on its own', async () => {
+    const device = createChatDevice();
+    device.server.stubRoute('GET', '/chat', () => Promise.reject(new TypeError('Network request failed')));
+    await renderApp(device, '/chat');
+    const requestCount = device.server.requests.length;
+
+    await actAndSettle();
+
+    expect(device.server.requests).toHaveLength(requestCount);
+  });
+
   it('stays readable after an offline restart', async () => {
     const device = await renderChat([{ text: 'See you' }]);
     await actAndSettle(() => device.server.setReachable(false));

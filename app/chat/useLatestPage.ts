@@ -1,20 +1,18 @@
 import { useEffect, useEffectEvent } from 'react';
 import { loadChatPage } from '@/stores/chat';
 import { useActiveClass } from '@/stores/classes';
-import { useIsOnline, useRecordsById } from '@/stores/records';
+import { useIsSocketConnected } from '@/stores/connection';
+import { useRecordsById } from '@/stores/records';
 import { useSession } from '@/stores/session';
-import { NetworkError } from '@/services/api/errors';
 import { useRequest, type RequestState } from '../shell/useRequest';
 
 /** Loads the latest page of the active class's chat, which the first pull leaves out. */
 export function useLatestPage(): RequestState<unknown> {
   const session = useSession();
   const { classId, membership } = useActiveClass();
-  const isOnline = useIsOnline();
+  const isConnected = useIsSocketConnected(classId);
   const messagesById = useRecordsById('chatMessages', classId);
-  const request = useRequest(`${classId}/${membership.revision}/${isOnline}`, () =>
-    isOnline ? loadChatPage(session, classId) : Promise.reject(new NetworkError()),
-  );
+  const request = useRequest(`${classId}/${membership.revision}/${isConnected}`, () => loadChatPage(session, classId));
 
   // A reset or reload of the cache drops paged messages, and the pull does not bring them back.
   const latestRecord = request.data?.at(-1);

@@ -14,8 +14,9 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { CONTROL_HEIGHT } from '@/constants/layout';
 import { useDateFormat } from '@/locales/useDateFormat';
 import { unwrapData } from '@/services/api/apiClient';
+import { useIsSocketConnected } from '@/stores/connection';
 import type { ReceivedLetter } from '@/stores/letters';
-import { useIsOnline, useSyncState } from '@/stores/records';
+import { useIsOnline } from '@/stores/records';
 import { useSession } from '@/stores/session';
 import { useAsyncAction } from '../../shell/useAsyncAction';
 import { useRequest } from '../../shell/useRequest';
@@ -25,7 +26,7 @@ import { LetterContent } from './LetterContent';
 /** Reports that the parent has opened `letter`. A failed report is repeated on the next reconnect. */
 function useReadReceipt({ id, classId, receipt }: ReceivedLetter): void {
   const { api, sync } = useSession();
-  const isConnected = useSyncState((state) => state.connectedClassIds.includes(classId));
+  const isConnected = useIsSocketConnected(classId);
   useRequest(`${id}/${isConnected}`, async () => {
     if (!receipt) {
       const response = api.POST('/letters/{id}/read', { params: { path: { id } } });

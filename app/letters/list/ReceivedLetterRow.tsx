@@ -3,7 +3,6 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '@/components/common/Badge';
 import { Row } from '@/components/common/Row';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
@@ -28,8 +27,10 @@ export function ReceivedLetterRow({ letter, isSelected, showsClass, onOpen }: Re
     <Row
       icon={isOpen ? Mail : completeIcon}
       title={title}
-      subtitle={showsClass ? joinPhrases(childLabel, className, date) : joinPhrases(status, date)}
-      trailing={receipt ? undefined : <Badge label={t('letters.new')} />}
+      subtitle={
+        showsClass ? joinPhrases(childLabel, className, date) : joinPhrases(!receipt && t('letters.new'), status, date)
+      }
+
       isSelected={isSelected}
       onPress={() => onOpen(id)}
     />
