@@ -38,6 +38,7 @@ export default defineConfig({
     { name: 'e2e', testMatch: 'e2e/*.spec.ts' },
     // Needs the production builds, Caddy and PostgreSQL's server programs.
     { name: 'system', testDir: 'e2e/system', timeout: 300_000 },
+    { name: 'bench', testDir: 'e2e/bench', timeout: 1_800_000 },
     { name: 'screenshots-de', testDir: 'e2e/screenshots', use: { locale: 'de-DE' }, timeout: 600_000 },
     { name: 'screenshots-en', testDir: 'e2e/screenshots', timeout: 600_000 },
   ],

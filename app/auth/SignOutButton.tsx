@@ -7,7 +7,7 @@ import { useServices } from '@/stores/services';
 import { signOut, useSession } from '@/stores/session';
 import { useAsyncAction } from '../shell/useAsyncAction';
 
-export function SignOutButton({ hidesLabel }: { hidesLabel?: boolean }): ReactElement {
+export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const session = useSession();
@@ -23,13 +23,5 @@ export function SignOutButton({ hidesLabel }: { hidesLabel?: boolean }): ReactEl
       await signOut(services, session);
     }
   });
-  return (
-    <Button
-      variant="outline"
-      icon={LogOut}
-      label={t('auth.signOut')}
-      hidesLabel={hidesLabel}
-      onPress={signOutAction.run}
-    />
-  );
+  return <Button variant="outline" icon={LogOut} label={t('auth.signOut')} onPress={signOutAction.run} />;
 }

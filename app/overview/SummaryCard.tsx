@@ -1,16 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { HStack, VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useIsSmallPhone, useIsWideLayout } from '@/components/common/useLayout';
-import { RADIUS, SPACING } from '@/constants/layout';
+import { GradientCard } from '@/components/ui/GradientCard';
 import { useDateFormat } from '@/locales/useDateFormat';
-import { useTheme } from '@/stores/theme';
 import { ClassSwitcher } from '../classes/ClassSwitcher';
-
-const GRADIENT_START = { x: 0.2, y: 0 };
-const GRADIENT_END = { x: 1, y: 1 };
 
 export function SummaryCard({
   caption,
@@ -21,12 +16,11 @@ export function SummaryCard({
   date: string;
   children?: ReactNode;
 }): ReactElement {
-  const theme = useTheme();
   const formatDate = useDateFormat();
   const isWide = useIsWideLayout();
   const isSmallPhone = useIsSmallPhone();
   return (
-    <LinearGradient colors={theme.summaryCardGradient} start={GRADIENT_START} end={GRADIENT_END} style={styles.card}>
+    <GradientCard>
       <HStack style={styles.header}>
         <VStack gap="none" fills>
           <Text variant="secondary" tone="onSummaryCard">
@@ -39,11 +33,10 @@ export function SummaryCard({
         {!isWide && <ClassSwitcher tone="onSummaryCard" />}
       </HStack>
       {children}
-    </LinearGradient>
+    </GradientCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingHorizontal: 14, paddingVertical: SPACING.md, borderRadius: RADIUS.sheet },
   header: { alignItems: 'flex-start' },
 });

@@ -5,13 +5,12 @@ import { useIsWideLayout } from '../common/useLayout';
 
 /** Puts each child into a column of equal width in the wide layout, and stacks them on a phone. */
 export function Columns({ children }: { children: ReactNode }): ReactElement {
-  if (!useIsWideLayout()) {
-    return <VStack>{children}</VStack>;
-  }
+  const isWide = useIsWideLayout();
+  // Both layouts have the same tree, so that turning a tablet keeps the children's state.
   return (
-    <HStack gap="xl" style={styles.columns}>
-      {Children.map(children, (child) => child && <VStack fills>{child}</VStack>)}
-    </HStack>
+    <VStack gap={isWide ? 'xl' : 'row'} style={isWide && styles.columns}>
+      {Children.map(children, (child) => child && <VStack fills={isWide}>{child}</VStack>)}
+    </VStack>
   );
 }
 
@@ -32,4 +31,4 @@ export function ListDetailLayout({ detail, children }: { detail: ReactNode; chil
   );
 }
 
-const styles = StyleSheet.create({ columns: { alignItems: 'stretch' } });
+const styles = StyleSheet.create({ columns: { flexDirection: 'row', alignItems: 'stretch' } });

@@ -1,12 +1,14 @@
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, SPACING } from '@/constants/layout';
 import { Icon } from '../common/Icon';
 import { HStack } from '../common/Stack';
 import { TextInput, type TextInputProps } from '../common/TextInput';
 import { useSurfaceStyles } from '../common/useSurfaceStyles';
+
+const ICON_SIZE = 20;
 
 /** Takes the remaining width of the row that holds it. */
 export function SearchField(props: Partial<TextInputProps>): ReactElement {
@@ -14,8 +16,10 @@ export function SearchField(props: Partial<TextInputProps>): ReactElement {
   const { surface, outline } = useSurfaceStyles();
   const label = props.label ?? t('common.search');
   return (
-    <HStack gap="xs" fills style={[surface, outline, styles.field]}>
-      <Icon icon={Search} size={20} tone="textMuted" />
+    <HStack fills style={[surface, outline, styles.field]}>
+      <View style={styles.icon}>
+        <Icon icon={Search} size={ICON_SIZE} tone="textMuted" />
+      </View>
       <TextInput
         role="searchbox"
         placeholder={label}
@@ -31,6 +35,7 @@ export function SearchField(props: Partial<TextInputProps>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  field: { minHeight: CONTROL_HEIGHT, paddingLeft: SPACING.md },
-  input: { paddingLeft: SPACING.xs },
+  field: { minHeight: CONTROL_HEIGHT },
+  icon: { position: 'absolute', left: SPACING.md, pointerEvents: 'none' },
+  input: { paddingLeft: SPACING.md + ICON_SIZE + SPACING.sm },
 });

@@ -11,7 +11,7 @@ const NETWORK_FAILURE = /Failed to load resource|WebSocket connection to/;
 /** Opens the app on a device of its own, signed in as `user`, with its clock set to the server's time. */
 export type OpenApp = (user: TestUser | null, path?: string, options?: BrowserContextOptions) => Promise<Page>;
 
-function buildStorageState(origin: string, user: TestUser): BrowserContextOptions['storageState'] {
+export function buildStorageState(origin: string, user: TestUser): BrowserContextOptions['storageState'] {
   const localStorage = [
     { name: 'credentials', value: JSON.stringify({ userId: user.userId, token: user.token }) },
     { name: 'preferences', value: JSON.stringify({ activeClassId: user.classId }) },

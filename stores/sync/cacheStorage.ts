@@ -1,5 +1,6 @@
 import type { SyncedRecord } from '@/services/api/types';
 import { CACHE_PREFIX, listKeys, readJson, readJsonValues, removeKeys, type KeyValueStorage } from '@/services/storage';
+import { packRecords, unpackRecords, type PackedRecords } from './recordPacking';
 import type { ScopeData, ScopesById } from './types';
 
 /** Increment when a release adds a collection or a record field: devices then pull everything again. */
@@ -15,6 +16,10 @@ interface StoredCursor extends Omit<ScopeData, 'collections'> {
 interface Shard {
   collection: string;
   records: SyncedRecord[];
+}
+
+interface StoredShard extends PackedRecords {
+  collection: string;
 }
 
 /** Splits a collection into 16 storage rows, which keeps each far below Android's limit of 2 MB. */
@@ -49,7 +54,8 @@ export async function writeScope(
   const shards = splitIntoShards(scope);
   for (const [shardName, shard] of shards) {
     if (changedShardNames.has(shardName)) {
-      await storage.setItem(getKey(scopeId, shardName), JSON.stringify(shard));
+      const storedShard: StoredShard = { collection: shard.collection, ...packRecords(shard.records) };
+      await storage.setItem(getKey(scopeId, shardName), JSON.stringify(storedShard));
     }
   }
   const { cursor, revision, isComplete } = scope;
@@ -80,7 +86,7 @@ async function readScope(storage: KeyValueStorage, scopeId: string): Promise<Sco
     return undefined;
   }
   const { cursor, revision, isComplete, shardNames } = storedCursor;
-  const shards = await readJsonValues<Shard>(
+  const shards = await readJsonValues<StoredShard>(
     storage,
     shardNames.map((shardName) => getKey(scopeId, shardName)),
   );
@@ -88,9 +94,9 @@ async function readScope(storage: KeyValueStorage, scopeId: string): Promise<Sco
     return undefined;
   }
   const collections: Record<string, Record<string, SyncedRecord>> = {};
-  for (const { collection, records } of shards) {
+  for (const { collection, ...packedRecords } of shards) {
     const recordsById = (collections[collection] ??= {});
-    for (const record of records) {
+    for (const record of unpackRecords(packedRecords)) {
       recordsById[record.id] = record;
     }
   }

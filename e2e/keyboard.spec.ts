@@ -1,0 +1,53 @@
+import { expect, test } from './support/fixtures';
+import { createTestClass, createTestTask } from './support/testData';
+
+const WIDE_WINDOW = { viewport: { width: 1280, height: 800 }, hasTouch: false };
+const MAX_TAB_PRESSES = 80;
+
+async function focusByTabKey(locator) {
+  await locator.waitFor();
+  for (
+    let index = 0;
+    index < MAX_TAB_PRESSES && !(await locator.evaluate((element) => element === document.activeElement));
+    index++
+  ) {
+    await locator.page().keyboard.press('Tab');
+  }
+  await expect(locator).toBeFocused();
+}
+
+test('homework can be added by keyboard alone', async ({ server, openApp }) => {
+  const page = await openApp((await createTestClass(server)).member, '/', WIDE_WINDOW);
+
+  await focusByTabKey(page.getByRole('button', { name: 'Add homework' }));
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused();
+  await page.keyboard.type('p. 42');
+  await focusByTabKey(page.getByRole('radio', { name: 'German' }));
+  await page.keyboard.press('Space');
+  await focusByTabKey(page.getByRole('button', { name: 'Save' }));
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('button', { name: 'p. 42 German' })).toBeVisible();
+});
+
+test('the space key toggles a checkbox', async ({ server, openApp }) => {
+  const testClass = await createTestClass(server);
+  await createTestTask(testClass.admin, testClass);
+  const page = await openApp(testClass.member, '/', WIDE_WINDOW);
+
+  await focusByTabKey(page.getByRole('checkbox'));
+  await page.keyboard.press('Space');
+
+  await expect(page.getByRole('checkbox')).toBeChecked();
+});
+
+test('the escape key closes a sheet', async ({ server, openApp }) => {
+  const page = await openApp((await createTestClass(server)).member, '/', WIDE_WINDOW);
+  await page.getByRole('button', { name: /^Switch class/ }).press('Enter');
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
