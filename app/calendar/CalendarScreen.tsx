@@ -6,6 +6,7 @@ import { useIsSmallPhone, useIsWideLayout } from '@/components/common/useLayout'
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SwipeToPage } from '@/components/ui/SwipeToPage';
 import { getPagedDate } from '@/domain/monthGrid';
 import { isPlainDate } from '@/domain/plainDate';
 import { useDateFormat } from '@/locales/useDateFormat';
@@ -19,7 +20,6 @@ import { DayAgenda } from './month/DayAgenda';
 import { HolidayDataNotice } from './month/HolidayDataNotice';
 import { Legend } from './month/Legend';
 import { MonthGrid } from './month/MonthGrid';
-import { SwipeToPage } from './month/SwipeToPage';
 import { UpcomingSection } from './month/UpcomingSection';
 
 // In a narrower window the cells beside the agenda have no room for titles.

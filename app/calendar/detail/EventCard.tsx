@@ -7,9 +7,11 @@ import { Divider } from '@/components/common/Divider';
 import { Icon } from '@/components/common/Icon';
 import { HStack, VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { LinkedText } from '@/components/ui/linkedText/LinkedText';
 import { getEventDates } from '@/domain/events';
 import type { Schemas } from '@/services/api/types';
 import { useTheme } from '@/stores/theme';
+import { showErrorToast } from '../../shell/errorMessages';
 import { Countdown } from '../../tasks/Countdown';
 import { getEventStyle } from '../eventStyle';
 import { useEventAudience } from '../useEventAudience';
@@ -49,7 +51,7 @@ export function EventCard({ event }: { event: Schemas['Event'] }): ReactElement 
       {event.description !== '' && (
         <>
           <Divider />
-          <Text selectable>{event.description}</Text>
+          <LinkedText text={event.description} onLinkError={showErrorToast} selectable />
         </>
       )}
     </Card>

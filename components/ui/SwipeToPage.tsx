@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -12,10 +12,11 @@ const DRAG_RESISTANCE = 0.3;
 interface SwipeToPageProps {
   /** Receives 1 after a swipe to the left, and -1 after one to the right. */
   onPage: (pageOffset: number) => void;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function SwipeToPage({ onPage, children }: SwipeToPageProps): ReactElement {
+export function SwipeToPage({ onPage, style, children }: SwipeToPageProps): ReactElement {
   const offset = useSharedValue(0);
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const gesture = usePanGesture({
@@ -35,11 +36,9 @@ export function SwipeToPage({ onPage, children }: SwipeToPageProps): ReactElemen
   });
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.container}>
-        <Animated.View style={contentStyle}>{children}</Animated.View>
-      </View>
+      <Animated.View collapsable={false} style={[style, contentStyle]}>
+        {children}
+      </Animated.View>
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({ container: { overflow: 'hidden' } });
