@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { HStack, VStack } from '@/components/common/Stack';
 import { useIsSmallPhone, useIsWideLayout } from '@/components/common/useLayout';
@@ -13,14 +13,11 @@ import { useDateFormat } from '@/locales/useDateFormat';
 import { useSession } from '@/stores/session';
 import { useToday } from '@/stores/time';
 import { ClassSwitcher } from '../classes/ClassSwitcher';
-import { ResponsibilityNote } from '../classSettings/ResponsibilityNote';
 import { useHolidaySummary } from '../holidays/useHolidaySummary';
+import { Agenda } from './month/Agenda';
 import { CalendarControls } from './month/CalendarControls';
-import { DayAgenda } from './month/DayAgenda';
-import { HolidayDataNotice } from './month/HolidayDataNotice';
 import { Legend } from './month/Legend';
 import { MonthGrid } from './month/MonthGrid';
-import { UpcomingSection } from './month/UpcomingSection';
 
 // In a narrower window the cells beside the agenda have no room for titles.
 const SIDE_PANE_MIN_WINDOW_WIDTH = 1240;
@@ -38,6 +35,8 @@ export function CalendarScreen({ route }: StaticScreenProps<{ date?: string } | 
   const hasSidePane = useWindowDimensions().width >= SIDE_PANE_MIN_WINDOW_WIDTH;
   const requestedDate = route.params?.date;
   const selectedDate = isPlainDate(requestedDate) ? requestedDate : today;
+  // The grid responds at once, and a long list follows.
+  const agendaDate = useDeferredValue(selectedDate);
 
   const selectDate = useCallback(
     (date?: string) => navigation.dispatch(CommonActions.setParams({ date })),
@@ -49,14 +48,7 @@ export function CalendarScreen({ route }: StaticScreenProps<{ date?: string } | 
     <CalendarControls selectedDate={selectedDate} onPage={handlePage} onShowToday={() => selectDate(undefined)} />
   );
   const grid = <MonthGrid selectedDate={selectedDate} onSelect={selectDate} />;
-  const agenda = (
-    <>
-      <DayAgenda date={selectedDate} />
-      <HolidayDataNotice date={selectedDate} />
-      <ResponsibilityNote responsibility="events" />
-      <UpcomingSection date={selectedDate} />
-    </>
-  );
+  const agenda = <Agenda date={agendaDate} />;
   return (
     <Screen
       title={formatDate(selectedDate, isSmallPhone ? 'shortMonthAndYear' : 'monthAndYear')}

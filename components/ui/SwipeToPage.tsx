@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -19,6 +19,13 @@ interface SwipeToPageProps {
 export function SwipeToPage({ onPage, style, children }: SwipeToPageProps): ReactElement {
   const offset = useSharedValue(0);
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const [swipeCount, setSwipeCount] = useState(0);
+
+  function handleSwipe(pageOffset: number): void {
+    setSwipeCount((count) => count + 1);
+    onPage(pageOffset);
+  }
+
   const gesture = usePanGesture({
     activeOffsetX: [-ACTIVATION_OFFSET, ACTIVATION_OFFSET],
     failOffsetY: [-ACTIVATION_OFFSET, ACTIVATION_OFFSET],
@@ -27,7 +34,7 @@ export function SwipeToPage({ onPage, style, children }: SwipeToPageProps): Reac
     },
     onDeactivate: ({ translationX, canceled }) => {
       if (!canceled && Math.abs(translationX) >= PAGE_OFFSET) {
-        scheduleOnRN(onPage, -Math.sign(translationX));
+        scheduleOnRN(handleSwipe, -Math.sign(translationX));
         // The new page settles in from the opposite side.
         offset.set(-offset.get());
       }
@@ -37,7 +44,8 @@ export function SwipeToPage({ onPage, style, children }: SwipeToPageProps): Reac
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <Animated.View collapsable={false} style={[style, contentStyle]}>
-        {children}
+        {/* A browser ends a mouse swipe with a click on the control where it began, unless that has unmounted. */}
+        <Fragment key={swipeCount}>{children}</Fragment>
       </Animated.View>
     </GestureDetector>
   );

@@ -22,7 +22,7 @@ function DayExamRow({ exam }: { exam: Schemas['Task'] }): ReactElement {
   return <ExamRow task={exam} note={periods ?? t('tasks.types.exam')} onOpen={openTask} />;
 }
 
-export function DayAgenda({ date }: { date: string }): ReactElement {
+export function DaySection({ date }: { date: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatDate = useDateFormat();
@@ -39,8 +39,9 @@ export function DayAgenda({ date }: { date: string }): ReactElement {
       {exams.map((exam) => (
         <DayExamRow key={exam.id} exam={exam} />
       ))}
-      {events.map((event) => (
-        <EventRow key={event.id} event={event} date={date} />
+      {/* Keyed by position, so that selecting another day updates the stateless rows instead of mounting new ones. */}
+      {events.map((event, index) => (
+        <EventRow key={index} event={event} date={date} />
       ))}
       {holidays.length + exams.length + events.length === 0 && (
         <EmptyRow icon={CalendarDays} message={t('calendar.emptyDay')} action={isStudent ? addAction : undefined} />
