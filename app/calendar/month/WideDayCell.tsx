@@ -78,7 +78,7 @@ const useStyles = createThemedStyles((theme) => ({
   selected: { borderColor: theme.primary },
   number: { alignSelf: 'flex-start', paddingHorizontal: ROW_GAP, paddingVertical: 2, borderRadius: RADIUS.control },
   today: { backgroundColor: theme.primary },
-  caption: { paddingLeft: 2 },
+  caption: { marginLeft: 1, marginRight: -2 },
   entry: {
     paddingLeft: 3,
     paddingVertical: 2,
