@@ -189,13 +189,17 @@ describe('the Overview', () => {
 
 describe('the task editor', () => {
   it('preselects the running subject', async () => {
-    await renderTimetable('/tasks/new', { slots: TWO_LESSONS, now: `${MONDAY}T09:00:00` });
+    await renderTimetable('/tasks', { slots: TWO_LESSONS, now: `${MONDAY}T09:00:00` });
+
+    await pressButton('Add homework');
 
     expect(await screen.findByRole('radio', { name: 'German' })).toBeChecked();
   });
 
   it("preselects the subject's next lesson that takes place", async () => {
-    await renderTimetable('/tasks/new', { now: `${MONDAY}T08:10:00`, substitutions: [{ date: '2027-01-18' }] });
+    await renderTimetable('/tasks', { now: `${MONDAY}T08:10:00`, substitutions: [{ date: '2027-01-18' }] });
+
+    await pressButton('Add homework');
 
     expect(await screen.findByRole('radio', { name: 'Next lesson, Mon, 25 Jan' })).toBeChecked();
   });

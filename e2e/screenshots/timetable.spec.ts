@@ -1,7 +1,7 @@
 import { chooseOption, pressButton } from '../support/pageActions';
 import { expect, test } from '../support/screenshotFixtures';
-import { createTestClass } from '../support/testData';
-import { createCourseTimetable } from '../support/testTimetable';
+import { createTestClass, createTestTask } from '../support/testData';
+import { createCourseTimetable, createTestSlots } from '../support/testTimetable';
 
 test('week grid', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'), '/timetable');
@@ -14,6 +14,27 @@ test('week grid', async ({ openApp, getDemoUser, captureScreen, t }) => {
   await page.goto('/timetable?date=2027-05-06');
   await expect(page.getByText('Christi Himmelfahrt')).toBeVisible();
   await captureScreen(page, 'timetable-public-holiday');
+});
+
+test('lessons on the Overview', async ({ openApp, getDemoUser, captureScreen, t }) => {
+  const page = await openApp(await getDemoUser('member'));
+  await expect(page.getByText(t('timetable.deviations.endsEarly'))).toBeVisible();
+  await captureScreen(page, 'overview-lessons');
+});
+
+test('two parallel lessons', async ({ server, openApp, captureScreen }) => {
+  const testClass = await createTestClass(server);
+  const slots = testClass.subjects
+    .slice(0, 10)
+    .flatMap(({ id }, index) =>
+      [1, 2, 4].map((period) => ({ subjectId: id, weekday: (index % 5) + 1, period, room: 'A 104' })),
+    );
+  await createTestSlots(testClass, slots);
+  await createTestTask(testClass.admin, testClass);
+  await createTestTask(testClass.admin, testClass, { type: 'exam' });
+  const page = await openApp(testClass.admin, '/timetable?date=2027-01-11');
+  await page.getByRole('button', { name: 'Maths' }).first().waitFor();
+  await captureScreen(page, 'timetable-parallel');
 });
 
 test('timetable editor', async ({ openApp, getDemoUser, captureScreen, t }) => {

@@ -15,7 +15,7 @@ export interface DueDateSuggestion {
 const SUGGESTION_COUNT = 2;
 
 /** Suggests the subject's next lessons, or else the next school days. The first suggestion is the default. */
-export function useDueDateSuggestions(subjectId = ''): [DueDateSuggestion, ...DueDateSuggestion[]] {
+export function useDueDateSuggestions(subjectId: string): [DueDateSuggestion, ...DueDateSuggestion[]] {
   const { t } = useTranslation();
   const today = useToday();
   const timetable = useTimetable();
