@@ -7,10 +7,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/Button';
+import { HStack } from '@/components/common/Stack';
 import { Touchable } from '@/components/common/Touchable';
 import { useIsSmallPhone } from '@/components/common/useLayout';
 import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
 import { ActionBar } from '@/components/ui/ActionBar';
+import { FORM_MAX_WIDTH } from '@/constants/layout';
 import { parsePlainDate } from '@/domain/plainDate';
 import { findWeekType, getDefaultWeekStart } from '@/domain/timetable/week';
 import { useDateFormat } from '@/locales/useDateFormat';
@@ -47,31 +49,34 @@ export function WeekBar({ weekStart, onStep, onReset }: WeekBarProps): ReactElem
   );
   return (
     <ActionBar>
-      <IconButton icon={ChevronLeft} label={t('timetable.previousWeek')} onPress={() => onStep(-1)} />
-      {isDefaultWeek ? (
-        <View style={styles.week}>
-          {title}
-          <GridText tone="textMuted">{weekName}</GridText>
-        </View>
-      ) : (
-        <Touchable label={`${dateRange}, ${t('timetable.toToday')}`} onPress={onReset} style={[outline, styles.week]}>
-          {title}
-          <GridText weight="semibold">{t('timetable.toToday')}</GridText>
-        </Touchable>
-      )}
-      <IconButton icon={ChevronRight} label={t('timetable.nextWeek')} onPress={() => onStep(1)} />
-      {isAdmin && (
-        <IconButton
-          variant="primary"
-          icon={Pencil}
-          label={t('timetable.edit')}
-          onPress={() => navigation.navigate('TimetableEditor')}
-        />
-      )}
+      <HStack fills style={styles.controls}>
+        <IconButton icon={ChevronLeft} label={t('timetable.previousWeek')} onPress={() => onStep(-1)} />
+        {isDefaultWeek ? (
+          <View style={styles.week}>
+            {title}
+            <GridText tone="textMuted">{weekName}</GridText>
+          </View>
+        ) : (
+          <Touchable label={`${dateRange}, ${t('timetable.toToday')}`} onPress={onReset} style={[outline, styles.week]}>
+            {title}
+            <GridText weight="semibold">{t('timetable.toToday')}</GridText>
+          </Touchable>
+        )}
+        <IconButton icon={ChevronRight} label={t('timetable.nextWeek')} onPress={() => onStep(1)} />
+        {isAdmin && (
+          <IconButton
+            variant="primary"
+            icon={Pencil}
+            label={t('timetable.edit')}
+            onPress={() => navigation.navigate('TimetableEditor')}
+          />
+        )}
+      </HStack>
     </ActionBar>
   );
 }
 
 const styles = StyleSheet.create({
+  controls: { maxWidth: FORM_MAX_WIDTH, marginHorizontal: 'auto' },
   week: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { WEEKDAYS } from '@/domain/timetable/week';
 import { unwrapData } from '@/services/api/apiClient';
 import type { Schemas } from '@/services/api/types';
+import { MONDAY, PERIOD_TIMES } from '@/test/timetableBuilders';
 import type { TestClass } from './testData';
 
 type SlotInput = Omit<Schemas['SlotEdit'], 'id'>;
+type ChangeInput = Omit<Schemas['LessonChange'], 'date' | 'periods' | 'subjectId'>;
 
 const COURSE_SUBJECTS = [
   'Mathe',
@@ -40,4 +43,29 @@ export async function createCourseTimetable(testClass: TestClass): Promise<void>
     }
   }
   await createTestSlots(testClass, slots);
+}
+
+/** Creates five equal days with two parallel lessons, and every kind of change on `MONDAY`. */
+export async function createChangedTimetable(testClass: TestClass): Promise<void> {
+  const { admin, classId, subjects } = testClass;
+  const params = { path: { classId } };
+  const lessons: { name: string; periods: number[]; change?: ChangeInput }[] = [
+    { name: 'Maths', periods: [1, 2], change: { kind: 'teacher', teacher: 'Roth', note: 'Geodreieck mitbringen' } },
+    { name: 'English', periods: [3], change: { kind: 'room', room: 'B 12' } },
+    { name: 'Art', periods: [4], change: { kind: 'cancelled' } },
+    { name: 'Music', periods: [4] },
+    { name: 'PE', periods: [5], change: { kind: 'moved', target: { date: '2027-01-12', period: 6 } } },
+  ];
+  await admin.api.PUT('/classes/{classId}/period-schedule', { params, body: { periods: PERIOD_TIMES } });
+  for (const { name, periods, change } of lessons) {
+    const subjectId = subjects.find((subject) => subject.name === name)?.id ?? '';
+    const slots = WEEKDAYS.flatMap((weekday) =>
+      periods.map((period) => ({ subjectId, weekday, period, room: 'A 104', teacher: 'Falk' })),
+    );
+    await createTestSlots(testClass, slots);
+    if (change) {
+      const body = { ...change, date: MONDAY, periods, subjectId };
+      await admin.api.PUT('/classes/{classId}/lesson-changes', { params, body });
+    }
+  }
 }

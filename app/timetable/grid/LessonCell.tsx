@@ -43,6 +43,7 @@ export function LessonCell({ lesson, tasks, size, isRunning, onPress }: LessonCe
   const isTall = countPeriods(lesson) > 1;
   const title = size === 'detailed' ? name : shortName;
   const hasLongShortName = size !== 'detailed' && shortName.length > MAX_FULL_SIZE_SHORT_NAME_LENGTH;
+  const wrapsTitle = (size === 'tiny' || size === 'narrow') && shortName.includes(' ');
   const bands = listCellBands(t, lesson, hasExam, size);
   const details = getCellDetails(lesson, bands, size);
   const contentColor = isCancelled ? undefined : color;
@@ -78,6 +79,7 @@ export function LessonCell({ lesson, tasks, size, isRunning, onPress }: LessonCe
           tone="textMuted"
           color={contentColor}
           isStruck={isCancelled}
+          numberOfLines={wrapsTitle ? 2 : 1}
           style={isTall && styles.titleBelowIcon}
         >
           {title}
@@ -86,7 +88,11 @@ export function LessonCell({ lesson, tasks, size, isRunning, onPress }: LessonCe
       </View>
       {bands.map((band) => (
         <View key={band.tone} style={[styles.band, { backgroundColor: theme[band.tone] }]}>
-          <GridText weight="semibold" tone="onPrimary" style={gridStyles.smallText}>
+          <GridText
+            weight="semibold"
+            tone="onPrimary"
+            style={[gridStyles.smallText, size === 'tiny' && styles.tinyBandText]}
+          >
             {band.label}
           </GridText>
         </View>
@@ -100,6 +106,7 @@ const useStyles = createThemedStyles((theme) => ({
   cell: { flex: 1, overflow: 'hidden' },
   content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   band: { paddingVertical: 1 },
+  tinyBandText: { fontSize: 10, letterSpacing: -0.3 },
   titleBelowIcon: { marginTop: 4 },
   changed: { borderWidth: BORDER_WIDTH, borderColor: theme.warning },
   cancelled: {
