@@ -45,7 +45,7 @@ export const timetable = {
   changeDescriptions: {
     cancelled: 'Diese Stunde findet nicht statt',
     room: 'In einem anderen Raum',
-    teacher: 'Anders als sonst',
+    teacher: 'Diese Stunde ist geändert',
     moved: 'Zu einer anderen Zeit als sonst',
     extra: 'Steht sonst nicht im Plan',
   },

@@ -45,7 +45,7 @@ export const timetable = {
   changeDescriptions: {
     cancelled: 'This lesson does not take place',
     room: 'In another room',
-    teacher: 'Not the usual lesson',
+    teacher: 'This lesson has changed',
     moved: 'At another time than usual',
     extra: 'Not in the usual timetable',
   },

@@ -1,7 +1,7 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import Plus from 'lucide-react-native/icons/plus';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip } from '@/components/common/Chip';
@@ -30,7 +30,12 @@ interface ToolPaletteProps {
   onWeekTypeChange: (weekType: SlotWeekType) => void;
 }
 
-export function ToolPalette({ tool, weekType, onToolChange, onWeekTypeChange }: ToolPaletteProps): ReactElement {
+export const ToolPalette = memo(function ToolPalette({
+  tool,
+  weekType,
+  onToolChange,
+  onWeekTypeChange,
+}: ToolPaletteProps): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const subjects = useClassSubjects();
@@ -87,6 +92,6 @@ export function ToolPalette({ tool, weekType, onToolChange, onWeekTypeChange }: 
       {openSheet === 'rotation' && <WeekRotationSheet onClose={closeSheet} />}
     </VStack>
   );
-}
+});
 
 const styles = StyleSheet.create({ palette: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs } });

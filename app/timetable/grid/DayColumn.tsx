@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Marker } from '@/components/common/Marker';
@@ -15,6 +15,7 @@ import { useDateFormat } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
 import { useTheme } from '@/stores/theme';
 import { useNow } from '@/stores/time';
+import type { DatedPeriods } from '../lesson/ParallelLessonsSheet';
 import { formatPeriods } from '../lessonText';
 import { getCellSize } from './cellContent';
 import { getCellFrame, gridStyles } from './gridLayout';
@@ -26,12 +27,11 @@ const MAX_LANES_AT_ANY_WIDTH = 2;
 interface DayColumnProps {
   date: string;
   lessons: Lesson[];
-  /** The tasks due on `date`. */
   tasks: Schemas['Task'][];
   periodCount: number;
   width: number;
   onOpenLesson: (lesson: Lesson) => void;
-  onOpenCluster: (cluster: LessonCluster) => void;
+  onOpenCluster: (periods: DatedPeriods) => void;
 }
 
 /** Stands for more parallel lessons than fit side by side. */
@@ -66,7 +66,7 @@ function ClusterCell({
   );
 }
 
-export function DayColumn({
+export const DayColumn = memo(function DayColumn({
   date,
   lessons,
   tasks,
@@ -76,14 +76,15 @@ export function DayColumn({
   onOpenCluster,
 }: DayColumnProps): ReactElement {
   const now = useNow();
-  const tasksByLesson = groupItems(tasks, (task) => findTaskLesson(lessons, task));
+  const dueTasks = tasks.filter(({ dueDate }) => dueDate === date);
+  const tasksByLesson = groupItems(dueTasks, (task) => findTaskLesson(lessons, task));
 
   function renderCluster(cluster: LessonCluster): ReactElement | ReactElement[] {
     const laneCount = cluster.lanes.length;
     if (laneCount > MAX_LANES_AT_ANY_WIDTH && width / laneCount < TOUCH_TARGET_SIZE) {
       return (
         <View key={cluster.firstPeriod} style={getCellFrame(cluster, periodCount)}>
-          <ClusterCell date={date} cluster={cluster} onPress={() => onOpenCluster(cluster)} />
+          <ClusterCell date={date} cluster={cluster} onPress={() => onOpenCluster({ ...cluster, date })} />
         </View>
       );
     }
@@ -103,6 +104,6 @@ export function DayColumn({
   }
 
   return <View style={gridStyles.column}>{clusterLessons(lessons).flatMap(renderCluster)}</View>;
-}
+});
 
 const styles = StyleSheet.create({ cluster: { flex: 1, alignItems: 'center', justifyContent: 'center' } });

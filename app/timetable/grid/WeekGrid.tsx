@@ -71,19 +71,20 @@ export function WeekGrid({ weekStart, calendar }: WeekGridProps): ReactElement {
         ))}
       </View>
       <View onLayout={handleLayout} style={[gridStyles.row, styles.days]}>
-        {columns.map((column) => (
-          <View key={column.date} style={{ flex: column.type === 'free' ? column.dayCount : 1 }}>
+        {/* Keyed by position, so that another week updates the cells instead of mounting new ones. */}
+        {columns.map((column, columnIndex) => (
+          <View key={columnIndex} style={{ flex: column.type === 'free' ? column.dayCount : 1 }}>
             {column.type === 'free' ? (
               <FreeDays column={column} />
             ) : (
               <DayColumn
                 date={column.date}
                 lessons={column.lessons}
-                tasks={tasks.filter(({ dueDate }) => dueDate === column.date)}
+                tasks={tasks}
                 periodCount={periodCount}
                 width={columnWidth}
                 onOpenLesson={setOpenedLesson}
-                onOpenCluster={(cluster) => setOpenedPeriods({ ...cluster, date: column.date })}
+                onOpenCluster={setOpenedPeriods}
               />
             )}
           </View>

@@ -78,13 +78,13 @@ export function LessonRow({ lesson, onPress }: { lesson: Lesson; onPress: () => 
                 <ChangedValue lesson={lesson} field="teacher" />
               </Text>
             )}
-            {note !== '' && (
-              <Text variant="caption" numberOfLines={2}>
-                {note}
-              </Text>
-            )}
           </VStack>
           {change && <Badge label={t(`timetable.changes.${change.kind}`)} tone={getChangeTone(change)} />}
+          {note !== '' && (
+            <Text variant="caption" numberOfLines={2} style={styles.note}>
+              {note}
+            </Text>
+          )}
         </HStack>
       </RowFrame>
     </HStack>
@@ -93,5 +93,6 @@ export function LessonRow({ lesson, onPress }: { lesson: Lesson; onPress: () => 
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
+  note: { width: '100%' },
   cancelled: { backgroundColor: 'transparent' },
 });

@@ -5,11 +5,11 @@ import { joinPhrases } from '@/locales/joinPhrases';
 import { useDaySummary } from '@/stores/timetable';
 import { formatTimeRange } from '../lessonText';
 
-/** The summary card's line "8:00 – 11:25 · ends early", followed by `suffix`. */
-export function SchoolHoursLine({ date, suffix }: { date: string; suffix?: string }): ReactElement | null {
+/** The summary card's line "8:00 – 11:25 · ends early". */
+export function SchoolHoursLine({ date }: { date: string }): ReactElement | null {
   const { t } = useTranslation();
   const { time, deviations = [] } = useDaySummary(date) ?? {};
-  const remarks = joinPhrases(...deviations.map((deviation) => t(`timetable.deviations.${deviation}`)), suffix);
+  const remarks = joinPhrases(...deviations.map((deviation) => t(`timetable.deviations.${deviation}`)));
   if (!time && remarks === '') {
     return null;
   }
