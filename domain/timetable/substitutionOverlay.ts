@@ -1,5 +1,5 @@
 import type { Schemas } from '@/services/api/types';
-import type { Lesson, LessonChange, Timetable } from './lesson';
+import type { Lesson, Timetable } from './lesson';
 
 type Substitution = Schemas['Substitution'];
 
