@@ -26,14 +26,18 @@ function renderJpeg(shapes: string): Promise<Buffer> {
   return sharp(Buffer.from(svg)).jpeg().toBuffer();
 }
 
+function drawFraction(x: number, numerator: number, denominator: number): string {
+  return `<text x="${x}" y="235">${numerator}</text><text x="${x}" y="300">${denominator}</text>`;
+}
+
 export function buildBlackboardImage(): Promise<Buffer> {
   return renderJpeg(`
     <rect width="800" height="600" fill="#A9794A"/><rect x="18" y="18" width="764" height="548" fill="#23483B"/>
     <rect x="590" y="556" width="60" height="10" rx="4" fill="#F5F3E7"/>
     <g fill="#F5F3E7" font-size="44">
       <text x="60" y="100" font-size="48">Brüche addieren</text>
-      <text x="70 200 330 460" y="235">1121</text><text x="70 200 330 460" y="300">2444</text>
-      <text x="130 260 390" y="266">+=+</text>
+      ${drawFraction(70, 1, 2)}<text x="130" y="266">+</text>${drawFraction(200, 1, 4)}<text x="260" y="266">=</text>
+      ${drawFraction(330, 2, 4)}<text x="390" y="266">+</text>${drawFraction(460, 1, 4)}
       <text x="60" y="400" font-size="30">Erst erweitern, dann die Zähler addieren!</text>
       <text x="60" y="500" font-size="38" fill="#FFE27A">HA: S. 42, Nr. 3 bis 5</text>
     </g>
@@ -52,6 +56,6 @@ export function buildCellImage(): Promise<Buffer> {
     <circle cx="200" cy="220" r="52" fill="#D9BDE8" stroke="#7E4FA0" stroke-width="4"/><circle cx="208" cy="214" r="16" fill="#7E4FA0"/>
     <g fill="#3F9B4B"><ellipse cx="160" cy="370" rx="20" ry="38"/><ellipse cx="250" cy="475" rx="38" ry="20"/><ellipse cx="420" cy="475" rx="38" ry="20"/><ellipse cx="370" cy="180" rx="38" ry="20"/></g>
     <path d="M515 155H610M235 230H610M420 345H610M440 475H610" stroke="#263238" stroke-width="2"/>
-    <text x="625 625 625 625" y="165 240 355 485" font-size="30" fill="#263238">1234</text>
+    ${[165, 240, 355, 485].map((y, index) => `<text x="625" y="${y}" font-size="30">${index + 1}</text>`).join('')}
     <path d="M655 168h100M655 243h100M655 358h100M655 488h100" stroke="#90A4AE" stroke-width="2" stroke-dasharray="4 5"/>`);
 }

@@ -38,7 +38,9 @@ async function writeScaledImage(image: Sharp, maxEdge: number, outputPath: strin
 export async function convertImage(inputPath: string, format: ImageFormat, outputPath: string): Promise<ImageSize> {
   const options = { autoOrient: true, animated: format === 'webp', limitInputPixels: MAX_INPUT_PIXELS };
   // Several phone cameras write JPEG files that decode with warnings.
-  const image = sharp(inputPath, { ...options, failOn: 'truncated' }).toFormat(format);
+  const input = sharp(inputPath, { ...options, failOn: 'truncated' });
+  // Optimized JPEG coding would hold the whole image in memory.
+  const image = input.toFormat(format, { optimizeCoding: false });
   return writeScaledImage(image, MAX_IMAGE_EDGE, outputPath).catch(() => {
     throw new ApiError(422, 'unreadable_image', `Image is damaged or has more than ${MAX_INPUT_PIXELS} pixels`);
   });
