@@ -20,5 +20,5 @@ export function AttachmentImage({
   // On the web, expo-image fetches again whenever the identity of `source` changes.
   const source = useMemo(() => ({ uri, headers: { Authorization: `Bearer ${token}` } }), [token, uri]);
   // The key keeps a recycled list row from showing its previous image.
-  return <Image key={uri} source={source} alt={alt} cachePolicy="memory-disk" {...imageProps} />;
+  return <Image key={uri} source={source} accessibilityLabel={alt} cachePolicy="memory-disk" {...imageProps} />;
 }

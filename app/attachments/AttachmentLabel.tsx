@@ -26,11 +26,7 @@ export function AttachmentLabel({ attachment }: { attachment: Schemas['Attachmen
   const { id, name, sizeBytes, storage, image } = attachment;
   return (
     <>
-      {image ? (
-        <Thumbnail attachmentId={id} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
-      ) : (
-        <Icon icon={FileText} size={24} />
-      )}
+      {image ? <Thumbnail attachmentId={id} style={styles.thumbnail} /> : <Icon icon={FileText} size={24} />}
       <View style={styles.text}>
         <FileName name={name} />
         <Text variant="secondary" tone="textMuted">
@@ -41,5 +37,8 @@ export function AttachmentLabel({ attachment }: { attachment: Schemas['Attachmen
   );
 }
 
-// Unlike `flex: 1`, this keeps its width inside a parent that shrinks to its content, such as a chat bubble.
-const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
+  // Unlike `flex: 1`, this keeps its width inside a parent that shrinks to its content, such as a chat bubble.
+  text: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +13,7 @@ import { useServices } from '@/stores/services';
 import { useAsyncAction } from '../shell/useAsyncAction';
 import { AttachmentLabel } from './AttachmentLabel';
 import { getAttachmentPath, showDownloadError } from './downloads';
-import { Thumbnail } from './Thumbnail';
+import { ImageButton } from './ImageButton';
 
 const MAX_IMAGE_EDGE = 232;
 const MIN_IMAGE_EDGE = 112;
@@ -50,26 +49,15 @@ function FileButton({ attachment, onLongPress }: AttachmentViewProps): ReactElem
 }
 
 /** An inline picture that opens the viewer, or a row that opens the file in the system's viewer. */
-export function AttachmentView({ attachment, onLongPress }: AttachmentViewProps): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { id, name, image } = attachment;
+export function AttachmentView(props: AttachmentViewProps): ReactElement {
+  const { id, image } = props.attachment;
   if (!image) {
-    return <FileButton key={id} attachment={attachment} onLongPress={onLongPress} />;
+    return <FileButton key={id} {...props} />;
   }
-
   const scale = MAX_IMAGE_EDGE / Math.max(image.width, image.height);
   const scaleEdge = (edge: number): number => Math.max(MIN_IMAGE_EDGE, Math.round(edge * scale));
-  return (
-    <Touchable
-      label={t('attachments.open', { name })}
-      onPress={() => navigation.navigate('ImageViewer', { attachmentId: id })}
-      onLongPress={onLongPress}
-      style={styles.image}
-    >
-      <Thumbnail attachmentId={id} width={scaleEdge(image.width)} height={scaleEdge(image.height)} />
-    </Touchable>
-  );
+  const size = { width: scaleEdge(image.width), height: scaleEdge(image.height) };
+  return <ImageButton {...props} style={[styles.image, size]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/stores/theme';
@@ -8,15 +8,15 @@ import { AttachmentImage } from './AttachmentImage';
 
 interface ThumbnailProps {
   attachmentId: string;
-  width: number;
-  height: number;
+  /** Gives the size. */
+  style: ViewProps['style'];
 }
 
 /** Shows an icon until the image covers it. */
-export function Thumbnail({ attachmentId, width, height }: ThumbnailProps): ReactElement {
+export function Thumbnail({ attachmentId, style }: ThumbnailProps): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.frame, { width, height }]}>
+    <View aria-hidden style={[styles.frame, style]}>
       <Icon icon={ImageIcon} tone="textMuted" />
       <AttachmentImage attachmentId={attachmentId} variant="thumbnail" style={StyleSheet.absoluteFill} />
     </View>
@@ -25,7 +25,6 @@ export function Thumbnail({ attachmentId, width, height }: ThumbnailProps): Reac
 
 const useStyles = createThemedStyles((theme) => ({
   frame: {
-    maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: theme.divider,

@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
@@ -40,7 +41,7 @@ function EntryRow({ entry, onPress }: { entry: NextcloudEntry; onPress: () => vo
   const subtitle = joinPhrases(formatFileSize(entry.sizeBytes), isTooLarge && t('nextcloud.entryTooLarge'));
   return (
     <Row
-      icon={FileText}
+      icon={isTooLarge ? Ban : FileText}
       title={entry.name}
       subtitle={subtitle}
       onPress={isTooLarge ? undefined : onPress}

@@ -30,7 +30,7 @@ export const nextcloud = {
   storesUploads: 'In meiner Nextcloud speichern',
   storesUploadsHint: 'Neue Anhänge landen im Ordner „Ranzen“.',
   sharingHint:
-    'Andere bekommen nur die Dateien, die du anhängst. Wenn du eine in Nextcloud verschiebst oder löschst, können sie sie nicht mehr öffnen.',
+    'Andere bekommen nur die Dateien, die du anhängst. Wenn du eine in Nextcloud verschiebst oder löschst, lässt sie sich hier nicht mehr öffnen.',
   unlink: 'Verbindung trennen',
   unlinkTitle: 'Nextcloud trennen?',
   unlinkMessage:
@@ -40,7 +40,7 @@ export const nextcloud = {
   emptyDirectory: 'Dieser Ordner ist leer.',
   moreEntries_one: 'Ein weiterer Eintrag. Du findest ihn über die Suche.',
   moreEntries_other: '{{count, number}} weitere Einträge. Du findest sie über die Suche.',
-  entryTooLarge: 'über 20 MB',
+  entryTooLarge: 'zu groß, höchstens 20 MB',
   errors: {
     nextcloud_invalid_url: 'Diese Adresse geht nicht. Es muss eine öffentliche Adresse mit https sein.',
     nextcloud_wrong_password: 'Nextcloud nimmt diesen Kontonamen mit diesem App-Passwort nicht an.',

@@ -37,7 +37,7 @@ export const nextcloud = {
   emptyDirectory: 'This folder is empty.',
   moreEntries_one: 'One more entry. Search to find it.',
   moreEntries_other: '{{count, number}} more entries. Search to find them.',
-  entryTooLarge: 'over 20 MB',
+  entryTooLarge: 'too large, the limit is 20 MB',
   errors: {
     nextcloud_invalid_url: 'This address does not work. It must be a public address with https.',
     nextcloud_wrong_password: 'Nextcloud does not accept this user name and app password.',

@@ -37,6 +37,11 @@ export function useSourceActions(draft: AttachmentDraft): SourceActions {
     );
   }
 
+  /** Cameras name their files with a random id. */
+  async function takeNamedPhoto(): Promise<PickedFile[]> {
+    return (await files.takePhoto()).map((file) => ({ ...file, name: `${t('attachments.photo')}.jpg` }));
+  }
+
   function runIfAttachable(action: () => void): void {
     if (!isOnline) {
       draft.setNotice({ message: translateErrorCode('network') });
@@ -49,7 +54,7 @@ export function useSourceActions(draft: AttachmentDraft): SourceActions {
 
   return {
     runIfAttachable,
-    takePhoto: () => addFiles(files.takePhoto()),
+    takePhoto: () => addFiles(takeNamedPhoto()),
     pickPhotos: () => addFiles(files.pickPhotos(draft.remainingCount)),
     pickDocuments: () => addFiles(files.pickDocuments({ allowsMultiple: draft.remainingCount > 1 })),
   };
