@@ -28,7 +28,7 @@ export const attachments = {
   deleteTitle: 'Datei löschen?',
   deleteMessage: '„{{name}}“ wird sofort aus der Aufgabe entfernt. Das lässt sich nicht rückgängig machen.',
   picture: 'Bild',
-  share: 'Sichern oder teilen',
+  share: 'Bild sichern',
   zoomIn: 'Vergrößern',
   zoomOut: 'Verkleinern',
   goneTitle: 'Nicht mehr da',

@@ -28,7 +28,7 @@ export const attachments = {
   deleteTitle: 'Delete this file?',
   deleteMessage: '“{{name}}” is removed from the task right away. This cannot be undone.',
   picture: 'Picture',
-  share: 'Save or share',
+  share: 'Save picture',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   goneTitle: 'No longer here',
