@@ -84,9 +84,9 @@ export function useResource<Data>(key: string, validator: string, fetchData: () 
   return { data: entry?.data as Data | undefined, error: entry?.error, retry };
 }
 
-/** Deletes the resources of classes that the user has left or was removed from. */
+/** Deletes the resources and downloaded files of classes that the user has left or was removed from. */
 export function useResourceCleanup(): void {
-  const { storage } = useServices();
+  const { storage, files } = useServices();
   const memberships = useRecordsById('memberships', useSession().userId);
   useEffect(() => {
     for (const { classId } of Object.values(memberships).filter(({ deleted }) => deleted)) {
@@ -95,6 +95,7 @@ export function useResourceCleanup(): void {
         true,
       );
       void removeKeys(storage, RESOURCES_PREFIX + classId);
+      void files.clearCache();
     }
-  }, [memberships, storage]);
+  }, [files, memberships, storage]);
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useIsWideLayout } from '@/components/common/useLayout';
 import { Columns } from '@/components/ui/Columns';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { joinPhrases } from '@/locales/joinPhrases';
@@ -32,12 +33,19 @@ export function DayOverview({ schoolDay: { date, weekType } }: { schoolDay: Sche
   const navigation = useNavigation();
   const { sync } = useSession();
   const isStudent = useIsStudent();
+  const isWide = useIsWideLayout();
   const isToday = useToday() === date;
   const hasTimetable = useSlots().length > 0;
   const showsWeek = useWindowDimensions().width >= THREE_COLUMN_MIN_WIDTH && hasTimetable;
   const caption = joinPhrases(
     t(isToday ? 'common.today' : 'overview.nextSchoolDay'),
     weekType && t('timetable.weekCaption', { weekType }),
+  );
+  const messageSections = (
+    <>
+      <UnreadChatSection />
+      <WaitingLettersSection />
+    </>
   );
   return (
     <ScrollContent onRefresh={sync.synchronize}>
@@ -52,14 +60,14 @@ export function DayOverview({ schoolDay: { date, weekType } }: { schoolDay: Sche
           {!isStudent && <EmailVerificationRow />}
           <NewClassInvite />
           <LessonsSection date={date} />
+          {isWide && messageSections}
         </>
         <>
           <HomeworkSection date={date} />
           <ExamsSection date={date} />
           <EventsSection date={date} />
           <OverviewRemindersSection date={date} />
-          <UnreadChatSection />
-          <WaitingLettersSection />
+          {!isWide && messageSections}
         </>
         {showsWeek && <WeekSection date={date} />}
       </Columns>

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
+import { useIsSmallPhone } from '@/components/common/useLayout';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { useUnreadChatCount } from '@/stores/chat';
 import { useActiveClass } from '@/stores/classes';
@@ -31,13 +32,14 @@ export function OverviewActionBar(): ReactElement {
   const letterCount = useSentLetters(useActiveClass().classId).filter(
     ({ needsConfirm, waitingCount }) => needsConfirm && waitingCount > 0,
   ).length;
+  const showsIcons = !useIsSmallPhone();
   const hasShortcuts = unreadCount + letterCount > 0;
   return (
     <ActionBar>
       {letterCount > 0 && (
         <Button
           variant="surface"
-          icon={Mail}
+          icon={showsIcons ? Mail : undefined}
           label={t('overview.openLetters', { count: letterCount })}
           onPress={() => navigation.navigate('Letters')}
           isCompact
@@ -47,7 +49,7 @@ export function OverviewActionBar(): ReactElement {
       {unreadCount > 0 && (
         <Button
           variant="surface"
-          icon={MessageSquare}
+          icon={showsIcons ? MessageSquare : undefined}
           label={t('overview.unreadMessages', { count: unreadCount })}
           onPress={() => navigation.navigate('Tabs', { screen: 'Chat' })}
           isCompact

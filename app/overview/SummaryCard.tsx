@@ -26,7 +26,7 @@ export function SummaryCard({
           <Text variant="secondary" tone="onSummaryCard">
             {caption}
           </Text>
-          <Text role="heading" variant="display" tone="onSummaryCard">
+          <Text role="heading" variant="display" tone="onSummaryCard" style={isSmallPhone && styles.smallDate}>
             {formatDate(date, isSmallPhone ? 'shortDay' : 'day')}
           </Text>
         </VStack>
@@ -38,5 +38,6 @@ export function SummaryCard({
 }
 
 const styles = StyleSheet.create({
+  smallDate: { fontSize: 24 },
   header: { alignItems: 'flex-start' },
 });

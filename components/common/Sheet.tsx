@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BORDER_WIDTH, DURATION_MS, FORM_MAX_WIDTH, RADIUS, ROW_GAP, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/stores/theme';
 import { IconButton } from './Button';
+import { KEYBOARD_SCROLL_PROPS } from './keyboardScroll';
 import { Overlay } from './overlay/Overlay';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
@@ -48,6 +49,7 @@ export function Sheet({ title, description, onClose, children, actions }: SheetP
               <IconButton variant="plain" icon={X} label={t('common.close')} onPress={onClose} isCompact />
             </HStack>
             <ScrollView
+              {...KEYBOARD_SCROLL_PROPS}
               keyboardShouldPersistTaps="handled"
               style={styles.scrollView}
               contentContainerStyle={styles.content}

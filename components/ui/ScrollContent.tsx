@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, type RefreshControlProps } from 'react-native';
 import { ROW_GAP, SPACING } from '@/constants/layout';
 import { useTheme } from '@/stores/theme';
+import { KEYBOARD_SCROLL_PROPS } from '../common/keyboardScroll';
 
 /** Returns the pull-to-refresh control for a scroll view or list, or undefined without `onRefresh`. */
 export function useRefreshControl(
@@ -38,6 +39,7 @@ export function ScrollContent({
 }): ReactElement {
   return (
     <ScrollView
+      {...KEYBOARD_SCROLL_PROPS}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={scrollStyles.content}
