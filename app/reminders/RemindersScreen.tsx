@@ -8,7 +8,7 @@ import { VStack } from '@/components/common/Stack';
 import { useIsWideLayout } from '@/components/common/useLayout';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { BackButton } from '@/components/ui/BackButton';
-import { Columns } from '@/components/ui/Columns';
+import { ListDetailLayout } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/Section';
@@ -76,10 +76,9 @@ export function RemindersScreen(): ReactElement {
       isNarrow={!hasTwoColumns}
     >
       {hasTwoColumns ? (
-        <Columns>
+        <ListDetailLayout detail={<ReminderList sections={finishedSections} />}>
           <ReminderList sections={scheduledSections} />
-          <ReminderList sections={finishedSections} />
-        </Columns>
+        </ListDetailLayout>
       ) : (
         <ReminderList sections={[...scheduledSections, ...finishedSections]} />
       )}
