@@ -41,13 +41,10 @@ const config: ExpoConfig = {
     },
     // Without these, Android delays a scheduled reminder by minutes.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
-    blockedPermissions: [
-      'ACCESS_FINE_LOCATION',
-      'RECORD_AUDIO',
-      'SYSTEM_ALERT_WINDOW',
-      'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
-    ].map((name) => `android.permission.${name}`),
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker requires it for the camera below Android 10.
+    blockedPermissions: ['ACCESS_FINE_LOCATION', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
   },
   web: { output: 'single', favicon: './assets/favicon.png', lang: 'de', themeColor: INK_COLOR },
   locales: { de: { ios: PERMISSION_TEXTS.de }, en: { ios: PERMISSION_TEXTS.en } },

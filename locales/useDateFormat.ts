@@ -16,7 +16,6 @@ const DATE_PATTERNS = {
   shortDayWithYear: { de: 'EEE, d. MMM yyyy', en: 'EEE, d MMM yyyy' },
   day: { de: 'EEEE, d. MMM', en: 'EEEE, d MMM' },
   longDay: { de: 'EEEE, d. MMMM', en: 'EEEE, d MMMM' },
-  longDayWithYear: { de: 'EEEE, d. MMMM yyyy', en: 'EEEE, d MMMM yyyy' },
   shortMonth: { de: 'LLL', en: 'LLL' },
   shortMonthAndYear: { de: 'LLL yyyy', en: 'LLL yyyy' },
   monthAndYear: { de: 'LLLL yyyy', en: 'LLLL yyyy' },

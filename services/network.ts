@@ -8,5 +8,17 @@ export interface NetworkMonitor {
 export function createNetworkMonitor(): NetworkMonitor {
   // The default reachability check calls a Google host. Requests to our own server show reachability instead.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  return { subscribe: (listener) => NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)) };
+  return {
+    subscribe(listener) {
+      let lastType: string | undefined;
+      return NetInfo.addEventListener(({ type, isConnected }) => {
+        // A switch from Wi-Fi to mobile data breaks open sockets just as an outage does.
+        if (lastType !== undefined && lastType !== type && isConnected) {
+          listener(false);
+        }
+        lastType = type;
+        listener(isConnected !== false);
+      });
+    },
+  };
 }

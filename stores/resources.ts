@@ -89,7 +89,11 @@ export function useResourceCleanup(): void {
   const { storage, files } = useServices();
   const memberships = useRecordsById('memberships', useSession().userId);
   useEffect(() => {
-    for (const { classId } of Object.values(memberships).filter(({ deleted }) => deleted)) {
+    const resourceKeys = Object.keys(useResourceStore.getState());
+    const endedMemberships = Object.values(memberships).filter(
+      ({ classId, deleted }) => deleted && resourceKeys.some((key) => key.startsWith(classId)),
+    );
+    for (const { classId } of endedMemberships) {
       useResourceStore.setState(
         (entries) => Object.fromEntries(Object.entries(entries).filter(([key]) => !key.startsWith(classId))),
         true,

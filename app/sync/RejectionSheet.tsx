@@ -3,10 +3,11 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
+import { ErrorText } from '@/components/common/ErrorText';
 import { ValueRow } from '@/components/common/FormRow';
 import { Sheet } from '@/components/common/Sheet';
 import { useServices } from '@/stores/services';
-import { translateErrorCode } from '../shell/errorMessages';
+import { getErrorMessage, translateErrorCode } from '../shell/errorMessages';
 import { useAsyncAction } from '../shell/useAsyncAction';
 import type { FieldDescription } from './recordDescriber';
 
@@ -22,13 +23,18 @@ export function RejectionSheet({ rejectionCode, fields, onDiscard, onClose }: Re
   const { t } = useTranslation();
   const { textSharing } = useServices();
   const [isCopied, setIsCopied] = useState(false);
-  const copyAction = useAsyncAction(async () => {
-    await textSharing.copyText(fields.map(({ label, text }) => `${label}: ${text}`).join('\n'));
-    setIsCopied(true);
-  });
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const copyAction = useAsyncAction(
+    async () => {
+      await textSharing.copyText(fields.map(({ label, text }) => `${label}: ${text}`).join('\n'));
+      setIsCopied(true);
+    },
+    (error) => setErrorMessage(getErrorMessage(error)),
+  );
 
   const actions = (
     <>
+      {!isCopied && <ErrorText message={errorMessage} />}
       {fields.length > 0 && (
         <Button
           label={t(isCopied ? 'common.copied' : 'sync.copyText')}

@@ -35,6 +35,7 @@ export function Sheet({ title, description, onClose, children, actions }: SheetP
       <Animated.View entering={FadeIn.duration(DURATION_MS.fast)} style={styles.backdrop}>
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
           style={[styles.container, isWide && styles.wideContainer, { paddingTop: insets.top + SPACING.xl }]}
         >
           <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />

@@ -11,6 +11,7 @@ export function FormScrollView({ children }: { children: ReactNode }): ReactElem
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={scrollStyles.content}
     >

@@ -13,7 +13,12 @@ export function createSocketFactory(
       return () => {
         socket.onmessage = null;
         socket.onclose = null;
-        socket.close();
+        // Closing during the handshake logs a warning in browsers and does nothing on Android.
+        if (socket.readyState === socket.CONNECTING) {
+          socket.onopen = () => socket.close();
+        } else {
+          socket.close();
+        }
       };
     },
   };

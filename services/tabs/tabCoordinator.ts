@@ -7,6 +7,7 @@ export function createTabCoordinator(): TabCoordinator {
       onAcquired();
       return () => {};
     },
+    waitForElection: () => Promise.resolve(),
     publish: () => {},
     subscribe: () => () => {},
   };

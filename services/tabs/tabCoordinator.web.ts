@@ -17,6 +17,8 @@ export function createTabCoordinator(): TabCoordinator {
       });
       return () => claim.abort();
     },
+    // The lock manager handles requests and queries in order.
+    waitForElection: () => navigator.locks.query(),
     publish: (topic) => channel.postMessage(topic),
     subscribe(topic, listener) {
       function handleMessage(event: MessageEvent): void {

@@ -4,6 +4,8 @@ export type TabTopic = 'queueChanged' | 'sessionChanged';
 export interface TabCoordinator {
   /** Calls `onAcquired` once this tab is the only leader. The returned function gives up the claim. */
   requestLeadership(onAcquired: () => void): () => void;
+  /** Resolves after an uncontested claim has been granted. */
+  waitForElection(): Promise<unknown>;
   /** Reaches the other tabs, not this one. */
   publish(topic: TabTopic): void;
   subscribe(topic: TabTopic, listener: () => void): () => void;

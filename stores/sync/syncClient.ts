@@ -184,6 +184,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
         tabs.subscribe('queueChanged', () => void sendAfter(queue.load())),
         tabs.requestLeadership(() => void (leaderLoad = loadFromStorage(true))),
       ];
+      await tabs.waitForElection();
       await (leaderLoad ?? loadFromStorage(false));
     },
     stop() {
