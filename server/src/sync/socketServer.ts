@@ -5,7 +5,7 @@ import { findSession, parseBearerToken } from '../auth/sessions.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { loadAccess } from './access.ts';
 import { createBroadcaster } from './broadcaster.ts';
-import { CloseCode, type Subscriber, type Subscription } from './subscriber.ts';
+import { CloseCode, enforceBufferLimit, type Subscriber, type Subscription } from './subscriber.ts';
 
 const SUBPROTOCOL = 'ranzen.v1';
 // Clients send no messages.
@@ -62,6 +62,8 @@ export function attachSocketServer(httpServer: Server, dependencies: Dependencie
       return;
     }
     const subscriber: Subscriber = { ...handshake.subscription, socket, isAwaitingPong: false };
+    // Each ping is answered with a pong, which also fills the send buffer.
+    socket.on('ping', () => enforceBufferLimit(socket));
     socket.on('pong', () => (subscriber.isAwaitingPong = false));
     socket.on('close', () => broadcaster.removeSubscriber(subscriber));
     broadcaster.addSubscriber(subscriber);

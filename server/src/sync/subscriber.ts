@@ -1,6 +1,6 @@
-import { inArray } from 'drizzle-orm';
 import type { WebSocket } from 'ws';
 import { selectActiveSessionIds } from '../auth/sessions.ts';
+import { definePreparedQuery, matchAny } from '../database/preparedQuery.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { findViewer, selectClassAccess, type Access } from './access.ts';
 import { scopes } from './tables.ts';
@@ -24,10 +24,19 @@ export interface Subscriber extends Subscription {
   isAwaitingPong: boolean;
 }
 
-export function sendMessage({ socket }: Subscriber, message: object): void {
+const getScopesQuery = definePreparedQuery((db) =>
+  db.select().from(scopes).where(matchAny(scopes.id, 'scopeIds')).prepare('select_scopes'),
+);
+
+export function enforceBufferLimit(socket: WebSocket): void {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
     socket.terminate();
-  } else if (socket.readyState === socket.OPEN) {
+  }
+}
+
+export function sendMessage({ socket }: Subscriber, message: object): void {
+  enforceBufferLimit(socket);
+  if (socket.readyState === socket.OPEN) {
     socket.send(JSON.stringify(message));
   }
 }
@@ -51,7 +60,7 @@ export async function refreshSubscribers(dependencies: Dependencies, subscribers
       db,
       subscribers.map(({ access }) => access.userId),
     ),
-    db.select().from(scopes).where(inArray(scopes.id, scopeIds)),
+    getScopesQuery(db).execute({ scopeIds }),
   ]);
   const revisionsByScope = new Map(scopeRows.map(({ id, revision }) => [id, revision]));
 
