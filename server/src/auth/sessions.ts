@@ -1,10 +1,10 @@
 import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
-import { and, eq, gt, inArray, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Request } from 'express';
 import { generateToken, hashToken } from '../crypto/tokens.ts';
 import type { Queryable } from '../database/database.ts';
-import { definePreparedQuery } from '../database/preparedQuery.ts';
+import { definePreparedQuery, matchAny } from '../database/preparedQuery.ts';
 import type { Dependencies, RequestContext } from '../dependencies.ts';
 import { NotFoundError, UnauthorizedError } from '../http/errors.ts';
 import { getIpAddress, parseInput } from '../http/requestInput.ts';
@@ -28,12 +28,16 @@ const getSessionQuery = definePreparedQuery((db) =>
     .prepare('select_session'),
 );
 
+const getActiveSessionsQuery = definePreparedQuery((db) =>
+  db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(and(matchAny(sessions.id, 'sessionIds'), gt(sessions.lastUsedAt, sql.placeholder('expiryCutoff'))))
+    .prepare('select_active_sessions'),
+);
+
 function getExpiryCutoff(now: Date): Date {
   return subDays(now, SESSION_IDLE_DAYS);
-}
-
-function matchActiveSessions(now: Date): SQL {
-  return gt(sessions.lastUsedAt, getExpiryCutoff(now));
 }
 
 /** Returns the new session's token. Only its hash is stored. */
@@ -83,10 +87,7 @@ export async function authenticateRequest(dependencies: Dependencies, request: R
 }
 
 export async function selectActiveSessionIds({ db, clock }: Dependencies, sessionIds: string[]): Promise<Set<string>> {
-  const rows = await db
-    .select({ id: sessions.id })
-    .from(sessions)
-    .where(and(inArray(sessions.id, sessionIds), matchActiveSessions(clock.now())));
+  const rows = await getActiveSessionsQuery(db).execute({ sessionIds, expiryCutoff: getExpiryCutoff(clock.now()) });
   return new Set(rows.map(({ id }) => id));
 }
 
@@ -99,5 +100,5 @@ export async function endSession({ db, changeBus, userId }: RequestContext, sess
 }
 
 export const purgeSessionsJob = defineCronJob('purge-sessions', '10 3 * * *', async ({ db, clock }) => {
-  await db.delete(sessions).where(not(matchActiveSessions(clock.now())));
+  await db.delete(sessions).where(lte(sessions.lastUsedAt, getExpiryCutoff(clock.now())));
 });

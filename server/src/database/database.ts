@@ -11,7 +11,8 @@ export type Queryable = Pick<
 >;
 
 export function connectDatabase(connectionString: string, logger: Logger): Database {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+  // `pipeline` sends a connection's statements without waiting for the results of earlier ones.
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000, pipeline: true });
   // Without these listeners a dropped connection, idle or checked out, terminates the process.
   pool.on('error', (error) => logger.debug({ error }, 'Idle database connection removed from the pool'));
   pool.on('connect', (client) => client.on('error', (error) => logger.warn({ error }, 'Database connection lost')));

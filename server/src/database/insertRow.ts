@@ -1,10 +1,9 @@
 import { getTableName, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { getFirstRow, type Queryable } from './database.ts';
-import { definePreparedQuery } from './preparedQuery.ts';
+import { definePreparedQuery, type PlaceholderValues, type PreparedQuery } from './preparedQuery.ts';
 
-type Values = Record<string, unknown>;
-type InsertQueryGetter = (db: Queryable) => { execute(values: Values): Promise<object[]> };
+type InsertQueryGetter = (db: Queryable) => PreparedQuery<object[]>;
 
 const queryGettersByShape = new Map<string, InsertQueryGetter>();
 
@@ -18,7 +17,7 @@ function defineInsertQuery(table: PgTable, entries: [string, unknown][]): Insert
 }
 
 /** Inserts one row of plain values through a statement that is prepared once per table and set of columns. */
-export async function insertRow(db: Queryable, table: PgTable, values: Values): Promise<object> {
+export async function insertRow(db: Queryable, table: PgTable, values: PlaceholderValues): Promise<object> {
   const entries = Object.entries(values).filter(([, value]) => value !== undefined);
   const shape = [
     getTableName(table),

@@ -3,12 +3,10 @@ import type { Dependencies } from '../dependencies.ts';
 import { SCHOOL_TIME_ZONE } from '../time/plainDate.ts';
 import type { Job, Sweep } from './job.ts';
 
-const WORK_OPTIONS = {
-  pollingIntervalSeconds: 0.5,
-  batchSize: 10,
-  burstWhenBatchFull: true,
-  perJobResults: true,
-} as const;
+const WORK_OPTIONS = { batchSize: 10, burstWhenBatchFull: true, perJobResults: true } as const;
+const POLLING_INTERVAL_SECONDS = 0.5;
+// No user waits for a cron job, and each poll is a query.
+const CRON_POLLING_INTERVAL_SECONDS = 15;
 
 async function runJob(dependencies: Dependencies, job: Job, id: string, payload: object): Promise<JobResult> {
   try {
@@ -23,7 +21,9 @@ async function runJob(dependencies: Dependencies, job: Job, id: string, payload:
 export async function startJobWorkers(dependencies: Dependencies): Promise<void> {
   const { jobQueue, registry } = dependencies;
   for (const job of registry.jobs) {
-    await jobQueue.work<object, void, typeof WORK_OPTIONS>(job.name, WORK_OPTIONS, (batch) =>
+    const pollingIntervalSeconds = job.cron ? CRON_POLLING_INTERVAL_SECONDS : POLLING_INTERVAL_SECONDS;
+    const options = { ...WORK_OPTIONS, pollingIntervalSeconds };
+    await jobQueue.work<object, void, typeof options>(job.name, options, (batch) =>
       Promise.all(batch.map(({ id, data }) => runJob(dependencies, job, id, data))),
     );
     if (job.cron) {

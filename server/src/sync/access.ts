@@ -1,8 +1,8 @@
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import { ROLES, type Role } from '../classes/roles.ts';
 import { classes, memberships } from '../classes/tables.ts';
 import type { Queryable } from '../database/database.ts';
-import { definePreparedQuery, matchAny } from '../database/preparedQuery.ts';
+import { definePreparedQuery, matchAny, type PreparedQuery } from '../database/preparedQuery.ts';
 import { ForbiddenError, NotFoundError } from '../http/errors.ts';
 import type { Collection, Row, SyncedFields, SyncedTable } from './collection.ts';
 
@@ -29,22 +29,27 @@ export interface Access {
   classes: ClassAccess[];
 }
 
-const getClassAccessQuery = definePreparedQuery((db) => {
+function defineAccessQuery(name: string, matchUsers: SQL): (db: Queryable) => PreparedQuery<ClassAccess[]> {
   const { userId, classId, role, revision } = memberships;
-  return db
-    .select({ userId, classId, role, revision, schoolId: classes.schoolId })
-    .from(memberships)
-    .innerJoin(classes, eq(classes.id, classId))
-    .where(and(matchAny(userId, 'userIds'), not(memberships.deleted)))
-    .prepare('select_class_access');
-});
+  return definePreparedQuery((db) =>
+    db
+      .select({ userId, classId, role, revision, schoolId: classes.schoolId })
+      .from(memberships)
+      .innerJoin(classes, eq(classes.id, classId))
+      .where(and(matchUsers, not(memberships.deleted)))
+      .prepare(name),
+  );
+}
+
+const getUserAccessQuery = defineAccessQuery('select_user_access', eq(memberships.userId, sql.placeholder('userId')));
+const getBatchAccessQuery = defineAccessQuery('select_batch_access', matchAny(memberships.userId, 'userIds'));
 
 export function selectClassAccess(db: Queryable, userIds: string[]): Promise<ClassAccess[]> {
-  return getClassAccessQuery(db).execute({ userIds });
+  return getBatchAccessQuery(db).execute({ userIds });
 }
 
 export async function loadAccess(db: Queryable, userId: string): Promise<Access> {
-  return { userId, classes: await selectClassAccess(db, [userId]) };
+  return { userId, classes: await getUserAccessQuery(db).execute({ userId }) };
 }
 
 export function createOwnerViewer(userId: string): Viewer {

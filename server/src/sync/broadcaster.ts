@@ -2,7 +2,7 @@ import { classCollection, membershipCollection } from '../classes/collections.ts
 import type { Dependencies } from '../dependencies.ts';
 import { findVisibleRecord } from './access.ts';
 import type { RowReference } from './changeBus.ts';
-import { selectRowsById } from './collection.ts';
+import { findRow } from './collection.ts';
 import { CloseCode, refreshSubscribers, sendMessage, type Subscriber } from './subscriber.ts';
 import { isChangeOf, type Change } from './trigger.ts';
 
@@ -65,7 +65,8 @@ export function createBroadcaster(dependencies: Dependencies): Broadcaster {
     if (!collection || !subscribersByScope.has(reference.scopeId)) {
       return;
     }
-    for (const row of await selectRowsById(db, collection, reference.scopeId, [reference.id])) {
+    const row = await findRow(db, collection, reference.scopeId, reference.id);
+    if (row) {
       broadcastChange({ collection, row });
     }
   }

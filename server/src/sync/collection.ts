@@ -1,7 +1,9 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Queryable } from '../database/database.ts';
+import { definePreparedQuery, matchAny, memoize, type PreparedQuery } from '../database/preparedQuery.ts';
+import { selectTableRows } from '../database/selectTableRows.ts';
 import { NotFoundError } from '../http/errors.ts';
 import type { Viewer } from './access.ts';
 
@@ -61,17 +63,43 @@ export async function selectRows<Table extends SyncedTable>(
   collection: Collection<Table>,
   condition: SQL | undefined,
 ): Promise<Row<Table>[]> {
-  const table: SyncedTable = collection.table;
-  return castRows<Table>(await db.select().from(table).where(condition));
+  return castRows<Table>(await selectTableRows(db, collection.table, condition));
 }
 
-export function selectRowsById<Table extends SyncedTable>(
+const defineLookupQueries = memoize((table: SyncedTable) => {
+  function defineLookupQuery(name: string, condition: SQL | undefined): (db: Queryable) => PreparedQuery<object[]> {
+    const statementName = `select_${getTableName(table)}_by_${name}`;
+    return definePreparedQuery((db) => db.select().from(table).where(condition).prepare(statementName));
+  }
+  const matchId = eq(table.id, sql.placeholder('id'));
+  const matchScope = eq(table.scopeId, sql.placeholder('scopeId'));
+  return {
+    getIdQuery: defineLookupQuery('id', matchId),
+    getScopedIdQuery: defineLookupQuery('scoped_id', and(matchScope, matchId)),
+    getScopedIdsQuery: defineLookupQuery('scoped_ids', and(matchScope, matchAny(table.id, 'ids'))),
+  };
+});
+
+export async function selectRowsById<Table extends SyncedTable>(
   db: Queryable,
   collection: Collection<Table>,
   scopeId: string,
   ids: string[],
 ): Promise<Row<Table>[]> {
-  return selectRows(db, collection, and(eq(collection.table.scopeId, scopeId), inArray(collection.table.id, ids)));
+  const query = defineLookupQueries(collection.table).getScopedIdsQuery(db);
+  return castRows<Table>(await query.execute({ scopeId, ids }));
+}
+
+/** Loads a row or its tombstone, without an access check. */
+export async function findRow<Table extends SyncedTable>(
+  db: Queryable,
+  collection: Collection<Table>,
+  scopeId: string,
+  id: string,
+): Promise<Row<Table> | undefined> {
+  const query = defineLookupQueries(collection.table).getScopedIdQuery(db);
+  const [row] = castRows<Table>(await query.execute({ scopeId, id }));
+  return row;
 }
 
 /** Loads a row or its tombstone from a table with `syncedColumns`, without an access check. */
@@ -80,7 +108,8 @@ export async function getRow<Table extends SyncedTable>(
   collection: Collection<Table>,
   id: string,
 ): Promise<Row<Table>> {
-  const [row] = await selectRows(db, collection, eq(collection.table.id, id));
+  const query = defineLookupQueries(collection.table).getIdQuery(db);
+  const [row] = castRows<Table>(await query.execute({ id }));
   if (!row) {
     throw new NotFoundError('Record');
   }

@@ -3,14 +3,19 @@ import type { Feature } from '../feature.ts';
 import { defineRoute } from '../http/route.ts';
 import { classParamsSchema, idSchema } from '../http/schemas.ts';
 import { defineInternalData } from '../userData/handlers.ts';
-import type { Collection } from './collection.ts';
+import type { Collection, ScopeType } from './collection.ts';
 import { cursorSchema, INITIAL_CURSOR } from './cursor.ts';
+import type { ScopeContents } from './pagePlan.ts';
 import { pullChanges, type ChangesPage } from './pull.ts';
 import { idempotencyKeys } from './tables.ts';
 
 const changesQuerySchema = z.strictObject({ since: cursorSchema.default(INITIAL_CURSOR) });
 
-function buildChangesSchema(id: string, collections: Collection[]): z.ZodType<ChangesPage> {
+function getScopeContents(scopeType: ScopeType, collections: Collection[]): ScopeContents {
+  return { scopeType, collections: collections.filter(({ scopeTypes }) => scopeTypes.includes(scopeType)) };
+}
+
+function buildChangesSchema(id: string, { collections }: ScopeContents): z.ZodType<ChangesPage> {
   const recordSchemas = Object.fromEntries(collections.map(({ name, schema }) => [name, z.array(schema)]));
   return z
     .object({ ...recordSchemas, cursor: z.string(), revision: z.int(), hasMore: z.boolean(), reset: z.boolean() })
@@ -19,9 +24,9 @@ function buildChangesSchema(id: string, collections: Collection[]): z.ZodType<Ch
 
 /** Declares the pull routes, whose responses have one array for each of `collections`. */
 export function createSyncFeature(collections: Collection[]): Feature {
-  const userCollections = collections.filter(({ scopeTypes }) => scopeTypes.includes('user'));
-  const classCollections = collections.filter(({ scopeTypes }) => scopeTypes.includes('class'));
-  const schoolCollections = collections.filter(({ scopeTypes }) => scopeTypes.includes('school'));
+  const userContents = getScopeContents('user', collections);
+  const classContents = getScopeContents('class', collections);
+  const schoolContents = getScopeContents('school', collections);
   return {
     userData: [defineInternalData(idempotencyKeys)],
     routes: [
@@ -31,8 +36,8 @@ export function createSyncFeature(collections: Collection[]): Feature {
         operationId: 'getUserChanges',
         summary: "Pull the changes of the caller's own scope",
         query: changesQuerySchema,
-        response: buildChangesSchema('UserChanges', userCollections),
-        handle: ({ context, query }) => pullChanges(context, userCollections, context.userId, query.since),
+        response: buildChangesSchema('UserChanges', userContents),
+        handle: ({ context, query }) => pullChanges(context, userContents, context.userId, query.since),
       }),
       defineRoute({
         method: 'get',
@@ -41,8 +46,8 @@ export function createSyncFeature(collections: Collection[]): Feature {
         summary: 'Pull the changes of a class',
         params: classParamsSchema,
         query: changesQuerySchema,
-        response: buildChangesSchema('ClassChanges', classCollections),
-        handle: ({ context, params, query }) => pullChanges(context, classCollections, params.classId, query.since),
+        response: buildChangesSchema('ClassChanges', classContents),
+        handle: ({ context, params, query }) => pullChanges(context, classContents, params.classId, query.since),
       }),
       defineRoute({
         method: 'get',
@@ -51,8 +56,8 @@ export function createSyncFeature(collections: Collection[]): Feature {
         summary: 'Pull the changes of a school',
         params: z.strictObject({ schoolId: idSchema }),
         query: changesQuerySchema,
-        response: buildChangesSchema('SchoolChanges', schoolCollections),
-        handle: ({ context, params, query }) => pullChanges(context, schoolCollections, params.schoolId, query.since),
+        response: buildChangesSchema('SchoolChanges', schoolContents),
+        handle: ({ context, params, query }) => pullChanges(context, schoolContents, params.schoolId, query.since),
       }),
     ],
   };

@@ -1,11 +1,14 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/database.ts';
-import { insertRow } from '../database/insertRow.ts';
 import { definePreparedQuery } from '../database/preparedQuery.ts';
 import type { UserContext } from '../dependencies.ts';
 import { NotFoundError, ValidationError } from '../http/errors.ts';
-import { selectRowsById, type Collection, type Row, type SyncedTable } from './collection.ts';
+import { findRow, type Collection, type Row, type SyncedTable } from './collection.ts';
 import { idempotencyKeys } from './tables.ts';
+import type { Write } from './write.ts';
+
+/** What the first request with an idempotency key wrote. */
+type Outcome = typeof idempotencyKeys.$inferSelect;
 
 const getLookupQuery = definePreparedQuery((db) =>
   db
@@ -15,50 +18,68 @@ const getLookupQuery = definePreparedQuery((db) =>
     .prepare('select_idempotency_key'),
 );
 
-/**
- * Returns the row that an earlier request with the same key wrote. It carries the version and revision that request
- * produced, so the client neither skips a later version nor replaces a newer cached record.
- */
-export async function findReplayedRow<Table extends SyncedTable>(
+const getInsertQuery = definePreparedQuery((db) =>
+  db
+    .insert(idempotencyKeys)
+    .values({
+      userId: sql.placeholder('userId'),
+      key: sql.placeholder('key'),
+      collection: sql.placeholder('collection'),
+      recordScopeId: sql.placeholder('recordScopeId'),
+      recordId: sql.placeholder('recordId'),
+      revision: sql.placeholder('revision'),
+      version: sql.placeholder('version'),
+    })
+    .prepare('insert_idempotency_key'),
+);
+
+export async function findOutcome(
   tx: Queryable,
   { userId, idempotencyKey }: UserContext,
-  collection: Collection<Table>,
-): Promise<Row<Table> | undefined> {
+): Promise<Outcome | undefined> {
   if (idempotencyKey === undefined) {
     return undefined;
   }
   const [outcome] = await getLookupQuery(tx).execute({ userId, key: idempotencyKey });
-  if (!outcome) {
-    return undefined;
-  }
+  return outcome;
+}
+
+/**
+ * Returns the row that an earlier request with the same key wrote. It carries the version and revision that request
+ * produced, so the client neither skips a later version nor replaces a newer cached record.
+ */
+export async function loadReplayedRow<Table extends SyncedTable>(
+  tx: Queryable,
+  collection: Collection<Table>,
+  outcome: Outcome,
+): Promise<Row<Table>> {
   if (outcome.collection !== collection.name) {
-    throw new ValidationError(
-      `Idempotency-Key ${idempotencyKey} was already used for collection ${outcome.collection}`,
-    );
+    throw new ValidationError(`Idempotency-Key ${outcome.key} was already used for collection ${outcome.collection}`);
   }
-  const [row] = await selectRowsById(tx, collection, outcome.recordScopeId, [outcome.recordId]);
+  const row = await findRow(tx, collection, outcome.recordScopeId, outcome.recordId);
   if (!row) {
     throw new NotFoundError('Record');
   }
   return { ...row, revision: outcome.revision, version: outcome.version ?? undefined };
 }
 
-export async function saveIdempotencyKey(
-  tx: Queryable,
+export function saveOutcome(
+  write: Write,
   { userId, idempotencyKey }: UserContext,
   collection: Collection,
   row: Row,
-): Promise<void> {
+): void {
   if (idempotencyKey === undefined) {
     return;
   }
-  await insertRow(tx, idempotencyKeys, {
+  const outcome: Outcome = {
     userId,
     key: idempotencyKey,
     collection: collection.name,
     recordScopeId: row.scopeId,
     recordId: row.id,
     revision: row.revision,
-    version: row.version,
-  });
+    version: row.version ?? null,
+  };
+  write.deferQuery(getInsertQuery(write.tx), outcome);
 }

@@ -1,40 +1,59 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/database.ts';
-import { definePreparedQuery, matchAny } from '../database/preparedQuery.ts';
+import { definePreparedQuery } from '../database/preparedQuery.ts';
 import { runTransaction } from '../database/transaction.ts';
 import type { Dependencies, UserContext } from '../dependencies.ts';
 import { loadAccess, requireVisibleRecord, type Access } from './access.ts';
 import type { Collection, Row, SyncedFields, SyncedTable } from './collection.ts';
-import { findReplayedRow, saveIdempotencyKey } from './idempotency.ts';
+import { findOutcome, loadReplayedRow, saveOutcome } from './idempotency.ts';
 import { scopes } from './tables.ts';
 import { Write } from './write.ts';
 
+const matchScope = eq(scopes.id, sql.placeholder('scopeId'));
+
 const getLockQuery = definePreparedQuery((db) =>
-  db
-    .select()
-    .from(scopes)
-    .where(matchAny(scopes.id, 'scopeIds'))
-    .orderBy(scopes.id)
-    .for('no key update')
-    .prepare('lock_scopes'),
+  db.select().from(scopes).where(matchScope).for('no key update').prepare('lock_scope'),
 );
 
 const getIncrementQuery = definePreparedQuery((db) =>
   db
     .update(scopes)
     .set({ revision: sql`${scopes.revision} + 1` })
-    .where(matchAny(scopes.id, 'scopeIds'))
-    .prepare('increment_revisions'),
+    .where(matchScope)
+    .prepare('increment_revision'),
 );
 
 /** Locks in id order, so that concurrent writes cannot deadlock and each scope's revisions commit in order. */
 async function lockScopes(tx: Queryable, scopeIds: string[]): Promise<Map<string, number>> {
-  const rows = await getLockQuery(tx).execute({ scopeIds });
-  return new Map(rows.map(({ id, revision }) => [id, revision]));
+  const sortedIds = [...new Set(scopeIds)].sort();
+  const results = await Promise.all(sortedIds.map((scopeId) => getLockQuery(tx).execute({ scopeId })));
+  return new Map(results.flat().map(({ id, revision }) => [id, revision]));
 }
 
-async function incrementRevisions({ tx, changes }: Write): Promise<void> {
-  await getIncrementQuery(tx).execute({ scopeIds: [...new Set(changes.map(({ row }) => row.scopeId))] });
+function incrementRevisions(write: Write): void {
+  for (const scopeId of new Set(write.changes.map(({ row }) => row.scopeId))) {
+    write.deferQuery(getIncrementQuery(write.tx), { scopeId });
+  }
+}
+
+/** The statements of `readUnderLock` are sent behind the locks, so PostgreSQL starts them once it holds every lock. */
+async function runLockedWrite<State, Result>(
+  dependencies: Dependencies,
+  scopeIds: string[],
+  readUnderLock: (tx: Queryable) => Promise<State>,
+  work: (write: Write, state: State) => Promise<Result>,
+): Promise<Result> {
+  const { changes, result } = await runTransaction(dependencies.db, {
+    readState: (tx) => Promise.all([lockScopes(tx, scopeIds), readUnderLock(tx)]),
+    work: async (transaction, [lockedRevisions, state]) => {
+      const write = new Write(dependencies, transaction, lockedRevisions);
+      const result = await work(write, state);
+      incrementRevisions(write);
+      return { changes: write.changes, result };
+    },
+  });
+  dependencies.changeBus.publishChanges(changes);
+  return result;
 }
 
 /**
@@ -42,19 +61,12 @@ async function incrementRevisions({ tx, changes }: Write): Promise<void> {
  * `scopeIds` must name each scope that `work` writes to, and each class whose roles it checks.
  * `work` must query through `write.tx` only: waiting for a second pool connection can deadlock.
  */
-export async function runWrite<Result>(
+export function runWrite<Result>(
   dependencies: Dependencies,
   scopeIds: string[],
   work: (write: Write) => Promise<Result>,
 ): Promise<Result> {
-  const { changes, result } = await runTransaction(dependencies.db, async (tx) => {
-    const write = new Write(dependencies, tx, await lockScopes(tx, scopeIds));
-    const result = await work(write);
-    await incrementRevisions(write);
-    return { changes: write.changes, result };
-  });
-  dependencies.changeBus.publishChanges(changes);
-  return result;
+  return runLockedWrite(dependencies, scopeIds, () => Promise.resolve(), work);
 }
 
 /** Runs a user's write of one record at most once per idempotency key, and returns the record as that user sees it. */
@@ -64,15 +76,19 @@ export function writeRecord<Table extends SyncedTable, ApiRecord extends SyncedF
   scopeIds: string[],
   work: (write: Write, access: Access) => Promise<Row<Table>>,
 ): Promise<ApiRecord> {
-  return runWrite(context, scopeIds, async (write) => {
-    const access = await loadAccess(write.tx, context.userId);
-    const replayedRow = await findReplayedRow(write.tx, context, collection);
-    if (replayedRow) {
-      return requireVisibleRecord(access, collection, replayedRow);
-    }
-    const row = await work(write, access);
-    await saveIdempotencyKey(write.tx, context, collection, row);
-    const hasCreatedScope = !scopeIds.includes(row.scopeId);
-    return requireVisibleRecord(hasCreatedScope ? await loadAccess(write.tx, context.userId) : access, collection, row);
-  });
+  return runLockedWrite(
+    context,
+    scopeIds,
+    (tx) => Promise.all([loadAccess(tx, context.userId), findOutcome(tx, context)]),
+    async (write, [access, outcome]) => {
+      if (outcome) {
+        return requireVisibleRecord(access, collection, await loadReplayedRow(write.tx, collection, outcome));
+      }
+      const row = await work(write, access);
+      saveOutcome(write, context, collection, row);
+      const hasCreatedScope = !scopeIds.includes(row.scopeId);
+      const currentAccess = hasCreatedScope ? await loadAccess(write.tx, context.userId) : access;
+      return requireVisibleRecord(currentAccess, collection, row);
+    },
+  );
 }

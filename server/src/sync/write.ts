@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, type SQL } from 'drizzle-orm';
 import { getFirstRow, type Queryable } from '../database/database.ts';
 import { insertRow } from '../database/insertRow.ts';
+import type { PlaceholderValues, PreparedQuery } from '../database/preparedQuery.ts';
+import type { Transaction } from '../database/transaction.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Job } from '../jobs/job.ts';
 import { enqueueJob } from '../jobs/jobQueue.ts';
@@ -19,13 +21,15 @@ export type RowPatch<Table extends SyncedTable> = Partial<Table['$inferInsert']>
 export class Write {
   readonly changes: Change[] = [];
   readonly now: Date;
+  readonly tx: Queryable;
 
   constructor(
     readonly dependencies: Dependencies,
-    readonly tx: Queryable,
+    private readonly transaction: Transaction,
     private readonly lockedRevisions: Map<string, number>,
   ) {
     this.now = dependencies.clock.now();
+    this.tx = transaction.tx;
   }
 
   /** Creates the scope of a new user, class or school and returns its id. */
@@ -98,6 +102,11 @@ export class Write {
     patch: RowPatch<Table>,
   ): Promise<Row<Table>[]> {
     return this.trackChanges(collection, await this.updateRows(collection.table, scopeId, condition, patch));
+  }
+
+  /** Runs a statement whose effect the write does not read in the round trip of the commit. */
+  deferQuery(query: PreparedQuery, values: PlaceholderValues): void {
+    this.transaction.deferQuery(query, values);
   }
 
   enqueueJob<Payload extends object>(job: Job<Payload>, payload: Payload): Promise<void> {
