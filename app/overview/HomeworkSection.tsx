@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyRow } from '@/components/ui/EmptyRow';
 import { Section } from '@/components/ui/Section';
@@ -18,7 +18,8 @@ export function HomeworkSection({ date }: { date: string }): ReactElement {
   const isStudent = useIsStudent();
   const isDone = useDoneLookup();
   const openTask = useOpenTask();
-  const homework = listHomeworkDue(useTasks(), date);
+  const tasks = useTasks();
+  const homework = useMemo(() => listHomeworkDue(tasks, date), [date, tasks]);
 
   const progress = t('overview.doneCount', {
     doneCount: homework.filter(({ id }) => isDone(id)).length,

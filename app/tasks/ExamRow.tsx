@@ -6,6 +6,7 @@ import { Text } from '@/components/common/Text';
 import { useSubjectStyle } from '@/components/ui/subjectStyle';
 import { useDateFormat } from '@/locales/useDateFormat';
 import { useRecord } from '@/stores/records';
+import { useIsTaskDone } from '@/stores/tasks';
 import { Countdown } from './Countdown';
 import type { TaskRowProps } from './HomeworkRow';
 import { TaskText } from './TaskText';
@@ -21,6 +22,7 @@ export const ExamRow = memo(function ExamRow({
   const formatDate = useDateFormat();
   const subject = useRecord('subjects', task.classId, task.subjectId);
   const { color, fillColor, icon } = useSubjectStyle(subject);
+  const isDone = useIsTaskDone(task.id);
   const shownNote = note ?? formatDate(task.dueDate, 'shortDay');
   return (
     <RowFrame
@@ -32,7 +34,7 @@ export const ExamRow = memo(function ExamRow({
       <Icon icon={icon} color={color} size={24} />
       <VStack gap="xs" fills>
         <HStack>
-          <TaskText task={task} subject={subject} note={shownNote} isDone={false} />
+          <TaskText task={task} subject={subject} note={shownNote} isDone={isDone} />
         </HStack>
         {showsTopics && task.details !== '' && (
           <Text variant="secondary" numberOfLines={2}>

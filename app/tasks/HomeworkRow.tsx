@@ -36,13 +36,8 @@ export const HomeworkRow = memo(function HomeworkRow({
   const isStudent = useIsStudent();
   const subject = useRecord('subjects', task.classId, task.subjectId);
   const { color, icon } = useSubjectStyle(subject);
-  const { isDone, toggleDone } = useDoneToggle(task.id);
+  const { isDone, toggleDone } = useDoneToggle(task, onToggle);
   const frameProps = { label: null, isSelected, onPress: () => onOpen(task.id), style: { borderColor: color } };
-
-  function handleToggle(): void {
-    toggleDone();
-    onToggle?.(task);
-  }
 
   if (!isStudent) {
     return (
@@ -54,14 +49,14 @@ export const HomeworkRow = memo(function HomeworkRow({
     );
   }
   return (
-    <SwipeToToggle isDone={isDone} onToggle={handleToggle}>
+    <SwipeToToggle isDone={isDone} onToggle={toggleDone}>
       <RowFrame
         {...frameProps}
         leadingControl={
           <Checkbox
             label={t('tasks.doneLabel', { title: task.title })}
             isChecked={isDone}
-            onChange={handleToggle}
+            onChange={toggleDone}
             color={color}
           />
         }

@@ -17,35 +17,28 @@ export function TaskActions({ task, onDeleted }: { task: Schemas['Task']; onDele
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { deleteRecord, restoreRecord } = useTaskWrites();
-  const { isDone, toggleDone } = useDoneToggle(task.id);
+  const { isDone, toggleDone } = useDoneToggle(task);
   const deleteAction = useAsyncAction(async () => {
     await deleteRecord(task);
     showUndoToast(t('sync.deleted', { title: task.title }), () => restoreRecord(task));
     onDeleted();
   });
 
-  const editProps = {
-    icon: Pencil,
-    label: t('common.edit'),
-    onPress: () => navigation.navigate('EditTask', { taskId: task.id }),
-  };
   return (
     <>
       <IconButton icon={Trash2} label={t('common.delete')} onPress={deleteAction.run} />
-      {task.type === 'exam' ? (
-        <Button {...editProps} fills />
-      ) : (
-        <>
-          <IconButton {...editProps} />
-          <Button
-            variant={isDone ? 'outline' : 'primary'}
-            icon={isDone ? Undo2 : Check}
-            label={t(isDone ? 'tasks.markOpen' : 'tasks.markDone')}
-            onPress={toggleDone}
-            fills
-          />
-        </>
-      )}
+      <IconButton
+        icon={Pencil}
+        label={t('common.edit')}
+        onPress={() => navigation.navigate('EditTask', { taskId: task.id })}
+      />
+      <Button
+        variant={isDone ? 'outline' : 'primary'}
+        icon={isDone ? Undo2 : Check}
+        label={t(isDone ? 'tasks.markOpen' : 'tasks.markDone')}
+        onPress={toggleDone}
+        fills
+      />
     </>
   );
 }

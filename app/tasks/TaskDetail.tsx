@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ValueRow } from '@/components/common/FormRow';
-import { Text } from '@/components/common/Text';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { BackButton } from '@/components/ui/BackButton';
+import { LinkedText } from '@/components/ui/linkedText/LinkedText';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
 import type { Schemas } from '@/services/api/types';
@@ -11,6 +11,7 @@ import { useTask } from '@/stores/tasks';
 import { TaskAttachmentSection } from '../attachments/tasks/TaskAttachmentSection';
 import { useIsStudent } from '../navigation/conditions';
 import { ReminderSection } from '../reminders/ReminderSection';
+import { showErrorToast } from '../shell/errorMessages';
 import { AuthorshipRows } from '../sync/AuthorshipRows';
 import { TaskActions } from './TaskActions';
 import { TaskCard } from './TaskCard';
@@ -26,7 +27,9 @@ function TaskContent({ task }: { task: Schemas['Task'] }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <TaskCard task={task}>{task.details !== '' && <Text selectable>{task.details}</Text>}</TaskCard>
+      <TaskCard task={task}>
+        {task.details !== '' && <LinkedText text={task.details} onLinkError={showErrorToast} selectable />}
+      </TaskCard>
       <TaskAttachmentSection task={task} />
       <ReminderSection targetType="task" targetId={task.id} />
       <Section title={t('tasks.about')}>

@@ -66,6 +66,14 @@ describe('the list', () => {
     expect(await screen.findByRole('button', { name: /Ballads/ })).toHaveTextContent(/6days/);
   });
 
+  it('lets an exam be marked done', async () => {
+    const { server } = await renderWithTasks('/tasks/exam-1', [{ id: 'exam-1', type: 'exam' }]);
+
+    await pressButton('Done');
+
+    expect(server.listRecords('taskStatuses')).toMatchObject([{ id: 'exam-1', done: true }]);
+  });
+
   it('gives a parent no checkbox', async () => {
     await renderWithTasks('/tasks', [{}], { role: 'parent' });
     await screen.findByText('p. 42');

@@ -13,7 +13,9 @@ import {
   createTestApi,
   createTestClass,
   createTestTask,
+  createTestUser,
   pullClassChanges,
+  pullUserChanges,
 } from '../support/testData';
 import { runProgram } from './postgresCluster';
 import { test } from './systemFixtures';
@@ -141,6 +143,26 @@ test('a sign-out through one process reaches a client of the other', async ({ st
   await member.api.POST('/auth/sign-out');
 
   await expect.poll(() => isSignedOut).toBe(true);
+});
+
+test('two processes send each of 300 reminders due in the same second once', async ({ startServer }) => {
+  const [server] = [await startServer(), await startServer()];
+  const users = await Promise.all(Array.from({ length: 10 }, () => createTestUser(server, 'Mia')));
+  const texts = Array.from({ length: 30 }, (_, index) => `Reminder ${index}`);
+  const fields = { targetType: 'free', repeat: 'none', fireAt: new Date(Date.now() + 5000).toISOString() };
+
+  await Promise.all(
+    users.flatMap(({ api }) =>
+      texts.map((text) => api.POST('/reminders', { body: { ...fields, text, id: randomUUID() } })),
+    ),
+  );
+
+  for (const user of users) {
+    await expect
+      .poll(async () => (await pullUserChanges(user)).reminders.filter(({ state }) => state !== 'sent'), RECOVERY)
+      .toEqual([]);
+    expect((await pullUserChanges(user)).notifications).toHaveLength(30);
+  }
 });
 
 test('SIGTERM ends a server with open sockets cleanly', async ({ startServer }) => {

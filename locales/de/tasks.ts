@@ -43,6 +43,7 @@ export const tasks = {
   addSubject: 'Anderes Fach',
   newSubject: 'Neues Fach',
   newSubjectHint: 'Die ganze Klasse kann es verwenden.',
+  added: 'Eingetragen für {{date}}',
   about: 'Zum Eintrag',
   createSubject: 'Fach hinzufügen',
   newSubjectOffline: 'Für ein neues Fach brauchst du Internet.',

@@ -43,6 +43,7 @@ export const tasks = {
   addSubject: 'Other subject',
   newSubject: 'New subject',
   newSubjectHint: 'The whole class can use it.',
+  added: 'Added for {{date}}',
   about: 'About this entry',
   createSubject: 'Add subject',
   newSubjectOffline: 'Adding a subject needs a connection.',

@@ -8,8 +8,10 @@ import { useGoBack } from '@/components/ui/BackButton';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Section } from '@/components/ui/Section';
 import { MAX_TASK_DETAILS_LENGTH, MAX_TASK_TITLE_LENGTH } from '@/constants/limits';
+import { useDateFormat } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
 import { useActiveClass } from '@/stores/classes';
+import { showToast } from '@/stores/toast';
 import { TaskAttachmentField } from '../../attachments/tasks/TaskAttachmentField';
 import { useTaskAttachmentDraft } from '../../attachments/tasks/useTaskAttachmentDraft';
 import { useDeferredSubmission } from '../../attachments/useDeferredSubmission';
@@ -33,6 +35,7 @@ interface TaskFormProps {
 export function TaskForm({ taskId, type, isNew, defaultValues, onSave }: TaskFormProps): ReactElement {
   const { t } = useTranslation();
   const { schoolClass } = useActiveClass();
+  const formatDate = useDateFormat();
   const goBack = useGoBack();
   const form = useForm({ defaultValues });
   const { control } = form;
@@ -49,6 +52,10 @@ export function TaskForm({ taskId, type, isNew, defaultValues, onSave }: TaskFor
     await onSave({ ...values, title, dueDate });
     await attachmentDraft.attachToTask();
     await reminder.saveReminder(title);
+    if (isNew) {
+      // The screen behind the editor may not show the chosen day.
+      showToast({ message: t('tasks.added', { date: formatDate(dueDate, 'shortDay') }) });
+    }
     markSaved();
     goBack();
   });

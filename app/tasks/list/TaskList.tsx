@@ -12,6 +12,7 @@ import { useToday } from '@/stores/time';
 import { showUndoToast } from '../../shell/undoToast';
 import { ExamRow } from '../ExamRow';
 import { HomeworkRow } from '../HomeworkRow';
+import { SwipeableExam } from '../SwipeableExam';
 import { NextExamCard } from '../TaskCard';
 import { getSearchQuery, type TaskFilter } from './taskFilter';
 import { DueDateHeader, ExamWeekHeader } from './TaskGroupHeader';
@@ -80,14 +81,19 @@ export const TaskList = memo(function TaskList({
 
   function renderTask(task: Task, sectionKey: string): ReactElement {
     const rowProps = { task, onOpen, isSelected: task.id === selectedTaskId };
+    const onToggle = isOpenList ? offerUndo : undefined;
     if (task.type === 'exam') {
-      return sectionKey === NEXT_EXAM_SECTION ? <NextExamCard {...rowProps} /> : <ExamRow {...rowProps} showsTopics />;
+      return (
+        <SwipeableExam task={task} onToggle={onToggle}>
+          {sectionKey === NEXT_EXAM_SECTION ? <NextExamCard {...rowProps} /> : <ExamRow {...rowProps} showsTopics />}
+        </SwipeableExam>
+      );
     }
     const note =
       sectionKey === OVERDUE_SECTION
         ? t('tasks.dueDaysAgo', { count: countDaysBetween(task.dueDate, today) })
         : getMemberName(task.createdBy);
-    return <HomeworkRow {...rowProps} note={note} onToggle={isOpenList ? offerUndo : undefined} />;
+    return <HomeworkRow {...rowProps} note={note} onToggle={onToggle} />;
   }
 
   return (

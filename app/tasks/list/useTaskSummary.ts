@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findNextSchoolHolidays, getHolidayName } from '@/domain/schoolCalendar';
 import { joinPhrases } from '@/locales/joinPhrases';
@@ -16,7 +17,9 @@ export function useTaskSummary(segment: Schemas['Task']['type']): string {
   const today = useToday();
   const isStudent = useIsStudent();
   const { data: calendar } = useSchoolCalendar();
-  const openTasks = useTasks().filter(useOpenTaskFilter());
+  const tasks = useTasks();
+  const isOpen = useOpenTaskFilter();
+  const openTasks = useMemo(() => tasks.filter(isOpen), [isOpen, tasks]);
   const exams = openTasks.filter(({ type }) => type === 'exam');
   const examSummary = t('tasks.examCount', { count: exams.length });
 
