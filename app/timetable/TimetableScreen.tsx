@@ -1,9 +1,11 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ErrorState, LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SwipeToPage } from '@/components/ui/SwipeToPage';
 import { addPlainDays, getWeekStart, isPlainDate } from '@/domain/plainDate';
 import { getDefaultWeekStart } from '@/domain/timetable/week';
 import { useSchoolCalendar } from '@/stores/schoolCalendar';
@@ -18,7 +20,6 @@ import { WeekHeader } from './grid/WeekHeader';
 import { NoTimetableState } from './NoTimetableState';
 import { SetupRows } from './SetupRows';
 import { WeekBar } from './WeekBar';
-import { WeekSwipe } from './WeekSwipe';
 
 function WeekContent({ weekStart, onStep }: { weekStart: string; onStep: (weekOffset: number) => void }): ReactElement {
   const { sync } = useSession();
@@ -32,9 +33,9 @@ function WeekContent({ weekStart, onStep }: { weekStart: string; onStep: (weekOf
       <SetupRows />
       <WeekHeader weekStart={weekStart} markedDate={today} />
       <ScrollContent onRefresh={sync.synchronize}>
-        <WeekSwipe onStep={onStep}>
+        <SwipeToPage onPage={onStep} style={styles.page}>
           <WeekGrid weekStart={weekStart} calendar={calendar} />
-        </WeekSwipe>
+        </SwipeToPage>
       </ScrollContent>
     </>
   );
@@ -72,3 +73,5 @@ export function TimetableScreen({ route }: StaticScreenProps<{ date?: string } |
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ page: { flexGrow: 1 } });

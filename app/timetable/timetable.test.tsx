@@ -189,7 +189,7 @@ describe('the Overview', () => {
 
 describe('the task editor', () => {
   it('preselects the running subject', async () => {
-    await renderTimetable('/tasks', { slots: TWO_LESSONS, now: `${MONDAY}T09:00:00` });
+    await renderTimetable('/', { slots: TWO_LESSONS, now: `${MONDAY}T09:00:00` });
 
     await pressButton('Add homework');
 
@@ -197,7 +197,7 @@ describe('the task editor', () => {
   });
 
   it("preselects the subject's next lesson that takes place", async () => {
-    await renderTimetable('/tasks', { now: `${MONDAY}T08:10:00`, substitutions: [{ date: '2027-01-18' }] });
+    await renderTimetable('/', { now: `${MONDAY}T08:10:00`, substitutions: [{ date: '2027-01-18' }] });
 
     await pressButton('Add homework');
 
