@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { ErrorText } from '@/components/common/ErrorText';
 import { HStack, VStack } from '@/components/common/Stack';
+import { useIsSmallPhone } from '@/components/common/useLayout';
 import { Section } from '@/components/ui/Section';
 import { useActiveClass } from '@/stores/classes';
 import { useLessonChangeWrites, useLessonSubstitutions, type LessonReference } from '@/stores/substitutions';
@@ -15,9 +19,9 @@ import { showToast } from '@/stores/toast';
 import { getErrorMessage } from '../shell/errorMessages';
 import { showUndoToast } from '../shell/undoToast';
 import { useAsyncAction } from '../shell/useAsyncAction';
-import { KIND_ICONS } from './kindIcons';
 
 const EDITOR_KINDS = ['room', 'teacher', 'moved'] as const;
+const KIND_ICONS = { room: DoorOpen, teacher: UserRound, moved: ArrowRightLeft };
 
 interface LessonChangeActionsProps {
   lesson: LessonReference;
@@ -29,6 +33,7 @@ function AdminActions({ lesson, onDone }: LessonChangeActionsProps & { lesson: {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const theme = useTheme();
+  const isSmallPhone = useIsSmallPhone();
   const { saveChange, withdrawChanges } = useLessonChangeWrites();
   const [errorMessage, setErrorMessage] = useState<string>();
   const { date, periods, subjectId } = lesson;
@@ -91,7 +96,7 @@ function AdminActions({ lesson, onDone }: LessonChangeActionsProps & { lesson: {
             {EDITOR_KINDS.map((kind) => (
               <Chip
                 key={kind}
-                icon={KIND_ICONS[kind]}
+                icon={isSmallPhone ? undefined : KIND_ICONS[kind]}
                 label={t(`substitutions.actions.${kind}`)}
                 onPress={() => openEditor(kind)}
               />

@@ -21,7 +21,6 @@ import { showToast } from '@/stores/toast';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { useEditorSubmission } from '../shell/useEditorSubmission';
 import { formatPeriods } from '../timetable/lessonText';
-import { KIND_ICONS } from './kindIcons';
 import { MoveTargetFields, type LessonChangeValues } from './MoveTargetFields';
 
 const KINDS = ['room', 'teacher', 'moved', 'cancelled'] as const;
@@ -74,7 +73,6 @@ function LessonChangeForm({ lesson, subjectName, initialKind }: LessonChangeForm
           {KINDS.map((option) => (
             <Chip
               key={option}
-              icon={KIND_ICONS[option]}
               label={t(`timetable.changes.${option}`)}
               isSelected={option === kind}
               onPress={() => setKind(option)}

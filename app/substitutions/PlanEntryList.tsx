@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/common/Badge';
 import { Icon } from '@/components/common/Icon';
 import { RowFrame } from '@/components/common/Row';
 import { HStack, VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
 import { Hint } from '@/components/ui/Hint';
 import { Section } from '@/components/ui/Section';
 import { useSubjectStyle } from '@/components/ui/subjectStyle';
@@ -20,12 +22,15 @@ const MAX_SHOWN_ENTRIES = 50;
 
 function PlanEntryRow({ entry }: { entry: MergedPlanEntry }): ReactElement {
   const { t } = useTranslation();
+  const { dashed } = useSurfaceStyles();
   const subjectsById = useSubjectsById();
   const scheduledSubject = subjectsById[entry.subjectId ?? ''];
   const isReplaced = entry.replacementSubjectId !== null || entry.originalSubject !== '';
   const subject = isReplaced ? subjectsById[entry.replacementSubjectId ?? ''] : scheduledSubject;
   const { color, fillColor, icon } = useSubjectStyle(subject);
   const isCancelled = entry.kind === 'cancelled';
+  const contentColor = isCancelled ? undefined : color;
+  const frameStyle = isCancelled ? [dashed, styles.cancelled] : { borderColor: color, backgroundColor: fillColor };
   const details = joinPhrases(
     formatPeriods(t, { firstPeriod: entry.period, lastPeriod: entry.lastPeriod }),
     isReplaced && t('substitutions.insteadOf', { subject: scheduledSubject?.name ?? entry.originalSubject }),
@@ -33,12 +38,12 @@ function PlanEntryRow({ entry }: { entry: MergedPlanEntry }): ReactElement {
     entry.teacher,
   );
   return (
-    <RowFrame label={null} style={[{ borderColor: color }, !isCancelled && { backgroundColor: fillColor }]}>
-      <Icon icon={icon} color={color} size={24} />
+    <RowFrame label={null} style={frameStyle}>
+      <Icon icon={icon} tone="textMuted" color={contentColor} size={24} />
       <VStack gap="none" fills>
         <HStack>
           <VStack fills>
-            <Text weight="semibold" color={color} isStruck={isCancelled}>
+            <Text weight="medium" tone="textMuted" color={contentColor} isStruck={isCancelled}>
               {subject?.name ?? (entry.subject || t('substitutions.unnamedLesson'))}
             </Text>
           </VStack>
@@ -78,3 +83,5 @@ export function PlanEntryList({ entries }: { entries: MergedPlanEntry[] }): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({ cancelled: { backgroundColor: 'transparent' } });

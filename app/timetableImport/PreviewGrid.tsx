@@ -101,7 +101,7 @@ export function PreviewGrid({
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 34, alignItems: 'stretch' },
+  row: { minHeight: 42, alignItems: 'stretch' },
   periodLabel: { width: 36, justifyContent: 'center' },
   cell: { flex: 1, gap: 2 },
   tile: { flexGrow: 1, justifyContent: 'center', padding: 2 },

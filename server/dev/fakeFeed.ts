@@ -26,10 +26,7 @@ const ROWS_BY_WEEKDAY = [
     '07B|5 - 6|---|---|---|Wemmer|SP|Halle|Entfall|Halle gesperrt',
   ],
   ['09C|1 - 2|---|---|---|Krause|PH|N 5|Entfall|'],
-  [
-    '07A, 07B|7|Falk|M-FÖ|A 104||||Sondereins.|Förderstunde vor der Arbeit',
-    'Q1|3 - 4|+|GE-LK1|B 3|Yilmaz|GE-LK1|B 3|EVA|',
-  ],
+  ['07A, 07B|7|Falk|M-FÖ|A 104|||||Förderstunde vor der Arbeit', 'Q1|3 - 4|+|GE-LK1|B 3|Yilmaz|GE-LK1|B 3|EVA|'],
   ['07B|2|Roth|EK|A 104|Petersen|EK|A 104|Vertretung|Atlas mitbringen', '08A|6|---|---|---|Petersen|EK|B 7|Entfall|'],
   ['05B|4|Vogel|MU|Aula|Vogel|MU|M 2|Raum-Vtr.|'],
 ];
