@@ -7,7 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { useIsWideLayout } from '@/components/common/useLayout';
-import { BORDER_WIDTH, RADIUS, SPACING } from '@/constants/layout';
+import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { createThemedStyles } from '@/stores/theme';
 import { useTabItems, type TabItem } from './useTabItems';
 
@@ -82,11 +82,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const useStyles = createThemedStyles((theme) => ({
   bar: { flexDirection: 'row', borderTopWidth: BORDER_WIDTH, borderColor: theme.divider },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.sm },
+  // Equal shares of the spare width, not equal widths, keep long labels apart at 320 points.
+  tab: { flexGrow: 1, minWidth: TOUCH_TARGET_SIZE, alignItems: 'center', gap: 2, paddingTop: SPACING.sm },
   label: { fontSize: 11 },
   underline: {
-    width: '65%',
-    maxWidth: 72,
+    width: 42,
     height: 3,
     marginTop: 2,
     borderRadius: RADIUS.control,

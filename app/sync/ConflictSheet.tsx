@@ -59,7 +59,7 @@ export function ConflictSheet({
 
   const actions = (
     <>
-      {hint !== undefined && <Hint text={hint} />}
+      {!isDeletion && <Hint text={hint ?? t('sync.otherFieldsStay')} />}
       <Button label={t(isDeletion ? 'sync.deleteAnyway' : 'sync.applyMine')} onPress={onApply} isLoading={isApplying} />
       <Button label={t('sync.keepTheirs')} variant="outline" onPress={onDiscard} />
     </>

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { postponeMutations, usePostponedMutations } from '@/stores/postponedMutations';
 import { useSyncState } from '@/stores/records';
 import { useSession } from '@/stores/session';
-import { isRejected, selectRecordsById } from '@/stores/sync/selectors';
+import { isRejected, isSameRecord, selectRecordsById } from '@/stores/sync/selectors';
 import type { Mutation } from '@/stores/sync/types';
 import { NoteConflictSheet } from '../notes/NoteConflictSheet';
 import { useAsyncAction } from '../shell/useAsyncAction';
 import { ConflictSheet } from './ConflictSheet';
+import type { Fields } from './recordDescriber';
 import { RejectionSheet } from './RejectionSheet';
 import { useRecordDescribers } from './useRecordDescribers';
 
@@ -16,8 +17,16 @@ function RejectedMutationSheet({ mutation, onClose }: { mutation: Mutation; onCl
   const currentRecord = useSyncState(
     (state) => selectRecordsById(state.confirmedScopes, mutation.collection, mutation.scopeId)[mutation.recordId],
   );
+  // One choice settles all queued edits of the record, so the sheet shows their combined result.
+  const recordMutations = useSyncState((state) => state.mutations).filter((other) => isSameRecord(other, mutation));
+  const changes = recordMutations.reduce<Fields>((combined, { body }) => ({ ...combined, ...body }), {});
   const reapplyAction = useAsyncAction(() => sync.reapplyMutation(mutation, currentRecord));
-  const discardAction = useAsyncAction(() => sync.discardMutation(mutation.id));
+  const discardAction = useAsyncAction(async () => {
+    // The rejected mutation goes last, because it blocks the others from being sent.
+    for (const { id } of [...recordMutations].reverse()) {
+      await sync.discardMutation(id);
+    }
+  });
 
   const isConflict = mutation.rejectionCode === 'version_conflict';
   if (isConflict && mutation.collection === 'notes') {
@@ -28,16 +37,16 @@ function RejectedMutationSheet({ mutation, onClose }: { mutation: Mutation; onCl
       <ConflictSheet
         describer={describer}
         currentRecord={currentRecord}
-        changes={mutation.body}
-        isDeletion={mutation.kind === 'delete'}
+        changes={changes}
+        isDeletion={recordMutations.at(-1)?.kind === 'delete'}
         onApply={reapplyAction.run}
         onDiscard={discardAction.run}
         onClose={onClose}
       />
     );
   }
-  const fields = Object.keys(mutation.body)
-    .flatMap((name) => describer?.describeField(name, { ...currentRecord, ...mutation.body }) ?? [])
+  const fields = Object.keys(changes)
+    .flatMap((name) => describer?.describeField(name, { ...currentRecord, ...changes }) ?? [])
     .filter(({ text }) => text !== '');
   return (
     <RejectionSheet

@@ -99,6 +99,8 @@ export class SimulatedDevice {
       producedVersions: new Set(),
       wasShownAsRejected: false,
     };
+    // Reapplying an earlier mutation of the record changes this one's base version.
+    outcome.mutation = mutation;
     outcome.wasShownAsRejected ||= isRejected(mutation);
     this.outcomes.set(mutation.idempotencyKey, outcome);
   }

@@ -13,6 +13,7 @@ export const sync = {
   otherDevice: 'Dein anderes Gerät',
   you: 'Du',
   emptyValue: '(leer)',
+  otherFieldsStay: 'Alle anderen Felder bleiben, wie sie jetzt sind.',
   applyMine: 'Meine Änderung übernehmen',
   deleteAnyway: 'Trotzdem löschen',
   keepTheirs: 'Andere Version behalten',

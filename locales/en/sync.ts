@@ -13,6 +13,7 @@ export const sync = {
   otherDevice: 'Your other device',
   you: 'You',
   emptyValue: '(empty)',
+  otherFieldsStay: 'All other fields stay as they are now.',
   applyMine: 'Apply my change',
   deleteAnyway: 'Delete anyway',
   keepTheirs: 'Keep their version',

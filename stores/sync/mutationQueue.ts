@@ -1,8 +1,10 @@
+import type { SyncedRecord } from '@/services/api/types';
 import type { Clock } from '@/services/clock';
 import { getUserPrefix, listKeys, readJsonValues, type KeyValueStorage } from '@/services/storage';
 import type { TabCoordinator } from '@/services/tabs/types';
 import type { CacheWriter } from './cacheWriter';
 import { createMutex } from './concurrency';
+import { isSameRecord } from './selectors';
 import type { Mutation, MutationInput } from './types';
 
 interface MutationQueueOptions {
@@ -48,6 +50,19 @@ export class MutationQueue {
       if (mutation) {
         await this.storeMutation({ ...mutation, ...patch });
       }
+    });
+  }
+
+  /** Bases `mutation` and its record's later mutations on `currentRecord`, and unblocks it under a new key. */
+  async rebase(mutation: Mutation, currentRecord: SyncedRecord | undefined): Promise<void> {
+    for (const { id, baseVersion } of this.mutations.filter((other) => isSameRecord(other, mutation))) {
+      await this.update(id, { baseVersion: currentRecord?.version ?? baseVersion });
+    }
+    const restoresRecord = mutation.kind === 'update' && currentRecord?.deleted;
+    await this.update(mutation.id, {
+      body: restoresRecord ? { ...mutation.body, deleted: false } : mutation.body,
+      idempotencyKey: this.options.createId(),
+      rejectionCode: undefined,
     });
   }
 

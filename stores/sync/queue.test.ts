@@ -182,6 +182,16 @@ describe('a rejected mutation', () => {
     expect(new Set(keys).size).toBe(2);
   });
 
+  it("takes its record's later mutations along when it is reapplied", async () => {
+    const { client, server, mutation, currentRecord } = await startWithConflict();
+    await enqueueMutations(client, buildTaskUpdate('a', 1, { title: 'Later' }));
+
+    await client.reapplyMutation(mutation, currentRecord);
+    await flushPromises();
+
+    expect(listServerTitles(server)).toEqual(['Later']);
+  });
+
   it('restores a deleted record when it is reapplied', async () => {
     const { client, server, mutation, currentRecord } = await startWithConflict({ deleted: true });
 

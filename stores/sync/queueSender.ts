@@ -5,7 +5,7 @@ import type { Clock } from '@/services/clock';
 import { coalesceCalls, createBackoff, type Backoff } from './concurrency';
 import type { MutationQueue } from './mutationQueue';
 import type { ProducedVersions } from './producedVersions';
-import { isRejected } from './selectors';
+import { isRejected, isSameRecord } from './selectors';
 import type { Mutation } from './types';
 
 const MAX_BLOCKING_SERVER_ERRORS = 5;
@@ -52,9 +52,10 @@ function isAlreadyApplied({ kind, body }: Mutation, currentRecord: SyncedRecord)
 }
 
 function dependsOn(mutation: Mutation, earlierMutation: Mutation): boolean {
-  const isSameRecord =
-    mutation.collection === earlierMutation.collection && mutation.recordId === earlierMutation.recordId;
-  return isSameRecord || (earlierMutation.kind === 'create' && earlierMutation.recordId === mutation.requiredRecordId);
+  return (
+    isSameRecord(mutation, earlierMutation) ||
+    (earlierMutation.kind === 'create' && earlierMutation.recordId === mutation.requiredRecordId)
+  );
 }
 
 /** Sends the queue in order. Only the leader tab starts its sender. */

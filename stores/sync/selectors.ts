@@ -37,3 +37,7 @@ export function selectAccessibleScopes(scopes: ScopesById, userId: string): Scop
 export function isRejected(mutation: Mutation): boolean {
   return mutation.rejectionCode !== undefined;
 }
+
+export function isSameRecord(first: Mutation, second: Mutation): boolean {
+  return first.collection === second.collection && first.recordId === second.recordId;
+}

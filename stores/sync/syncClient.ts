@@ -38,7 +38,7 @@ export interface SyncClient {
   handleNetworkChange(isConnected: boolean): void;
   /** Resolves once the mutation is stored; rejects with StorageFullError. */
   enqueueMutation(input: MutationInput): Promise<void>;
-  /** Sends a rejected mutation again under a new key, on top of the record that the user has now seen. */
+  /** Sends a rejected mutation and its record's later ones on top of the record that the user has now seen. */
   reapplyMutation(mutation: Mutation, currentRecord?: SyncedRecord): Promise<void>;
   discardMutation(mutationId: string): Promise<void>;
   /** For a write that needs a connection: caches the record from the response, or from its version conflict. */
@@ -58,7 +58,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
 };
 
 export function createSyncClient(options: SyncClientOptions): SyncClient {
-  const { userId, storage, tabs, createId } = options;
+  const { userId, storage, tabs } = options;
   const store = createStore<SyncState>(() => INITIAL_SYNC_STATE);
   const cache = new RecordCache(storage, userId, () => {
     subscriptions.reconcile();
@@ -160,17 +160,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
     evictRecords: (collection, scopeId, ids) => cache.evictRecords(scopeId, collection, ids),
     enqueueMutation: (input) => sendAfter(queue.enqueue(input)),
     discardMutation: (mutationId) => sendAfter(queue.remove(mutationId)),
-    reapplyMutation({ id, kind, body, baseVersion }, currentRecord) {
-      const restoresRecord = kind === 'update' && currentRecord?.deleted;
-      return sendAfter(
-        queue.update(id, {
-          body: restoresRecord ? { ...body, deleted: false } : body,
-          baseVersion: currentRecord?.version ?? baseVersion,
-          idempotencyKey: createId(),
-          rejectionCode: undefined,
-        }),
-      );
-    },
+    reapplyMutation: (mutation, currentRecord) => sendAfter(queue.rebase(mutation, currentRecord)),
     handleNetworkChange(isConnected) {
       if (!isConnected) {
         // A socket does not notice a lost network until its silence timeout.
