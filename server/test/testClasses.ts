@@ -1,5 +1,5 @@
 import { classCollection } from '../src/classes/collections.ts';
-import { classSchema } from '../src/classes/schemas.ts';
+import { classSchema, type SchoolClass } from '../src/classes/schemas.ts';
 import type { ClassRow } from '../src/classes/tables.ts';
 import { getFirstRow } from '../src/database/database.ts';
 import { selectClassSubjects } from '../src/subjects/service.ts';
@@ -21,6 +21,11 @@ export function buildClassInput(overrides: object = {}): object {
   return { name: '7b', schoolName: 'Test school', schoolYear: '2026/27', federalState: 'DE-NW', ...overrides };
 }
 
+export async function createClassAs(admin: TestUser, overrides: object = {}): Promise<SchoolClass> {
+  const response = await admin.api.post('/classes').send(buildClassInput(overrides)).expect(201);
+  return classSchema.parse(response.body);
+}
+
 export async function createJoinedUser(server: TestServer, code: string, overrides: object = {}): Promise<TestUser> {
   const user = await createTestUser(server, overrides);
   await user.api.post('/memberships').send({ code }).expect(201);
@@ -31,8 +36,8 @@ export async function createJoinedUser(server: TestServer, code: string, overrid
 export async function createTestClass(server: TestServer, overrides: object = {}): Promise<TestClass> {
   const { db } = server.dependencies;
   const admin = await createTestUser(server, { displayName: 'Lena' });
-  const response = await admin.api.post('/classes').send(buildClassInput(overrides)).expect(201);
-  const schoolClass = await getRow(db, classCollection, classSchema.parse(response.body).id);
+  const { id } = await createClassAs(admin, overrides);
+  const schoolClass = await getRow(db, classCollection, id);
   const member = await createJoinedUser(server, schoolClass.inviteCode, { displayName: 'Jonas' });
   const parent = await createJoinedUser(server, schoolClass.parentInviteCode, { displayName: 'Katrin' });
   const subjects = await selectClassSubjects(db, schoolClass.id);

@@ -3,19 +3,19 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import supertest, { type Agent } from 'supertest';
-import { afterAll, beforeEach, inject } from 'vitest';
+import { afterAll, beforeEach, expect, inject } from 'vitest';
 import { createDevAdapters } from '../dev/devAdapters.ts';
 import { DEV_CONFIG } from '../dev/devConfig.ts';
 import { dropDatabase, ensureDatabase } from '../dev/localDatabase.ts';
 import { getListeningPort } from '../dev/loopbackServer.ts';
 import type { Config } from '../src/config.ts';
 import type { Adapters, Dependencies } from '../src/dependencies.ts';
-import { createLogger } from '../src/logging/logger.ts';
 import type { Mail } from '../src/mail/mailer.ts';
 import { startServer, type RunningServer } from '../src/server.ts';
+import { createLogAudit } from './logAudit.ts';
 
 /** A Friday; the next school day in DE-NW is Monday, 2027-01-11. */
-const INITIAL_TIME = '2027-01-08T10:00:00Z';
+export const INITIAL_TIME = '2027-01-08T10:00:00Z';
 
 export interface TestServer extends RunningServer {
   url: string;
@@ -56,7 +56,10 @@ function runPeriodicWork(dependencies: Dependencies, name: string): Promise<void
   return work.run(dependencies, {});
 }
 
-/** Starts the real server on a database of its own. Call it at the top level of a test file. */
+/**
+ * Starts the real server on a database of its own. Call it at the top level of a test file.
+ * The file fails if the server has logged a secret or user text.
+ */
 export async function startTestServer(
   adapterOverrides: Partial<Adapters> = {},
   configOverrides: Partial<Config> = {},
@@ -71,9 +74,10 @@ export async function startTestServer(
   };
   let now = new Date(INITIAL_TIME);
   const sentMails: Mail[] = [];
+  const logAudit = createLogAudit();
   const adapters: Adapters = {
     ...createDevAdapters({ now: () => now }),
-    logger: createLogger('error'),
+    logger: logAudit.logger,
     mailer: { sendMail: (mail) => Promise.resolve(void sentMails.push(mail)) },
     ...adapterOverrides,
   };
@@ -82,6 +86,7 @@ export async function startTestServer(
   async function startInstance(): Promise<RunningServer & { url: string }> {
     const instance = await startServer(config, adapters);
     instances.push(instance);
+    logAudit.watchRequests(instance.httpServer);
     return { ...instance, url: `http://127.0.0.1:${getListeningPort(instance.httpServer)}` };
   }
 
@@ -94,6 +99,7 @@ export async function startTestServer(
     await Promise.all(instances.map((instance) => instance.stop()));
     await dropDatabase(databaseName);
     await rm(config.FILE_DIRECTORY, { recursive: true });
+    expect(logAudit.findLeaks(), 'secrets or user text in the log').toEqual([]);
   });
 
   const server = await startInstance();
