@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { listFields, replaceField } from '../../test/fieldPaths.ts';
 import { listIdPaths, OPERATIONS } from '../../test/operations/apiDocument.ts';
-import { getAllowedUser, sendOperationRequest, startOperationServer } from '../../test/operations/operationServer.ts';
+import { getAllowedUser, sendOperationRequest } from '../../test/operations/operationRequest.ts';
+import { startOperationServer } from '../../test/operations/operationServer.ts';
 import { createTestClass } from '../../test/testClasses.ts';
 import { startWriteLog } from '../../test/writeLog.ts';
 

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { listFields, replaceField } from '../../test/fieldPaths.ts';
 import { OPERATIONS } from '../../test/operations/apiDocument.ts';
 import { generateMalformedValue } from '../../test/operations/malformedValues.ts';
-import { getAllowedUser, sendOperationRequest, startOperationServer } from '../../test/operations/operationServer.ts';
+import { getAllowedUser, sendOperationRequest } from '../../test/operations/operationRequest.ts';
+import { startOperationServer } from '../../test/operations/operationServer.ts';
 import { createTestClass } from '../../test/testClasses.ts';
 import { buildTaskInput } from '../../test/testTasks.ts';
 import { startWriteLog } from '../../test/writeLog.ts';

@@ -1,6 +1,7 @@
 import { afterAll, expect, it } from 'vitest';
 import { OPERATIONS } from '../../test/operations/apiDocument.ts';
-import { sendOperationRequest, startOperationServer } from '../../test/operations/operationServer.ts';
+import { sendOperationRequest } from '../../test/operations/operationRequest.ts';
+import { startOperationServer } from '../../test/operations/operationServer.ts';
 import { getOperationCase, OPERATION_TABLE } from '../../test/operations/table.ts';
 import { createClassAs, createTestClass } from '../../test/testClasses.ts';
 import { createTestUser } from '../../test/testUsers.ts';

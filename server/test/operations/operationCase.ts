@@ -1,4 +1,5 @@
 import type { FakeNextcloud } from '../../dev/nextcloud/fakeNextcloud.ts';
+import type { Dependencies } from '../../src/dependencies.ts';
 import type { TestClass } from '../testClasses.ts';
 import type { TestServer } from '../testServer.ts';
 import type { TestUser } from '../testUsers.ts';
@@ -8,7 +9,7 @@ export type Caller = 'anonymous' | 'nonMember' | 'parent' | 'member' | 'admin';
 export type ExpectedStatuses = Record<Caller, number>;
 
 export interface Scenario {
-  server: TestServer;
+  server: Pick<TestServer, 'anonymous'> & { dependencies: Pick<Dependencies, 'db' | 'clock'> };
   nextcloud: FakeNextcloud;
   testClass: TestClass;
   classId: string;

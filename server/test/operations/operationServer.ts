@@ -1,4 +1,3 @@
-import type { Test } from 'supertest';
 import { afterAll } from 'vitest';
 import { addFakeFeed } from '../../dev/fakeFeed.ts';
 import { startFakeNextcloud } from '../../dev/nextcloud/fakeNextcloud.ts';
@@ -44,27 +43,4 @@ export async function startOperationServer(): Promise<OperationServer> {
       return (await getOperationCase(operation).buildRequest?.(scenario)) ?? {};
     },
   };
-}
-
-/** Returns a user of `testClass` who may call `operation`. */
-export function getAllowedUser(operation: Operation, testClass: TestClass): TestUser {
-  return getOperationCase(operation).statuses.admin === 403 ? testClass.parent : testClass.admin;
-}
-
-function encodeParameter(value: unknown): string {
-  return encodeURIComponent(typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value));
-}
-
-export function sendOperationRequest(api: TestUser['api'], operation: Operation, request: OperationRequest): Test {
-  const { params = {}, query = {}, headers = {}, body } = request;
-  const path = operation.path.replace(/\{(\w+)\}/g, (_placeholder, name: string) => encodeParameter(params[name]));
-  const queryPairs = Object.entries(query).map(([name, value]) => `${name}=${encodeParameter(value)}`);
-  const encodedHeaders = Object.entries(headers).map(([name, value]) => [name, encodeParameter(value)] as const);
-  const test = api[operation.method](`${path}?${queryPairs.join('&')}`).set(Object.fromEntries(encodedHeaders));
-  if (body === undefined) {
-    return test;
-  }
-  return Buffer.isBuffer(body)
-    ? test.type('application/octet-stream').send(body)
-    : test.type('json').send(JSON.stringify(body));
 }

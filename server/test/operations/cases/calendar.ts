@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { subscriptionSchema } from '../../../src/calendarExport/schemas.ts';
 import { calendarImports } from '../../../src/calendarImport/tables.ts';
-import { buildIcs, createTestSubscription } from '../../testCalendars.ts';
+import { buildIcs } from '../../testCalendars.ts';
 import { buildEventInput, createTestEvent } from '../../testEvents.ts';
 import {
   ADMINS,
@@ -89,9 +90,9 @@ export const calendarCases: OperationTable = {
   getCalendarFeed: {
     // The token is the credential.
     statuses: allowEveryone(200),
-    async buildRequest({ server, classId, testClass }) {
-      const { password: token } = await createTestSubscription(server, testClass.member, classId);
-      return { params: { token } };
+    async buildRequest({ classId, testClass }) {
+      const response = await testClass.member.api.put(`/classes/${classId}/calendar-subscription`);
+      return { params: { token: subscriptionSchema.parse(response.body).caldav.password } };
     },
   },
   getWeatherAvailability: { statuses: allowSignedInUsers(200) },
