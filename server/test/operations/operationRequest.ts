@@ -11,7 +11,8 @@ export function getAllowedUser(operation: Operation, testClass: TestClass): Test
 }
 
 function encodeParameter(value: unknown): string {
-  return encodeURIComponent(typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value));
+  // UTF-8 encoding replaces unpaired surrogates, on which encodeURIComponent throws.
+  return encodeURIComponent(typeof value === 'string' ? Buffer.from(value).toString() : JSON.stringify(value));
 }
 
 export function sendOperationRequest(api: TestUser['api'], operation: Operation, request: OperationRequest): Test {
