@@ -1,5 +1,5 @@
 import { afterAll } from 'vitest';
-import { addFakeFeed } from '../../dev/fakeFeed.ts';
+import { addFakeFeed, DEMO_FEED_URL } from '../../dev/fakeFeed.ts';
 import { startFakeNextcloud } from '../../dev/nextcloud/fakeNextcloud.ts';
 import { createOutboundClient, OutboundError, type OutboundClient } from '../../src/outbound/outboundClient.ts';
 import type { TestClass } from '../testClasses.ts';
@@ -13,13 +13,13 @@ export interface OperationServer extends TestServer {
   buildValidRequest(operation: Operation, testClass: TestClass, user: TestUser): Promise<OperationRequest>;
 }
 
-/** Generated text can look like a host name, so no request may go anywhere but to `allowedUrl`. */
-function createRestrictedClient(allowedUrl: string): OutboundClient {
-  const client = createOutboundClient(['127.0.0.1']);
+/** Generated text can look like a host name, so this client reaches nothing but the two fakes. */
+function createRestrictedClient(nextcloudUrl: string): OutboundClient {
+  const client = addFakeFeed(createOutboundClient(['127.0.0.1']), { now: () => new Date(INITIAL_TIME) });
   return {
     ...client,
     sendRequest: (request) =>
-      request.url.startsWith(allowedUrl)
+      [nextcloudUrl, DEMO_FEED_URL].some((url) => request.url.startsWith(url))
         ? client.sendRequest(request)
         : Promise.reject(new OutboundError('forbidden_url')),
   };
@@ -30,9 +30,7 @@ export async function startOperationServer(): Promise<OperationServer> {
   const nextcloud = await startFakeNextcloud();
   afterAll(nextcloud.stop);
   const server = await startTestServer({
-    outboundClient: addFakeFeed(createRestrictedClient(nextcloud.credentials.serverUrl), {
-      now: () => new Date(INITIAL_TIME),
-    }),
+    outboundClient: createRestrictedClient(nextcloud.credentials.serverUrl),
     weatherProvider: { fetchHours: () => Promise.resolve([]) },
   });
   return {
