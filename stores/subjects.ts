@@ -33,11 +33,19 @@ export function useHiddenSubjectIds(): ReadonlySet<string> {
   return useMemo(() => new Set(selection?.hiddenSubjectIds), [selection]);
 }
 
-/** The subjects that the user takes, in display order. */
+/** The subjects that the user takes. Those with lessons come first, so that courses precede unused default subjects. */
 export function useOwnSubjects(): Subject[] {
   const subjects = useClassSubjects();
   const hiddenSubjectIds = useHiddenSubjectIds();
-  return useMemo(() => subjects.filter(({ id }) => !hiddenSubjectIds.has(id)), [hiddenSubjectIds, subjects]);
+  const slots = useRecords('timetableSlots', useActiveClass().classId);
+  return useMemo(() => {
+    const scheduledIds = new Set(slots.map(({ subjectId }) => subjectId));
+    const ownSubjects = subjects.filter(({ id }) => !hiddenSubjectIds.has(id));
+    return [
+      ...ownSubjects.filter(({ id }) => scheduledIds.has(id)),
+      ...ownSubjects.filter(({ id }) => !scheduledIds.has(id)),
+    ];
+  }, [hiddenSubjectIds, slots, subjects]);
 }
 
 export function useSaveHiddenSubjects(): (hiddenSubjectIds: string[]) => Promise<unknown> {

@@ -188,6 +188,14 @@ describe('the Overview', () => {
 });
 
 describe('the task editor', () => {
+  it('lists subjects with lessons first', async () => {
+    await renderTimetable('/tasks/new', { slots: [{ subjectId: GERMAN_ID }] });
+
+    const [firstChip] = await screen.findAllByRole('radio', { name: /^(Maths|German)$/ });
+
+    expect(firstChip).toHaveAccessibleName('German');
+  });
+
   it('preselects the running subject', async () => {
     await renderTimetable('/', { slots: TWO_LESSONS, now: `${MONDAY}T09:00:00` });
 
