@@ -13,8 +13,8 @@ export default defineConfig(({ mode }) => {
       globalSetup: './test/globalSetup.ts',
       // Each worker holds up to 15 connections, and PostgreSQL allows 100 by default.
       maxWorkers: 4,
-      // Lets a forked .ts process load on Node versions that do not strip types.
-      execArgv: process.features.typescript ? [] : ['--import', 'tsx'],
+      // A forked parser process inherits these, and loads its .ts files without Vite.
+      execArgv: ['--import', 'tsx'],
       testTimeout: 60_000,
       hookTimeout: 120_000,
       expect: { poll: { timeout: 15_000 } },
