@@ -14,7 +14,7 @@ import { useGradeReport } from '@/stores/grades';
 import { ReportHeader } from './ReportHeader';
 import { SubjectResultRow } from './SubjectResultRow';
 import { TargetSuggestion } from './TargetSuggestion';
-import { TrendChart } from './TrendChart';
+import { TrendChart } from './trend/TrendChart';
 
 export function GradeReportView({ filter, query }: { filter: GradeFilter; query: string }): ReactElement {
   const { t } = useTranslation();
@@ -23,9 +23,16 @@ export function GradeReportView({ filter, query }: { filter: GradeFilter; query:
   const report = useGradeReport(filter);
   const subjectsHeader = { title: t('grades.subjects'), note: t('grades.weightedAverage') };
 
+  function openSubject({ name: subject, grades }: SubjectResult): void {
+    if (grades.length === 0) {
+      navigation.navigate('NewGrade', { subject });
+    } else {
+      navigation.navigate('SubjectGrades', { ...filter, subject });
+    }
+  }
+
   function renderResult(result: SubjectResult): ReactElement {
-    const openSubject = (): void => navigation.navigate('SubjectGrades', { ...filter, subject: result.name });
-    return <SubjectResultRow key={result.name} result={result} onPress={openSubject} />;
+    return <SubjectResultRow key={result.name} result={result} onPress={() => openSubject(result)} />;
   }
 
   if (query !== '') {

@@ -16,7 +16,7 @@ import { useSession } from '@/stores/session';
 import { GradeRow } from './GradeRow';
 import { ReportHeader } from './ReportHeader';
 import { TargetSuggestion } from './TargetSuggestion';
-import { TrendChart } from './TrendChart';
+import { TrendChart } from './trend/TrendChart';
 import { useSubjectStyleLookup } from './useSubjectStyleLookup';
 
 export function SubjectGradesScreen({ route }: StaticScreenProps<GradeFilter & { subject: string }>): ReactElement {
