@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { buildGradeReport, type GradeFilter, type GradeReport } from '@/domain/grades/report';
+import { buildGradeReport, selectGrades, type GradeFilter, type GradeReport } from '@/domain/grades/report';
 import type { GradeScale } from '@/domain/grades/scales';
 import type { Schemas } from '@/services/api/types';
 import { useActiveClass, useMemberships } from './classes';
@@ -39,7 +39,15 @@ export function useSetGradeScale(): (scale: GradeScale) => Promise<void> {
     });
 }
 
-export function useGradeReport({ period, scale }: GradeFilter = {}): GradeReport {
+/** The figure that the Grades screen opens with, without the cost of its subject list. */
+export function useOverallAverage(): number | undefined {
+  const grades = useGrades();
+  const userScale = useGradeScale();
+  const today = useToday();
+  return useMemo(() => selectGrades({ grades, userScale, today }).overallAverage, [grades, today, userScale]);
+}
+
+export function useGradeReport({ period, scale }: GradeFilter): GradeReport {
   const grades = useGrades();
   const subjects = useOwnSubjects();
   const userScale = useGradeScale();

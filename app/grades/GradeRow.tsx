@@ -23,6 +23,7 @@ export function GradeRow({ grade }: { grade: Schemas['Grade'] }): ReactElement {
   const { formatGrade, formatNumber } = useGradeFormat();
   const { color, fillColor } = useSubjectStyleLookup()(grade.subject);
   const isUnsent = useIsUnsent('grades', grade.id);
+  const dateText = formatDate(grade.date, 'shortDay');
   return (
     <RowFrame
       label={null}
@@ -35,10 +36,10 @@ export function GradeRow({ grade }: { grade: Schemas['Grade'] }): ReactElement {
         </Text>
       </VStack>
       <VStack gap="none" fills>
-        <Text weight="medium">{grade.label || t(`grades.value.${grade.scale}`)}</Text>
+        <Text weight="medium">{grade.label || dateText}</Text>
         <Text variant="secondary" tone="textMuted">
           {joinPhrases(
-            formatDate(grade.date, 'shortDay'),
+            grade.label !== '' && dateText,
             `${t('grades.weight')} ${formatNumber(grade.weight)}`,
             isUnsent && t('sync.unsent'),
           )}

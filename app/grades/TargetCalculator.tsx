@@ -18,7 +18,7 @@ const AVERAGE_PRESETS = { '1-6': [1.5, 2, 2.5, 3, 4], '0-15': [5, 7, 10, 12, 13]
 /** `result` must have grades. */
 export function TargetCalculator({ result, scale }: { result: SubjectResult; scale: GradeScale }): ReactElement {
   const { t } = useTranslation();
-  const { formatAverage, formatGrade, formatNumber } = useGradeFormat();
+  const { formatAverage, formatNumber, formatResult } = useGradeFormat();
   const { color, fillColor } = useSubjectStyleLookup()(result.name);
   const isSmallPhone = useIsSmallPhone();
   const suggestedTarget = suggestTarget(result.grades, scale);
@@ -32,7 +32,7 @@ export function TargetCalculator({ result, scale }: { result: SubjectResult; sca
       return { headline: '?', detail: t('grades.target.incomplete') };
     }
     const { status, value, resultingAverage } = calculateRequiredGrade(result.grades, { average, weight }, scale);
-    const grade = t(`grades.target.result.${scale}`, { count: value, grade: formatGrade({ value, scale }) });
+    const grade = formatResult({ value, scale });
     return {
       headline: status === 'reachable' ? grade : t(`grades.target.headlines.${status}`),
       detail: t(`grades.target.details.${status}`, { average: formatAverage(resultingAverage) }),

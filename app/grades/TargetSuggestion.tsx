@@ -12,11 +12,11 @@ import { useGradeFormat } from './useGradeFormat';
 export function TargetSuggestion({ report, result }: { report: GradeReport; result: SubjectResult }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAverage, formatGrade, formatNumber } = useGradeFormat();
+  const { formatAverage, formatNumber, formatResult } = useGradeFormat();
   const { scale } = report;
   const target = suggestTarget(result.grades, scale);
   const { value, resultingAverage } = calculateRequiredGrade(result.grades, target, scale);
-  const grade = t(`grades.target.result.${scale}`, { count: value, grade: formatGrade({ value, scale }) });
+  const grade = formatResult({ value, scale });
   return (
     <Section title={t('grades.target.title')}>
       <Row

@@ -25,6 +25,20 @@ describe('the list', () => {
     expect(await screen.findByRole('button', { name: /^German/ })).toHaveTextContent('German–');
   });
 
+  it('opens the editor from a subject without grades', async () => {
+    await renderWithGrades('/grades', MATHS_GRADES);
+
+    await pressButton(/^German/);
+
+    expect(await screen.findByRole('radio', { name: 'German' })).toBeChecked();
+  });
+
+  it('has its overall average on the tile under More', async () => {
+    await renderWithGrades('/more', MATHS_GRADES);
+
+    expect(await screen.findByText('Average 2.67')).toBeOnTheScreen();
+  });
+
   it('filters by half-year', async () => {
     await renderWithGrades('/grades', [{ value: 1 }, { value: 4, date: '2027-02-10' }]);
 
@@ -81,6 +95,15 @@ describe('the editor', () => {
     await pressButton('+');
 
     expect(screen.getByText('counts as 1.75')).toBeOnTheScreen();
+  });
+
+  it('names the grade that points are equivalent to', async () => {
+    await openEditor();
+    await pressControl('radio', 'Points 0–15');
+
+    await pressButton('12');
+
+    expect(screen.getByText('equals a 2+')).toBeOnTheScreen();
   });
 
   it('saves typed decimal commas as numbers', async () => {

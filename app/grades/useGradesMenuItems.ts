@@ -1,6 +1,6 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useTranslation } from 'react-i18next';
-import { useGradeReport } from '@/stores/grades';
+import { useOverallAverage } from '@/stores/grades';
 import type { MenuItem } from '../more/menuItem';
 import { useIsStudent } from '../navigation/conditions';
 import { useGradeFormat } from './useGradeFormat';
@@ -8,7 +8,7 @@ import { useGradeFormat } from './useGradeFormat';
 export function useGradesMenuItems(): MenuItem[] {
   const { t } = useTranslation();
   const { formatAverage } = useGradeFormat();
-  const { overallAverage } = useGradeReport();
+  const overallAverage = useOverallAverage();
   const item: MenuItem = {
     group: 'mine',
     screen: 'Grades',

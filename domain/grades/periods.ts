@@ -1,3 +1,5 @@
+import { getSchoolYear } from '../schoolCalendar';
+
 const PERIOD_PARTS = ['year', 'first', 'second'] as const;
 
 /** A school year, 1 August to 31 July, or one of its halves. */
@@ -11,16 +13,12 @@ export interface GradePeriod {
   endDate: string;
 }
 
-function getStartYear(date: string): number {
-  const year = parseInt(date);
-  return date >= `${year}-08-01` ? year : year - 1;
-}
-
-function buildPeriod(startYear: number, part: GradePeriod['part']): GradePeriod {
+function buildPeriod(schoolYear: string, part: GradePeriod['part']): GradePeriod {
+  const startYear = parseInt(schoolYear, 10);
   const endYear = startYear + 1;
   return {
     key: `${startYear}-${part}`,
-    schoolYear: `${startYear}/${String(endYear).slice(2)}`,
+    schoolYear,
     part,
     startDate: part === 'second' ? `${endYear}-02-01` : `${startYear}-08-01`,
     endDate: part === 'first' ? `${endYear}-01-31` : `${endYear}-07-31`,
@@ -28,11 +26,11 @@ function buildPeriod(startYear: number, part: GradePeriod['part']): GradePeriod 
 }
 
 export function getSchoolYearPeriod(date: string): GradePeriod {
-  return buildPeriod(getStartYear(date), 'year');
+  return buildPeriod(getSchoolYear(date), 'year');
 }
 
 /** Every school year that contains one of `dates`, newest first, each followed by its halves. */
 export function listPeriods(dates: readonly string[]): GradePeriod[] {
-  const startYears = [...new Set(dates.map(getStartYear))].sort((first, second) => second - first);
-  return startYears.flatMap((startYear) => PERIOD_PARTS.map((part) => buildPeriod(startYear, part)));
+  const schoolYears = [...new Set(dates.map((date) => getSchoolYear(date)))].sort().reverse();
+  return schoolYears.flatMap((schoolYear) => PERIOD_PARTS.map((part) => buildPeriod(schoolYear, part)));
 }

@@ -1,4 +1,5 @@
 import type { Schemas } from '@/services/api/types';
+import { compareText } from '../compareText';
 import { groupItems } from '../grouping';
 import { calculateOverallAverage, calculateWeightedAverage, getSubjectKey } from './averages';
 import { getSchoolYearPeriod, listPeriods, type GradePeriod } from './periods';
@@ -17,33 +18,38 @@ export interface SubjectResult {
 }
 
 /** The grades of one period on one scale. */
-export interface GradeReport {
+interface GradeSelection {
   period: GradePeriod;
   availablePeriods: GradePeriod[];
   scale: GradeScale;
   /** The scales that have grades in `period`. */
   usedScales: GradeScale[];
-  /** Oldest first. */
   grades: Grade[];
-  subjects: SubjectResult[];
   overallAverage: number | undefined;
 }
 
-interface ReportInput {
+export interface GradeReport extends GradeSelection {
+  subjects: SubjectResult[];
+}
+
+interface SelectionInput {
   grades: readonly Grade[];
-  /** The subjects that are listed even without grades, in display order. */
-  subjectNames: readonly string[];
   userScale: GradeScale;
   today: string;
 }
 
+interface ReportInput extends SelectionInput {
+  /** The subjects that are listed even without grades, in display order. */
+  subjectNames: readonly string[];
+}
+
 function compareByDate(first: Grade, second: Grade): number {
-  return first.date + first.createdAt < second.date + second.createdAt ? -1 : 1;
+  return compareText(first.date, second.date) || compareText(first.createdAt, second.createdAt);
 }
 
 function listSubjectResults(grades: Grade[], subjectNames: readonly string[]): SubjectResult[] {
   const gradesBySubject = groupItems(grades, ({ subject }) => getSubjectKey(subject));
-  const namesBySubject = groupItems([...subjectNames, ...grades.map(({ subject }) => subject)], getSubjectKey);
+  const namesBySubject = groupItems([...subjectNames, ...new Set(grades.map(({ subject }) => subject))], getSubjectKey);
   return [...namesBySubject].map(([key, [name = key]]) => {
     const subjectGrades = gradesBySubject.get(key);
     return { name, grades: subjectGrades ?? [], average: subjectGrades && calculateWeightedAverage(subjectGrades) };
@@ -51,28 +57,26 @@ function listSubjectResults(grades: Grade[], subjectNames: readonly string[]): S
 }
 
 /** Defaults to the school year of the latest grade up to `today`, and to the user's scale if it has grades there. */
-export function buildGradeReport(input: ReportInput, filter: GradeFilter = {}): GradeReport {
-  const sortedGrades = [...input.grades].sort(compareByDate);
-  const dates = sortedGrades.map(({ date }) => date);
+export function selectGrades(input: SelectionInput, filter: GradeFilter = {}): GradeSelection {
+  const dates = [...new Set(input.grades.map(({ date }) => date))].sort();
   const latestDate = dates.filter((date) => date <= input.today).at(-1) ?? input.today;
   const availablePeriods = listPeriods([input.today, ...dates]);
   const period = availablePeriods.find(({ key }) => key === filter.period) ?? getSchoolYearPeriod(latestDate);
 
-  const periodGrades = sortedGrades.filter(({ date }) => date >= period.startDate && date <= period.endDate);
+  const periodGrades = input.grades.filter(({ date }) => date >= period.startDate && date <= period.endDate);
   const usedScales = GRADE_SCALES.filter((scale) => periodGrades.some((grade) => grade.scale === scale));
   const defaultScale = usedScales.includes(input.userScale) ? input.userScale : usedScales[0];
   const scale = usedScales.find((usedScale) => usedScale === filter.scale) ?? defaultScale ?? input.userScale;
 
   const grades = periodGrades.filter((grade) => grade.scale === scale);
-  return {
-    period,
-    availablePeriods,
-    scale,
-    usedScales,
-    grades,
-    subjects: listSubjectResults(grades, input.subjectNames),
-    overallAverage: grades.length > 0 ? calculateOverallAverage(grades) : undefined,
-  };
+  const overallAverage = grades.length > 0 ? calculateOverallAverage(grades) : undefined;
+  return { period, availablePeriods, scale, usedScales, grades, overallAverage };
+}
+
+export function buildGradeReport(input: ReportInput, filter: GradeFilter = {}): GradeReport {
+  const selection = selectGrades(input, filter);
+  const sortedGrades = [...selection.grades].sort(compareByDate);
+  return { ...selection, subjects: listSubjectResults(sortedGrades, input.subjectNames) };
 }
 
 /** The filter that selects `report` on another screen. */

@@ -30,3 +30,8 @@ export const SCALE_DEFINITIONS: Record<GradeScale, ScaleDefinition> = {
 export function isAtLeastAsGood(value: number, otherValue: number, scale: GradeScale): boolean {
   return SCALE_DEFINITIONS[scale].isLowerBetter ? value <= otherValue : value >= otherValue;
 }
+
+/** The 1–6 value of whole `points`: 15 points are a 1+, and 0 points a 6. */
+export function findEquivalentGrade(points: number): number | undefined {
+  return SCALE_DEFINITIONS['1-6'].awardableValues[points];
+}

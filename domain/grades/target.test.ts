@@ -33,8 +33,18 @@ it.each([
   [2.67, '1-6', 2.5],
   [2.5, '1-6', 2],
   [1, '1-6', 1],
+  [0.75, '1-6', 0.75],
   [9, '0-15', 10],
   [15, '0-15', 15],
 ])('suggests improving %d on the scale %s to %d', (value, scale, expectedAverage) => {
   expect(suggestTarget([{ value, weight: 1 }], scale).average).toBe(expectedAverage);
+});
+
+it('suggests only an average that one test can reach', () => {
+  const grades = [
+    { value: 11, weight: 1 },
+    { value: 14, weight: 2 },
+  ];
+
+  expect(suggestTarget(grades, '0-15')).toEqual({ average: 13.8, weight: 2 });
 });

@@ -36,15 +36,22 @@ export function calculateRequiredGrade(
   return { status, value, resultingAverage: calculateAverageWith(value) };
 }
 
-/** The next better half grade or whole point, through a test that counts like the subject's heaviest. */
+function getNextBetterAverage(average: number, scale: GradeScale): number {
+  if (scale === '0-15') {
+    return Math.floor(average) + 1;
+  }
+  const nextHalfGrade = Math.ceil(average * 2) / 2 - 0.5;
+  return average <= 1 ? average : nextHalfGrade;
+}
+
+/** The next better half grade or whole point, or as near as one test of the subject's highest weight can get. */
 export function suggestTarget(grades: readonly WeightedValue[], scale: GradeScale): GradeTarget {
-  const currentAverage = calculateWeightedAverage(grades);
-  const nextHalfGrade = Math.max(1, Math.ceil(currentAverage * 2) / 2 - 0.5);
-  const nextPoint = Math.min(15, Math.floor(currentAverage) + 1);
-  return {
-    average: scale === '1-6' ? nextHalfGrade : nextPoint,
+  const target = {
+    average: getNextBetterAverage(calculateWeightedAverage(grades), scale),
     weight: Math.max(...grades.map(({ weight }) => weight)),
   };
+  const { status, resultingAverage } = calculateRequiredGrade(grades, target, scale);
+  return status === 'unreachable' ? { ...target, average: resultingAverage } : target;
 }
 
 export function findWeakestSubject(subjects: readonly SubjectResult[], scale: GradeScale): SubjectResult | undefined {

@@ -26,6 +26,7 @@ export const grades = {
   editTitle: 'Note ändern',
   value: { '1-6': 'Note', '0-15': 'Punkte' },
   countsAs: 'zählt als {{value}}',
+  equivalentGrade: 'entspricht einer {{grade}}',
   backspace: 'Letztes Zeichen löschen',
   invalidValue: { '1-6': 'Gib eine Note von 1+ bis 6 ein, etwa 2, 2- oder 1,5.', '0-15': 'Gib 0 bis 15 Punkte ein.' },
   subject: 'Fach',
@@ -42,7 +43,7 @@ export const grades = {
   target: {
     title: 'Was brauche ich?',
     result: { '1-6': 'Eine {{grade}}', '0-15_one': '1 Punkt', '0-15_other': '{{grade}} Punkte' },
-    suggestion: '{{grade}} in der nächsten {{subject}}-Arbeit',
+    suggestion: '{{grade}} bei der nächsten Arbeit in {{subject}}',
     suggestionDetail: 'Gewicht {{weight}}, bringt dich auf {{average}}',
     current: '{{subject}} · zurzeit {{average}}',
     headlines: { guaranteed: 'Schon sicher', unreachable: 'Nicht erreichbar' },

@@ -26,6 +26,7 @@ export const grades = {
   editTitle: 'Edit grade',
   value: { '1-6': 'Grade', '0-15': 'Points' },
   countsAs: 'counts as {{value}}',
+  equivalentGrade: 'equals a {{grade}}',
   backspace: 'Delete last character',
   invalidValue: { '1-6': 'Enter a grade from 1+ to 6, such as 2, 2- or 1.5.', '0-15': 'Enter 0 to 15 points.' },
   subject: 'Subject',

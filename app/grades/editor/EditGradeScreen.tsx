@@ -2,9 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackBar } from '@/components/ui/ActionBar';
+import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
 import { pickChangedFields } from '@/domain/changedFields';
 import { useGradeWrites } from '@/stores/grades';
 import { useRecord } from '@/stores/records';
@@ -29,7 +28,7 @@ export function EditGradeScreen({ route }: StaticScreenProps<{ gradeId: string }
         ? { label: t('common.restore'), onPress: () => restoreAction.run(currentGrade) }
         : undefined;
     return (
-      <Screen footer={<BackBar />} isNarrow>
+      <DetailScreen>
         <EmptyState
           icon={Trash2}
           showsSubjects={false}
@@ -37,7 +36,7 @@ export function EditGradeScreen({ route }: StaticScreenProps<{ gradeId: string }
           message={t('grades.deletedMessage')}
           action={action}
         />
-      </Screen>
+      </DetailScreen>
     );
   }
 

@@ -9,7 +9,7 @@ import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
 import { SPACING } from '@/constants/layout';
 import { FONT_FAMILY, TEXT_VARIANTS } from '@/constants/typography';
 import { parseGradeValue } from '@/domain/grades/input';
-import type { GradeScale } from '@/domain/grades/scales';
+import { findEquivalentGrade, type GradeScale } from '@/domain/grades/scales';
 import { useGradeFormat } from '../useGradeFormat';
 import { GradeKeypad } from './GradeKeypad';
 
@@ -21,11 +21,23 @@ interface GradeValueFieldProps extends Pick<TextInputProps, 'ref'> {
   errorMessage: string | undefined;
 }
 
+function ValueCaption({ value, scale }: { value: number; scale: GradeScale }): ReactElement {
+  const { t } = useTranslation();
+  const { formatGrade, formatNumber } = useGradeFormat();
+  const equivalentGrade = scale === '0-15' ? findEquivalentGrade(value) : undefined;
+  return (
+    <Text variant="secondary" tone="textMuted" style={styles.caption}>
+      {equivalentGrade === undefined
+        ? t('grades.countsAs', { value: formatNumber(value) })
+        : t('grades.equivalentGrade', { grade: formatGrade({ value: equivalentGrade, scale: '1-6' }) })}
+    </Text>
+  );
+}
+
 /** The keypad replaces the on-screen keyboard; a hardware keyboard still types into the field. */
 export function GradeValueField({ ref, scale, value, onChange, errorMessage }: GradeValueFieldProps): ReactElement {
   const { t } = useTranslation();
   const { surface, outline, danger } = useSurfaceStyles();
-  const { formatNumber } = useGradeFormat();
   const parsedValue = parseGradeValue(value, scale);
   return (
     <>
@@ -41,11 +53,7 @@ export function GradeValueField({ ref, scale, value, onChange, errorMessage }: G
           autoCorrect={false}
           style={styles.input}
         />
-        {parsedValue !== undefined && (
-          <Text variant="secondary" tone="textMuted" style={styles.parsedValue}>
-            {t('grades.countsAs', { value: formatNumber(parsedValue) })}
-          </Text>
-        )}
+        {parsedValue !== undefined && <ValueCaption value={parsedValue} scale={scale} />}
       </HStack>
       <ErrorText message={errorMessage} />
       <GradeKeypad scale={scale} value={value} onChange={onChange} />
@@ -55,5 +63,5 @@ export function GradeValueField({ ref, scale, value, onChange, errorMessage }: G
 
 const styles = StyleSheet.create({
   input: { fontSize: TEXT_VARIANTS.display.fontSize, fontFamily: FONT_FAMILY.medium },
-  parsedValue: { paddingRight: SPACING.md },
+  caption: { paddingRight: SPACING.md },
 });
