@@ -1,4 +1,7 @@
+import { startOfMonth } from 'date-fns/startOfMonth';
 import type { Schemas } from '@/services/api/types';
+import { compareText } from './compareText';
+import { groupItems } from './grouping';
 
 export type NoteText = Pick<Schemas['Note'], 'title' | 'body'>;
 
@@ -8,6 +11,12 @@ const CONTEXT_LENGTH = 40;
 
 export function hasSameText(first: NoteText, second: NoteText): boolean {
   return first.title === second.title && first.body === second.body;
+}
+
+/** The most recently changed note first. A key is the start of a month in the device's time zone, in milliseconds. */
+export function groupNotesByMonth(notes: readonly Schemas['Note'][]): Map<number, Schemas['Note'][]> {
+  const sortedNotes = [...notes].sort((first, second) => compareText(second.updatedAt, first.updatedAt));
+  return groupItems(sortedNotes, ({ updatedAt }) => startOfMonth(updatedAt).getTime());
 }
 
 /** Drops the half of an emoji that a cut leaves behind, which the server would reject. */

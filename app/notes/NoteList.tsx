@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, NoSearchResults } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/Section';
 import { SectionedList } from '@/components/ui/SectionedList';
-import { groupItems } from '@/domain/grouping';
+import { groupNotesByMonth } from '@/domain/notes';
 import { searchItems } from '@/domain/search';
 import { useDateFormat } from '@/locales/useDateFormat';
 import { useRecords } from '@/stores/records';
@@ -18,7 +18,6 @@ interface NoteListProps {
   onAdd: () => void;
 }
 
-/** The most recently changed note first, grouped by month. */
 export function NoteList({ query, selectedNoteId, onOpen, onAdd }: NoteListProps): ReactElement {
   const { t } = useTranslation();
   const { sync, userId } = useSession();
@@ -27,11 +26,9 @@ export function NoteList({ query, selectedNoteId, onOpen, onAdd }: NoteListProps
 
   const sections = useMemo(() => {
     const matches = searchItems(notes, query, ({ title, body }) => ({ title, body }));
-    matches.sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
-    const notesByMonth = groupItems(matches, ({ updatedAt }) => formatDate(updatedAt, 'monthAndYear'));
-    return [...notesByMonth].map(([month, items]) => ({
-      key: month,
-      header: <SectionHeader title={month} note={String(items.length)} />,
+    return [...groupNotesByMonth(matches)].map(([monthStartMs, items]) => ({
+      key: String(monthStartMs),
+      header: <SectionHeader title={formatDate(new Date(monthStartMs), 'monthAndYear')} note={String(items.length)} />,
       items,
     }));
   }, [formatDate, notes, query]);

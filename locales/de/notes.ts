@@ -12,7 +12,7 @@ export const notes = {
   untitled: 'Leere Notiz',
   fields: { title: 'Titel', body: 'Text' },
   bodyPlaceholder: 'Einfach losschreiben …',
-  statuses: { new: 'Privat', unsaved: 'Speichert …', unsent: 'Im Gerät', saved: 'Gespeichert' },
+  statuses: { new: 'Privat', unsaved: 'Speichert …', unsent: 'Auf dem Gerät', saved: 'Gespeichert' },
   length: '{{length, number}} / {{maxLength, number}}',
   tooLong: 'Nicht eingefügt: Das wären {{length, number}} Zeichen, hier passen {{maxLength, number}}.',
   share: 'Notiz teilen',
