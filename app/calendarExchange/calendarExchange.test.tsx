@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 import { buildPickedFile } from '@/dev/fakes/fakeFileService';
 import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
-import { fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
+import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
 import { createTestDevice } from '@/test/testDevice';
 
 describe('the subscription', () => {
@@ -84,7 +84,8 @@ describe('the import', () => {
     const device = createTestDevice();
     device.server.stubRoute('GET', PATH, () => ({ imports: [] }));
     device.server.stubRoute('POST', PATH, respond);
-    await renderApp(device, '/calendar/import');
+    await renderApp(device, '/calendar/connect');
+    await pressButton('Import events');
     return device;
   }
 
@@ -120,6 +121,34 @@ describe('the import', () => {
     await pressButton('Back');
 
     expect(screen.getByLabelText('Address')).toHaveDisplayValue('webcal://school.example/a.ics');
+  });
+
+  it('opens the Calendar after the import', async () => {
+    await renderImport();
+    await previewUrl();
+
+    await pressButton('Import 1 event');
+
+    expect(await screen.findByRole('button', { name: 'Next month' })).toBeOnTheScreen();
+  });
+
+  it("returns from the preview to the source on the system's back action", async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderImport();
+    await previewUrl();
+    const [, handleBackPress] = addBackListener.mock.lastCall;
+
+    await actAndSettle(handleBackPress);
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('webcal://school.example/a.ics');
+  });
+
+  it('offers another source instead of a retry for a calendar with too many events', async () => {
+    await renderImport(() => buildErrorResponse(422, 'ics_too_many_events'));
+
+    await previewUrl();
+
+    expect(await screen.findByRole('button', { name: 'Choose another one' })).toBeOnTheScreen();
   });
 
   it('rejects a file above 5 MB before the upload', async () => {

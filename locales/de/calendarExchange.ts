@@ -25,7 +25,8 @@ export const calendarExchange = {
     android: {
       name: 'Android',
       first: 'Installiere die App DAVx5 und füge ein Konto hinzu.',
-      second: 'Wähle „Mit URL und Benutzername anmelden“ und füge die CalDAV-Angaben von unten ein.',
+      second:
+        'Wähle „Mit URL und Benutzername anmelden“ und füge die CalDAV-Angaben von unten ein. Der Server heißt dort „Basis-URL“.',
       third: 'Schalte den Ranzen-Kalender ein.',
     },
     google: {
@@ -36,14 +37,14 @@ export const calendarExchange = {
     },
     outlook: {
       name: 'Outlook',
-      first: 'Kopiere deine Adresse und öffne den Kalender in Outlook.',
+      first: 'Kopiere deine Adresse und öffne den Outlook-Kalender im Browser.',
       second: 'Wähle „Kalender hinzufügen“ und „Aus dem Internet abonnieren“.',
-      third: 'Füge die Adresse ein und bestätige.',
+      third: 'Füge die Adresse ein und wähle „Importieren“.',
     },
     thunderbird: {
       name: 'Thunderbird',
       first: 'Wähle „Neuer Kalender“ und „Im Netzwerk“.',
-      second: 'Gib Benutzername und Server aus den CalDAV-Angaben unten ein.',
+      second: 'Gib Benutzername und Server aus den CalDAV-Angaben unten ein und lass nach Kalendern suchen.',
       third: 'Füge das Passwort ein und abonniere den Ranzen-Kalender.',
     },
   },

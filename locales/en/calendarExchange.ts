@@ -26,7 +26,7 @@ export const calendarExchange = {
     android: {
       name: 'Android',
       first: 'Install the app DAVx5 and add an account.',
-      second: 'Choose “Login with URL and user name” and paste the CalDAV details below.',
+      second: 'Choose “Login with URL and user name” and paste the CalDAV details below. The server is the “Base URL”.',
       third: 'Switch on the Ranzen calendar.',
     },
     google: {
@@ -37,14 +37,14 @@ export const calendarExchange = {
     },
     outlook: {
       name: 'Outlook',
-      first: 'Copy your address and open the calendar in Outlook.',
+      first: 'Copy your address and open Outlook’s calendar in a browser.',
       second: 'Choose “Add calendar” and “Subscribe from web”.',
-      third: 'Paste the address and confirm.',
+      third: 'Paste the address and choose “Import”.',
     },
     thunderbird: {
       name: 'Thunderbird',
       first: 'Choose “New Calendar” and “On the Network”.',
-      second: 'Enter the CalDAV user name and server below.',
+      second: 'Enter the CalDAV user name below and the server as “Location”, then choose “Find Calendars”.',
       third: 'Paste the password and subscribe to the Ranzen calendar.',
     },
   },

@@ -1,23 +1,21 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import FileX from 'lucide-react-native/icons/file-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/common/Button';
 import { ActionBar } from '@/components/ui/ActionBar';
-import { EmptyState, ErrorState, LoadingState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { hasErrorCode } from '@/services/api/errors';
 import type { Schemas } from '@/services/api/types';
 import { useCalendarImports, type ImportSource } from '@/stores/calendarImports';
 import { useActiveClass } from '@/stores/classes';
 import { VisibilityField } from '../../calendar/editor/VisibilityField';
-import { getErrorMessage } from '../../shell/errorMessages';
 import { showUndoToast } from '../../shell/undoToast';
 import { useAsyncAction } from '../../shell/useAsyncAction';
 import { useRequest } from '../../shell/useRequest';
 import { PreviewEvents } from './PreviewEvents';
+import { PreviewFailure } from './PreviewFailure';
 import { PreviewSummary } from './PreviewSummary';
 import { useImportUndo } from './useImportUndo';
 
@@ -45,23 +43,20 @@ export function ImportPreview({ source, onCancel }: { source: ImportSource; onCa
     if (importId) {
       showUndoToast(t('calendarExchange.import.done', { count: countChanges(result) }), () => undoImport(importId));
     }
-    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Calendar' }));
+    // The user may have left the screen during a slow request.
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Calendar' }));
+    }
   });
 
+  // Android's back button and the iOS back swipe return to the first step, which shares this route.
+  usePreventRemove(true, ({ data: { action } }) =>
+    action.type === 'GO_BACK' || action.type === 'POP' ? onCancel() : navigation.dispatch(action),
+  );
+
   function renderContent(): ReactElement {
-    if (hasErrorCode(error, 'invalid_ics')) {
-      return (
-        <EmptyState
-          icon={FileX}
-          showsSubjects={false}
-          title={getErrorMessage(error)}
-          message={t('calendarExchange.import.invalidMessage')}
-          action={{ label: t('calendarExchange.import.chooseAnother'), onPress: onCancel }}
-        />
-      );
-    }
     if (error !== undefined) {
-      return <ErrorState message={getErrorMessage(error)} onRetry={retry} />;
+      return <PreviewFailure error={error} onRetry={retry} onChooseAnother={onCancel} />;
     }
     return (
       <>
