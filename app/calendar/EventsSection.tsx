@@ -1,5 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyRow } from '@/components/ui/EmptyRow';
 import { Section } from '@/components/ui/Section';
@@ -12,7 +12,8 @@ import { EventRow } from './EventRow';
 export function EventsSection({ date }: { date: string }): ReactElement {
   const { t } = useTranslation();
   const formatDate = useDateFormat();
-  const events = listEventsOnDate(useEvents(), date);
+  const allEvents = useEvents();
+  const events = useMemo(() => listEventsOnDate(allEvents, date), [allEvents, date]);
   return (
     <Section title={t('calendar.events')}>
       {events.map((event) => (

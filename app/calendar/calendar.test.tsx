@@ -30,7 +30,7 @@ describe('the month view', () => {
 
     await actAndSettle(() => server.putRecord('tasks', buildTask({ type: 'exam', title: 'Fractions' })));
 
-    expect(await screen.findByRole('radio', { name: 'Monday, 11 January, Fractions' })).toBeOnTheScreen();
+    expect(await screen.findByRole('radio', { name: 'Monday, 11 January, Maths · Fractions' })).toBeOnTheScreen();
   });
 
   it.each([

@@ -37,7 +37,7 @@ export function HolidayList({ schoolYear }: { schoolYear: string }): ReactElemen
         <>
           {schoolYear === getSchoolYear(today) && <CountdownCard calendar={calendar} />}
           <HolidaySection
-            title={t('holidays.upcoming')}
+            title={t('holidays.upcoming', { schoolYear })}
             holidays={holidays.filter(({ endDate }) => endDate >= today)}
           />
           {!isSchoolYearCovered(calendar, schoolYear) && (

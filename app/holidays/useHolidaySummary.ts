@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findHolidayCountdown } from '@/domain/holidays';
 import { getHolidayName } from '@/domain/schoolCalendar';
@@ -11,7 +12,7 @@ export function useHolidaySummary(): string | undefined {
   const locale = useLocale();
   const today = useToday();
   const { data: calendar } = useSchoolCalendar();
-  const countdown = calendar && findHolidayCountdown(calendar, today);
+  const countdown = useMemo(() => calendar && findHolidayCountdown(calendar, today), [calendar, today]);
   if (!countdown) {
     return undefined;
   }

@@ -16,7 +16,7 @@ export const holidays = {
   schoolDaysLeft_other: 'Bis dahin kommen noch {{count}} Schultage.',
   schoolResumes: 'Erster Schultag: {{date}}',
   schoolYear: 'Schuljahr',
-  upcoming: 'Freie Tage in diesem Schuljahr',
+  upcoming: 'Freie Tage im Schuljahr {{schoolYear}}',
   past: 'Schon vorbei',
   kinds: { school: 'Ferientag', public: 'Feiertag', class: 'schulfrei' },
   dayCount: '{{count}} Tage',

@@ -16,7 +16,7 @@ export const holidays = {
   schoolDaysLeft_other: '{{count}} more school days until then.',
   schoolResumes: 'First day of school: {{date}}',
   schoolYear: 'School year',
-  upcoming: 'Days off in this school year',
+  upcoming: 'Days off in the school year {{schoolYear}}',
   past: 'Already over',
   kinds: { school: 'school holiday', public: 'public holiday', class: 'no school' },
   dayCount: '{{count}} days',

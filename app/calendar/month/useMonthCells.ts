@@ -4,6 +4,7 @@ import type { MarkerShape } from '@/components/common/Marker';
 import { getSubjectStyle } from '@/components/ui/subjectStyle';
 import { getMonthStart, listMonthWeeks } from '@/domain/monthGrid';
 import { addPlainDays, getWeekStart, parsePlainDate } from '@/domain/plainDate';
+import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import { useSubjectsById } from '@/stores/subjects';
 import { useTheme } from '@/stores/theme';
@@ -60,7 +61,8 @@ export function useMonthCells(monthStart: string): MonthCell[][] {
       const { date, holidays, exams, events } = day;
       const entries = [
         ...exams.map(({ id, title, subjectId }): CellEntry => {
-          return { id, title, shape: 'diamond', ...getSubjectStyle(theme, subjectsById[subjectId]) };
+          const subject = subjectsById[subjectId];
+          return { id, title: joinPhrases(subject?.name, title), shape: 'diamond', ...getSubjectStyle(theme, subject) };
         }),
         ...events.map(({ id, title, visibility }) => ({ id, title, ...getEventStyle(theme, visibility) })),
       ];
