@@ -1,6 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import { parseISO } from 'date-fns/parseISO';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { compareText } from './compareText';
 import { addPlainDays, formatPlainDate } from './plainDate';
 
 /** When a task is due or an event starts. */
@@ -40,12 +41,8 @@ export function combineDateAndTime(date: string, time: string): string {
   return parseISO(`${date}T${time}`).toISOString();
 }
 
-/** Instants from `toISOString` sort as text, which is much faster than parsing them. */
 export function compareFireTimes(first: { fireAt: string }, second: { fireAt: string }): number {
-  if (first.fireAt === second.fireAt) {
-    return 0;
-  }
-  return first.fireAt < second.fireAt ? -1 : 1;
+  return compareText(first.fireAt, second.fireAt);
 }
 
 function resolvePresets<Name>(

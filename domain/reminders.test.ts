@@ -1,5 +1,5 @@
 import { buildInstant, buildReminder } from '@/test/reminderBuilders';
-import { listOverviewReminders, listProvisionalOccurrences } from './reminders';
+import { advanceReminder, listOverviewReminders, listProvisionalOccurrences } from './reminders';
 import { suggestFireTimes } from './reminderTimes';
 
 describe('suggestFireTimes', () => {
@@ -28,6 +28,35 @@ describe('suggestFireTimes', () => {
     const suggestions = suggestFireTimes(target, new Date(`2027-01-08T${time}`));
 
     expect(suggestions.map(({ name }) => name)).toEqual(expectedNames);
+  });
+});
+
+describe('advanceReminder', () => {
+  const NOW = buildInstant('2027-01-10T11:00');
+  const buildOccurrence = (localTime) => ({ fireAt: buildInstant(localTime), notificationText: '' });
+
+  it('marks a single reminder whose time has passed as sent', () => {
+    const reminder = buildReminder({ fireAt: buildInstant('2027-01-08T18:00') });
+
+    expect(advanceReminder(reminder, NOW)).toMatchObject({
+      state: 'sent',
+      lastSentAt: buildInstant('2027-01-08T18:00'),
+    });
+  });
+
+  it('moves a repeating reminder to its first future occurrence', () => {
+    const laterOccurrences = ['2027-01-09T18:00', '2027-01-10T18:00', '2027-01-11T18:00'].map(buildOccurrence);
+    const reminder = buildReminder({ fireAt: buildInstant('2027-01-08T18:00'), repeat: 'daily', laterOccurrences });
+
+    expect(advanceReminder(reminder, NOW)).toMatchObject({
+      state: 'scheduled',
+      lastSentAt: buildInstant('2027-01-09T18:00'),
+      fireAt: buildInstant('2027-01-10T18:00'),
+    });
+  });
+
+  it('leaves a cancelled reminder cancelled', () => {
+    expect(advanceReminder(buildReminder({ state: 'cancelled' }), NOW).state).toBe('cancelled');
   });
 });
 

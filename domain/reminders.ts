@@ -38,10 +38,20 @@ export function listRemindersInState(reminders: Reminder[], state: Reminder['sta
   return state === 'scheduled' ? sortedReminders : sortedReminders.reverse();
 }
 
-/** When the reminder last came due, if that was within the past day. Offline, `fireAt` passes without a send. */
-export function findRecentDueTime({ state, fireAt, lastSentAt }: Reminder, now: Date): string | undefined {
-  const dueAt = state === 'scheduled' && fireAt <= now.toISOString() ? fireAt : lastSentAt;
-  return dueAt !== null && dueAt > subHours(now, RECENTLY_SENT_HOURS).toISOString() ? dueAt : undefined;
+/** Anticipates the server's firing, so that a reminder also moves on while the device is offline. */
+export function advanceReminder(reminder: Reminder, nowInstant: string): Reminder {
+  if (reminder.state !== 'scheduled' || reminder.fireAt > nowInstant) {
+    return reminder;
+  }
+  const lastOccurrence = reminder.laterOccurrences.filter(({ fireAt }) => fireAt <= nowInstant).at(-1) ?? reminder;
+  const [nextOccurrence, ...laterOccurrences] = reminder.laterOccurrences.filter(({ fireAt }) => fireAt > nowInstant);
+  const state = nextOccurrence ? 'scheduled' : 'sent';
+  return { ...reminder, ...nextOccurrence, laterOccurrences, state, lastSentAt: lastOccurrence.fireAt };
+}
+
+/** When the reminder last came due, if that was within the past day. */
+export function findRecentDueTime({ lastSentAt }: Reminder, now: Date): string | undefined {
+  return lastSentAt !== null && lastSentAt > subHours(now, RECENTLY_SENT_HOURS).toISOString() ? lastSentAt : undefined;
 }
 
 /** Those that came due within the past day, then those that fire by the end of `date`. */

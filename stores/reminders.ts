@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
-import { buildReminderTarget, type ReminderTarget } from '@/domain/reminders';
+import { advanceReminder, buildReminderTarget, type ReminderTarget } from '@/domain/reminders';
 import type { Schemas } from '@/services/api/types';
 import { useQueuedWrites, type QueuedWrites } from './queuedWrites';
 import { useSyncState } from './records';
 import { useSession } from './session';
 import { selectRecords, selectRecordsById } from './sync/selectors';
 import type { RecordsById, ScopesById } from './sync/types';
+import { useNow } from './time';
 
 type Reminder = Schemas['Reminder'];
 
@@ -50,7 +51,11 @@ export function selectReminders(scopes: ScopesById, userId: string): Reminder[] 
 export function useReminders(): Reminder[] {
   const { userId } = useSession();
   const scopes = useSyncState((state) => state.scopes);
-  return useMemo(() => selectReminders(scopes, userId), [scopes, userId]);
+  const nowInstant = useNow().toISOString();
+  return useMemo(
+    () => selectReminders(scopes, userId).map((reminder) => advanceReminder(reminder, nowInstant)),
+    [nowInstant, scopes, userId],
+  );
 }
 
 /** Undefined for free text, and for an item that is deleted or not cached. */

@@ -32,7 +32,15 @@ export function useReminderActions(): ReminderActions {
     const className = classId && selectRecordsById(sync.store.getState().scopes, 'classes', classId)[classId]?.name;
     const notificationText = joinPhrases(className, t('reminders.provisionalText', { text }));
     const laterOccurrences = listProvisionalOccurrences({ fireAt, notificationText }, repeat);
-    return { userId, notificationText, laterOccurrences, state: 'scheduled', cancelReason: null, lastSentAt: null };
+    return {
+      userId,
+      fireAt,
+      notificationText,
+      laterOccurrences,
+      state: 'scheduled',
+      cancelReason: null,
+      lastSentAt: null,
+    };
   }
 
   return {

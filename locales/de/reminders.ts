@@ -12,7 +12,7 @@ export const reminders = {
   next: 'Als Nächstes',
   later: 'Später',
   yesterday: 'Gestern',
-  due: 'Jetzt dran',
+  due: 'Fällig',
   unsynced: 'Bisher nur auf diesem Gerät',
   states: { sent: 'Gesendet', cancelled: 'Aufgehoben' },
   retention: 'letzte 30 Tage',

@@ -12,7 +12,7 @@ export const reminders = {
   next: 'Next',
   later: 'Later',
   yesterday: 'Yesterday',
-  due: 'Due now',
+  due: 'Due',
   unsynced: 'Only on this device so far',
   states: { sent: 'Sent', cancelled: 'Cancelled' },
   retention: 'last 30 days',

@@ -5,8 +5,9 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/common/Button';
-import { ActionBar, BackBar } from '@/components/ui/ActionBar';
+import { ActionBar } from '@/components/ui/ActionBar';
 import { BackButton, useGoBack } from '@/components/ui/BackButton';
+import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -70,14 +71,14 @@ export function EditReminderScreen({ route }: StaticScreenProps<{ reminderId: st
   }
   if (!openedReminder) {
     return (
-      <Screen footer={<BackBar />} isNarrow>
+      <DetailScreen>
         <EmptyState
           icon={SearchX}
           showsSubjects={false}
           title={t('reminders.missingTitle')}
           message={t('reminders.missingMessage')}
         />
-      </Screen>
+      </DetailScreen>
     );
   }
   const handleDelete = (): void => deleteAction.run(openedReminder);

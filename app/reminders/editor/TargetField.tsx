@@ -7,6 +7,7 @@ import { ErrorText } from '@/components/common/ErrorText';
 import { EmptyRow } from '@/components/ui/EmptyRow';
 import { SelectField } from '@/components/ui/SelectField';
 import { getSubjectStyle } from '@/components/ui/subjectStyle';
+import { compareText } from '@/domain/compareText';
 import { buildReminderTarget, type ReminderTarget } from '@/domain/reminders';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
@@ -37,7 +38,7 @@ function useUpcomingTargets(targetType: TargetFieldProps['targetType']): Reminde
       items
         .map(buildReminderTarget)
         .filter(({ id, date }) => date >= today && !isTaskDone(id))
-        .sort((first, second) => Date.parse(first.date) - Date.parse(second.date))
+        .sort((first, second) => compareText(first.date, second.date))
         .slice(0, MAX_OPTION_COUNT),
     [isTaskDone, items, today],
   );
@@ -72,10 +73,9 @@ export function TargetField({ control, targetType }: TargetFieldProps): ReactEle
     );
   }
   const options = targets.map(({ id, title, date, subjectId, eventVisibility }) => {
-    const { icon, color } = eventVisibility
-      ? getEventStyle(theme, eventVisibility)
-      : getSubjectStyle(theme, subjectsById[subjectId ?? '']);
-    const label = joinPhrases(title, formatDate(date, 'dayAndMonth'));
+    const subject = subjectsById[subjectId ?? ''];
+    const { icon, color } = eventVisibility ? getEventStyle(theme, eventVisibility) : getSubjectStyle(theme, subject);
+    const label = joinPhrases(subject?.name, title, formatDate(date, 'dayAndMonth'));
     return { value: id, label, icon, iconColor: color };
   });
   return (
