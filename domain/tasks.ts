@@ -1,4 +1,5 @@
 import type { Schemas } from '@/services/api/types';
+import { compareText } from './compareText';
 import { addPlainDays } from './plainDate';
 
 const OVERDUE_DAYS = 14;
@@ -11,11 +12,6 @@ export interface TaskViewer {
   role: Schemas['Role'];
   joinedDate: string;
   isDone: (taskId: string) => boolean;
-}
-
-// Compares code units: `localeCompare` is far slower on Hermes, and ISO dates need no collation.
-function compareText(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
 }
 
 export function sortByDueDate(tasks: readonly Task[]): Task[] {

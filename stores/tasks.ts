@@ -1,31 +1,40 @@
-import { useCallback, useMemo } from 'react';
+import memoizeOne from 'memoize-one';
+import { useCallback } from 'react';
 import type { Schemas } from '@/services/api/types';
 import { useActiveClass } from './classes';
 import { useQueuedWrites, type QueuedWrites } from './queuedWrites';
 import { useRecord, useRecordsById } from './records';
 import { useSession } from './session';
-import { useHiddenSubjectIds } from './subjects';
+import type { RecordsById } from './sync/types';
 
 type Task = Schemas['Task'];
+
+// Memoized outside React, so that all mounted screens share one pass over the tasks per change.
+const listVisibleTasks = memoizeOne(
+  (
+    classId: string,
+    sharedTasks: RecordsById<Task>,
+    privateTasks: RecordsById<Task>,
+    hiddenSubjectIds: string[] | undefined,
+  ) =>
+    Object.values(sharedTasks)
+      .concat(Object.values(privateTasks))
+      .filter((task) => task.classId === classId && !hiddenSubjectIds?.includes(task.subjectId)),
+);
+const omitTombstones = memoizeOne((tasks: Task[]) => tasks.filter((task) => !task.deleted));
 
 /** The active class's shared tasks and the user's private ones, in the subjects they take. Includes tombstones. */
 export function useTasksWithTombstones(): Task[] {
   const { classId } = useActiveClass();
+  const { userId } = useSession();
   const sharedTasks = useRecordsById('tasks', classId);
-  const privateTasks = useRecordsById('tasks', useSession().userId);
-  const hiddenSubjectIds = useHiddenSubjectIds();
-  return useMemo(
-    () =>
-      Object.values(sharedTasks)
-        .concat(Object.values(privateTasks))
-        .filter((task) => task.classId === classId && !hiddenSubjectIds.has(task.subjectId)),
-    [classId, hiddenSubjectIds, privateTasks, sharedTasks],
-  );
+  const privateTasks = useRecordsById('tasks', userId);
+  const hiddenSubjectIds = useRecord('subjectSelections', userId, classId)?.hiddenSubjectIds;
+  return listVisibleTasks(classId, sharedTasks, privateTasks, hiddenSubjectIds);
 }
 
 export function useTasks(): Task[] {
-  const tasks = useTasksWithTombstones();
-  return useMemo(() => tasks.filter((task) => !task.deleted), [tasks]);
+  return omitTombstones(useTasksWithTombstones());
 }
 
 /** Returns a task of the active class or its tombstone. */

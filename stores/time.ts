@@ -4,10 +4,11 @@ import type { Clock } from '@/services/clock';
 
 const MINUTE_MS = 60_000;
 
-const useTimeStore = create<{ now: Date }>(() => ({ now: new Date(0) }));
+const useTimeStore = create<{ now: Date; today: string }>(() => ({ now: new Date(0), today: '1970-01-01' }));
 
 export function refreshTime(clock: Clock): void {
-  useTimeStore.setState({ now: clock.now() });
+  const now = clock.now();
+  useTimeStore.setState({ now, today: formatPlainDate(now) });
 }
 
 /** Updates the time at the start of every minute until the returned function is called. */
@@ -28,5 +29,5 @@ export function useNow(): Date {
 
 /** The device's calendar date as YYYY-MM-DD. */
 export function useToday(): string {
-  return useTimeStore((state) => formatPlainDate(state.now));
+  return useTimeStore((state) => state.today);
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useIsWideLayout } from '@/components/common/useLayout';
@@ -28,7 +28,11 @@ import { SummaryCard } from './SummaryCard';
 
 const THREE_COLUMN_MIN_WIDTH = 1240;
 
-export function DayOverview({ schoolDay: { date, weekType } }: { schoolDay: Schemas['SchoolDay'] }): ReactElement {
+export const DayOverview = memo(function DayOverview({
+  schoolDay: { date, weekType },
+}: {
+  schoolDay: Schemas['SchoolDay'];
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sync } = useSession();
@@ -73,4 +77,4 @@ export function DayOverview({ schoolDay: { date, weekType } }: { schoolDay: Sche
       </Columns>
     </ScrollContent>
   );
-}
+});

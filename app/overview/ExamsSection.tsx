@@ -1,5 +1,5 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyRow } from '@/components/ui/EmptyRow';
 import { Section } from '@/components/ui/Section';
@@ -16,7 +16,8 @@ export function ExamsSection({ date }: { date: string }): ReactElement {
   const today = useToday();
   const openTask = useOpenTask();
   const endDate = getExamPreviewEndDate(today, date);
-  const exams = listExamsBetween(useTasks(), today, endDate);
+  const tasks = useTasks();
+  const exams = useMemo(() => listExamsBetween(tasks, today, endDate), [endDate, tasks, today]);
   return (
     <Section
       title={

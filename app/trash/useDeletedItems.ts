@@ -1,3 +1,4 @@
+import { compareText } from '@/domain/compareText';
 import { useDeletedEvents } from '../calendar/useDeletedEvents';
 import { useDeletedGrades } from '../grades/useDeletedGrades';
 import { useIsStudent } from '../navigation/conditions';
@@ -10,5 +11,5 @@ export function useDeletedItems(): DeletedItem[] {
   const studentItems = [...useDeletedTasks(), ...useDeletedEvents(), ...useDeletedGrades()];
   const notes = useDeletedNotes();
   const items = [...notes, ...(useIsStudent() ? studentItems : [])];
-  return items.sort((first, second) => second.deletedAt.localeCompare(first.deletedAt));
+  return items.sort((first, second) => compareText(second.deletedAt, first.deletedAt));
 }

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CONTROL_HEIGHT, SPACING } from '@/constants/layout';
+import { joinPhrases } from '@/locales/joinPhrases';
 import { Icon } from '../common/Icon';
 import type { Option } from '../common/SegmentedControl';
 import { Sheet } from '../common/Sheet';
@@ -13,7 +14,7 @@ import { useSurfaceStyles } from '../common/useSurfaceStyles';
 
 export interface OptionListProps<Value> {
   label: string;
-  options: (Option<Value> & { icon?: LucideIcon; iconColor?: string })[];
+  options: (Option<Value> & { description?: string; icon?: LucideIcon; iconColor?: string })[];
   value: Value | undefined;
   onChange: (value: Value) => void;
 }
@@ -28,15 +29,20 @@ export function OptionList<Value>({ label, options, value, onChange }: OptionLis
           <Touchable
             key={String(option.value)}
             role="radio"
-            label={option.label}
+            label={joinPhrases(option.label, option.description)}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={[surface, styles.option, isSelected && outline]}
           >
             {option.icon && <Icon icon={option.icon} color={option.iconColor} />}
-            <Text weight={isSelected ? 'semibold' : 'regular'} style={styles.label}>
-              {option.label}
-            </Text>
+            <VStack gap="none" fills>
+              <Text weight={isSelected ? 'semibold' : 'regular'}>{option.label}</Text>
+              {option.description !== undefined && (
+                <Text variant="secondary" tone="textMuted">
+                  {option.description}
+                </Text>
+              )}
+            </VStack>
             {isSelected && <Icon icon={Check} />}
           </Touchable>
         );
@@ -69,6 +75,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
   },
-  label: { flex: 1 },
 });

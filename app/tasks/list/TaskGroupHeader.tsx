@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '@/components/ui/Section';
 import { addPlainDays } from '@/domain/plainDate';
@@ -9,7 +9,7 @@ import { useToday } from '@/stores/time';
 
 const FRIDAY_OFFSET = 4;
 
-export function DueDateHeader({ date }: { date: string }): ReactElement {
+export const DueDateHeader = memo(function DueDateHeader({ date }: { date: string }): ReactElement {
   const { t } = useTranslation();
   const formatDate = useDateFormat();
   const today = useToday();
@@ -21,7 +21,7 @@ export function DueDateHeader({ date }: { date: string }): ReactElement {
   }
   const isNextSchoolDay = calendar && getNextSchoolDay(calendar, today)?.date === date;
   return <SectionHeader title={title} note={isNextSchoolDay ? t('tasks.nextSchoolDay') : undefined} />;
-}
+});
 
 export function ExamWeekHeader({ weekStart, examCount }: { weekStart: string; examCount: number }): ReactElement {
   const { t } = useTranslation();
