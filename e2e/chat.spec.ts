@@ -188,3 +188,43 @@ test('after a reconnect a deleted message is gone', async ({ server, openApp }) 
 
   await expect(page.getByText('Nothing here yet')).toBeVisible();
 });
+
+test('the Tab key follows the order of the messages after scrolling back', async ({ server, openApp }) => {
+  const testClass = await createTestClass(server);
+  await sendNumberedMessages(testClass, 1, 45);
+  const page = await openApp(testClass.admin, '/chat');
+  await expect(getMessage(page, 45)).toBeInViewport();
+  await collectNumbersToTop(page);
+  await getMessage(page, 1).locator('..').getByRole('button').focus();
+
+  const focusedTexts = [];
+  for (let pressCount = 0; pressCount < 11; pressCount++) {
+    await page.keyboard.press('Tab');
+    focusedTexts.push(await page.evaluate(() => document.activeElement.previousSibling?.textContent));
+  }
+
+  expect(focusedTexts).toEqual([2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12].map((number) => `Message ${number}`));
+});
+
+test('the list survives shrinking before a resize is reported', async ({ server, openApp }) => {
+  const testClass = await createTestClass(server);
+  const { classId, admin } = testClass;
+  const { id } = await sendTestMessage(admin, classId, 'Oops');
+  await sendNumberedMessages(testClass, 1, 3);
+  const page = await openApp(admin, '/chat');
+  await expect(page.getByRole('button', { name: 'Attach' })).toBeEnabled();
+  await expect(page.getByText('Oops')).toBeVisible();
+
+  // React Native Web reports a resize after a timeout, which the paused clock holds back. A screenshot forces a frame.
+  await page.clock.pauseAt(server.getTime().getTime() + 10_000);
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.screenshot();
+  // Reports the list's new width. That resizes the cells, whose own reports stay pending.
+  await page.clock.runFor(1);
+  await page.screenshot();
+  await admin.api.DELETE('/chat/{id}', { params: { path: { id } } });
+  await expect(page.getByText('Oops')).toBeHidden();
+  await page.clock.runFor(100);
+
+  await expect(getMessage(page, 3)).toBeVisible();
+});

@@ -10,25 +10,23 @@ import { LinkedText } from '@/components/ui/linkedText/LinkedText';
 import { BORDER_WIDTH, FORM_MAX_WIDTH, RADIUS, SPACING } from '@/constants/layout';
 import type { MessageEntry } from '@/domain/chatEntries';
 import { useDateFormat } from '@/locales/useDateFormat';
-import { useMemberName } from '@/stores/classes';
-import { useSession } from '@/stores/session';
 import { createThemedStyles } from '@/stores/theme';
 import { AttachmentView } from '../../attachments/AttachmentView';
 import { showErrorToast } from '../../shell/errorMessages';
 
 interface MessageBubbleProps extends MessageEntry {
+  authorName: string;
+  isOwn: boolean;
   onSelect: (messageId: string) => void;
 }
 
 /** The whole bubble opens the message's options by touch. Its caption does so for keyboards and screen readers. */
 export const MessageBubble = memo(function MessageBubble(props: MessageBubbleProps): ReactElement {
-  const { id, authorId, text, attachment, sentAt, delivery, onSelect } = props;
+  const { id, authorId, authorName: name, isOwn, text, attachment, sentAt, delivery, onSelect } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const formatDate = useDateFormat();
   const { color } = useUserColors(authorId);
-  const isOwn = authorId === useSession().userId;
-  const name = useMemberName()(authorId) ?? t('chat.formerMember');
   const time = delivery === 'sending' ? t('chat.sending') : formatDate(sentAt, 'time');
   const captionTone = isOwn ? 'onPrimary' : 'textMuted';
 

@@ -4,11 +4,12 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
+import { ListCell } from '@/components/ui/listCell/ListCell';
 import { ROW_GAP } from '@/constants/layout';
 import type { ChatEntry, MessageContent } from '@/domain/chatEntries';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { loadChatPage, useUnreadChatCount } from '@/stores/chat';
-import { useActiveClass } from '@/stores/classes';
+import { useActiveClass, useMemberName } from '@/stores/classes';
 import { useIsOnline } from '@/stores/records';
 import { useSession } from '@/stores/session';
 import { useAsyncAction } from '../../shell/useAsyncAction';
@@ -47,6 +48,7 @@ export function MessageList({
   const session = useSession();
   const { classId } = useActiveClass();
   const isOnline = useIsOnline();
+  const getMemberName = useMemberName();
   const position = useReadingPosition(entries);
   const unreadCount = useUnreadChatCount();
   const listRef = useRef<FlashListRef<ChatEntry>>(null);
@@ -58,6 +60,24 @@ export function MessageList({
     }
   }, [isSending]);
 
+  function renderEntry(entry: ChatEntry): ReactElement {
+    if (entry.type === 'separator') {
+      return <Separator {...entry} />;
+    }
+    const authorName = getMemberName(entry.authorId) ?? t('chat.formerMember');
+    return (
+      <>
+        <MessageBubble
+          {...entry}
+          authorName={authorName}
+          isOwn={entry.authorId === session.userId}
+          onSelect={onSelect}
+        />
+        {entry.delivery === 'failed' && <FailureNotice onRetry={() => onRetry(entry)} />}
+      </>
+    );
+  }
+
   if (!position.isListMounted) {
     return null;
   }
@@ -68,14 +88,8 @@ export function MessageList({
         data={entries}
         keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}
-        renderItem={({ item: entry }) => (
-          <View style={styles.entry}>
-            {entry.type === 'separator' ? <Separator {...entry} /> : <MessageBubble {...entry} onSelect={onSelect} />}
-            {entry.type === 'message' && entry.delivery === 'failed' && (
-              <FailureNotice onRetry={() => onRetry(entry)} />
-            )}
-          </View>
-        )}
+        renderItem={({ item }) => <View style={styles.entry}>{renderEntry(item)}</View>}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={<HistoryHeader paging={previousPageCursor === undefined ? undefined : paging} />}
         initialScrollIndex={position.initialScrollIndex}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
