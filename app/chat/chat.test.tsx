@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
+import { useToastStore } from '@/stores/toast';
 import { buildSyncedFields, CLASS_ID, CLASSMATE_ID, USER_ID } from '@/test/builders';
 import { buildChatMessage } from '@/test/chatBuilders';
 import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
@@ -93,7 +94,7 @@ describe('the history', () => {
 
     await restartApp(device, '/more');
 
-    expect([...device.storage.entries.values()].join().match(/"text":"Message /g)).toHaveLength(300);
+    expect([...device.storage.entries.values()].join().match(/"Message \d+"/g)).toHaveLength(300);
   });
 
   it('opens a link', async () => {
@@ -295,6 +296,19 @@ describe('safety', () => {
     await pressControl('switch', 'Mute Jonas');
 
     expect(screen.getByRole('switch', { name: 'Mute Jonas' })).toBeChecked();
+  });
+
+  it('explains a rejected mute inside the sheet, which would cover a toast', async () => {
+    const { server } = await renderChat([{ text: 'Spam' }], 'admin');
+    server.stubRoute('PUT', '/classes/{classId}/chat/mutes/{userId}', () =>
+      buildErrorResponse(409, 'chat_mute_invalid_role'),
+    );
+
+    await pressButton(/^Jonas/);
+    await pressControl('switch', /^Mute Jonas/);
+
+    expect(screen.getByText(/cannot be muted/)).toBeOnTheScreen();
+    expect(useToastStore.getState().toast).toBeUndefined();
   });
 
   it("replaces a muted member's composer with the reason", async () => {

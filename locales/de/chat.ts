@@ -51,7 +51,7 @@ export const chat = {
   sendReport: 'Meldung senden',
   reportSent: 'Danke. Deine Meldung wurde gesendet.',
   helpline:
-    'Macht dir etwas Sorgen? Sprich mit einem Erwachsenen, dem du vertraust, oder ruf kostenlos die Nummer gegen Kummer an: 116\u00A0111.',
+    'Macht dir etwas Sorgen? Sprich mit einem Erwachsenen, dem du vertraust, oder ruf die Nummer gegen Kummer an: 116\u00A0111, kostenlos und anonym, Mo–Sa von 14 bis 20 Uhr.',
   safetyTitle: 'Sicher im Chat',
   safetyHint:
     'Tippe eine Nachricht an, um sie zu melden oder die Person auszublenden. Admins können Nachrichten löschen und Mitglieder stummschalten.',

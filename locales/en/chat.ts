@@ -51,7 +51,7 @@ export const chat = {
   sendReport: 'Send report',
   reportSent: 'Thank you. Your report was sent.',
   helpline:
-    'Is something worrying you? Talk to an adult you trust, or call Nummer gegen Kummer for free: 116\u00A0111.',
+    'Is something worrying you? Talk to an adult you trust, or call Nummer gegen Kummer: 116\u00A0111, free and anonymous, Mon–Sat from 14:00 to 20:00.',
   safetyTitle: 'Safety in the chat',
   safetyHint:
     'Tap a message to report it or to hide the person who wrote it. Admins can delete messages and mute members.',

@@ -2,6 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
+import { ErrorText } from '@/components/common/ErrorText';
 import { RowFrame } from '@/components/common/Row';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
@@ -12,7 +13,7 @@ import { Section } from '@/components/ui/Section';
 import { useActiveClass, useMemberName } from '@/stores/classes';
 import { useIsOnline, useRecords, useRecordsById } from '@/stores/records';
 import { useSession } from '@/stores/session';
-import { useAsyncAction } from '../../shell/useAsyncAction';
+import { useSheetAction } from '../../shell/useSheetAction';
 import { useSafetyActions } from './useSafetyActions';
 
 interface RestrictedUserRowProps {
@@ -25,15 +26,18 @@ function RestrictedUserRow({ userId, undoLabel, setRestricted }: RestrictedUserR
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const name = useMemberName()(userId) ?? t('chat.formerMember');
-  const { run, isPending } = useAsyncAction(() => setRestricted(userId, false));
+  const { run, isPending, errorMessage } = useSheetAction(() => setRestricted(userId, false));
   const undoButton = (
     <Button variant="outline" label={undoLabel} onPress={run} isLoading={isPending} disabled={!isOnline} isCompact />
   );
   return (
-    <RowFrame label={null} trailingControl={undoButton}>
-      <Avatar userId={userId} name={name} />
-      <Text weight="medium">{name}</Text>
-    </RowFrame>
+    <>
+      <RowFrame label={null} trailingControl={undoButton}>
+        <Avatar userId={userId} name={name} />
+        <Text weight="medium">{name}</Text>
+      </RowFrame>
+      <ErrorText message={errorMessage} />
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -14,8 +14,7 @@ import { useActiveClass } from '@/stores/classes';
 import { useParents } from '@/stores/letters';
 import { useSession } from '@/stores/session';
 import { showToast } from '@/stores/toast';
-import { getErrorMessage } from '../../shell/errorMessages';
-import { useAsyncAction } from '../../shell/useAsyncAction';
+import { useSheetAction } from '../../shell/useSheetAction';
 import { hasSameContent, type LetterContent } from './letterDraft';
 
 interface ReviewSheetProps {
@@ -34,10 +33,8 @@ export function ReviewSheet({ letterId, content, onSent, onAlreadySent, onClose 
   const { api, sync } = useSession();
   const { classId } = useActiveClass();
   const parentCount = useParents(classId).length;
-  const [errorMessage, setErrorMessage] = useState<string>();
 
   async function sendLetter(): Promise<void> {
-    setErrorMessage(undefined);
     const response = api.POST('/letters', {
       params: { header: { 'Idempotency-Key': letterId } },
       body: { id: letterId, classId, title, body, needsConfirm, attachmentId: attachment?.id },
@@ -50,10 +47,10 @@ export function ReviewSheet({ letterId, content, onSent, onAlreadySent, onClose 
     }
   }
 
-  const sendAction = useAsyncAction(sendLetter, (error) => setErrorMessage(getErrorMessage(error)));
+  const sendAction = useSheetAction(sendLetter);
   const actions = (
     <>
-      <ErrorText message={errorMessage} />
+      <ErrorText message={sendAction.errorMessage} />
       <Button
         icon={SendHorizontal}
         label={t('letters.sendNow')}
