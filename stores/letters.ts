@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import { groupItems } from '@/domain/grouping';
 import {
   formatChildNames,
@@ -11,7 +10,7 @@ import {
 } from '@/domain/letters';
 import type { Schemas } from '@/services/api/types';
 import { selectUserClass, useMemberships } from './classes';
-import { useRecords, useRecordsById, useSyncState } from './records';
+import { useRecord, useRecords, useRecordsById, useSyncState } from './records';
 import { useSession } from './session';
 import { selectRecords, selectRecordsById } from './sync/selectors';
 import type { ScopesById } from './sync/types';
@@ -29,7 +28,6 @@ export interface SentLetter extends Letter {
 }
 
 interface ParentSummary {
-  /** Such as "Mia & Paul". Empty until the parent has named a child. */
   childLabel: string;
   openLetterCount: number;
 }
@@ -60,15 +58,19 @@ export function useReceivedLetters(): ReceivedLetter[] {
   );
 }
 
+/** Such as "Mia & Paul". Empty unless the user is a parent in `classId` who has named a child. */
+export function useChildLabel(classId: string): string {
+  return formatChildNames(useRecord('parentProfiles', classId, useSession().userId)?.childNames ?? []);
+}
+
 /** Needs no active class. The label is empty and the count 0 unless the user is a parent in `classId`. */
 export function useParentSummary(classId: string): ParentSummary {
   const { userId } = useSession();
-  return useSyncState(
-    useShallow(({ scopes }) => ({
-      childLabel: formatChildNames(selectRecordsById(scopes, 'parentProfiles', classId)[userId]?.childNames ?? []),
-      openLetterCount: selectReceivedLetters(scopes, userId, classId).filter(({ isOpen }) => isOpen).length,
-    })),
+  const childLabel = useChildLabel(classId);
+  const openLetterCount = useSyncState(
+    ({ scopes }) => selectReceivedLetters(scopes, userId, classId).filter(({ isOpen }) => isOpen).length,
   );
+  return { childLabel, openLetterCount };
 }
 
 /** The current parents of a class in which the user is an admin. */

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/common/Row';
-import { BackBar } from '@/components/ui/ActionBar';
+import { DetailScreen } from '@/components/ui/DetailScreen';
 import { Hint } from '@/components/ui/Hint';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
 import { formatChildNames } from '@/domain/letters';
 import { useActiveClass } from '@/stores/classes';
@@ -16,18 +14,16 @@ export function InviteParentsScreen(): ReactElement {
   const { id: classId, name, parentInviteCode } = useActiveClass().schoolClass;
   const parents = [...useParents(classId)].sort((first, second) => first.displayName.localeCompare(second.displayName));
   return (
-    <Screen title={t('letters.inviteParents')} caption={t('classes.className', { name })} footer={<BackBar />} isNarrow>
-      <ScrollContent>
-        {parentInviteCode !== null && <InviteCard headline={t('letters.parentCode')} code={parentInviteCode} />}
-        <Hint text={t('letters.inviteHint')} />
-        {parents.length > 0 && (
-          <Section title={t('letters.parentCount', { count: parents.length })}>
-            {parents.map(({ id, displayName, childNames }) => (
-              <Row key={id} title={displayName} subtitle={formatChildNames(childNames) || t('letters.noChildName')} />
-            ))}
-          </Section>
-        )}
-      </ScrollContent>
-    </Screen>
+    <DetailScreen title={t('letters.inviteParents')} caption={t('classes.className', { name })}>
+      {parentInviteCode !== null && <InviteCard headline={t('letters.parentCode')} code={parentInviteCode} />}
+      <Hint text={t('letters.inviteHint')} />
+      {parents.length > 0 && (
+        <Section title={t('letters.parentCount', { count: parents.length })}>
+          {parents.map(({ id, displayName, childNames }) => (
+            <Row key={id} title={displayName} subtitle={formatChildNames(childNames) || t('letters.noChildName')} />
+          ))}
+        </Section>
+      )}
+    </DetailScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Section } from '@/components/ui/Section';
@@ -10,8 +10,8 @@ import { ReceivedLetterRow } from './list/ReceivedLetterRow';
 import { SentLetterRow } from './list/SentLetterRow';
 import { useOpenLetter } from './useOpenLetter';
 
-// One parent who never confirms keeps every letter waiting.
-const MAX_WAITING_ROW_COUNT = 3;
+// A parent who joins late has every earlier letter open, and one who never confirms keeps every letter waiting.
+const MAX_ROW_COUNT = 3;
 
 /** For the Overview: the open letters of every class in which the user is a parent, and the question for the child. */
 export function OpenLettersSection(): ReactElement {
@@ -19,7 +19,9 @@ export function OpenLettersSection(): ReactElement {
   const openLetter = useOpenLetter();
   const { classId } = useActiveClass();
   const letters = useReceivedLetters().filter(({ isOpen }) => isOpen);
-  const needsConfirm = letters.some((letter) => letter.needsConfirm);
+  const [showsAll, setShowsAll] = useState(false);
+  const shownLetters = showsAll ? letters : letters.slice(0, MAX_ROW_COUNT);
+  const needsConfirm = letters.every((letter) => letter.needsConfirm);
   return (
     <>
       {letters.length > 0 && (
@@ -27,9 +29,12 @@ export function OpenLettersSection(): ReactElement {
           title={t(needsConfirm ? 'letters.pleaseConfirm' : 'letters.pleaseRead')}
           note={t('letters.letterCount', { count: letters.length })}
         >
-          {letters.map((letter) => (
+          {shownLetters.map((letter) => (
             <ReceivedLetterRow key={letter.id} letter={letter} showsClass onOpen={openLetter} />
           ))}
+          {shownLetters.length < letters.length && (
+            <Button variant="surface" label={t('letters.showAll')} onPress={() => setShowsAll(true)} isCompact />
+          )}
         </Section>
       )}
       <ChildNamesPrompt classId={classId} />
@@ -49,10 +54,10 @@ export function WaitingLettersSection(): ReactElement | null {
   }
   return (
     <Section title={t('letters.waiting')} note={t('letters.letterCount', { count: letters.length })}>
-      {letters.slice(0, MAX_WAITING_ROW_COUNT).map((letter) => (
+      {letters.slice(0, MAX_ROW_COUNT).map((letter) => (
         <SentLetterRow key={letter.id} letter={letter} onOpen={openLetter} />
       ))}
-      {letters.length > MAX_WAITING_ROW_COUNT && (
+      {letters.length > MAX_ROW_COUNT && (
         <Button
           variant="surface"
           label={t('letters.showAll')}

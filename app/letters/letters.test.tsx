@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
-import { buildSyncedFields, CLASS_ID, USER_ID } from '@/test/builders';
+import { buildSyncedFields, buildUser, CLASS_ID, USER_ID } from '@/test/builders';
 import { buildClass, buildMember, buildMembership } from '@/test/classBuilders';
 import { buildLetter, buildReceipt, LETTER_ID } from '@/test/letterBuilders';
 import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
@@ -190,17 +190,17 @@ describe('an admin', () => {
   });
 });
 
-describe('a parent', () => {
-  function createParentDevice(letterOverrides = {}) {
-    const device = createTestDevice({ role: 'parent' });
-    const putReceipt = (overrides) =>
-      device.server.putRecord('letterReceipts', buildReceipt({ id: 'receipt', ...overrides }));
-    device.server.putRecord('letters', buildLetter(letterOverrides));
-    device.server.stubRoute('POST', '/letters/{id}/read', () => putReceipt());
-    device.server.stubRoute('POST', '/letters/{id}/confirmation', () => putReceipt({ confirmedAt: CONFIRMED_AT }));
-    return device;
-  }
+function createParentDevice(letterOverrides = {}, deviceOptions = {}) {
+  const device = createTestDevice({ role: 'parent', ...deviceOptions });
+  const putReceipt = (overrides) =>
+    device.server.putRecord('letterReceipts', buildReceipt({ id: 'receipt', ...overrides }));
+  device.server.putRecord('letters', buildLetter(letterOverrides));
+  device.server.stubRoute('POST', '/letters/{id}/read', () => putReceipt());
+  device.server.stubRoute('POST', '/letters/{id}/confirmation', () => putReceipt({ confirmedAt: CONFIRMED_AT }));
+  return device;
+}
 
+describe('a parent', () => {
   it("sees the sender's name", async () => {
     await renderApp(createParentDevice(), LETTER_PATH);
 
@@ -281,6 +281,33 @@ describe('a parent', () => {
     expect(await screen.findByText('Bring a towel.')).toBeOnTheScreen();
   });
 
+  describe('with four open letters', () => {
+    beforeEach(async () => {
+      const device = createTestDevice({ role: 'parent' });
+      for (const day of [1, 2, 3, 4]) {
+        const sentAt = `2027-01-0${day}T10:00:00.000Z`;
+        device.server.putRecord('letters', buildLetter({ id: `letter-${day}`, title: `Letter ${day}`, sentAt }));
+      }
+      await renderApp(device);
+    });
+
+    it('sees the three latest on the Overview', () => {
+      expect(listTexts(/^Letter \d$/)).toEqual(['Letter 4', 'Letter 3', 'Letter 2']);
+    });
+
+    it('expands the rest on the Overview', async () => {
+      await pressButton('Show all letters');
+
+      expect(screen.getByText('Letter 1')).toBeOnTheScreen();
+    });
+  });
+
+  it('is told which class asks for the child', async () => {
+    await renderApp(createParentDevice());
+
+    expect(await screen.findByText('For your confirmations in 7b')).toBeOnTheScreen();
+  });
+
   it('names two children when the Overview asks', async () => {
     const { server, ...device } = createParentDevice();
     server.stubRoute('PUT', '/classes/{classId}/parent-profile', ({ body }) =>
@@ -295,6 +322,32 @@ describe('a parent', () => {
     await pressButton('Save');
 
     expect(screen.getByText('Mia & Paul · 7b · Wed, 6 Jan')).toBeOnTheScreen();
+  });
+});
+
+describe('a letter link opened while signed out', () => {
+  async function signInFromLink() {
+    const device = createParentDevice({}, { isSignedIn: false });
+    device.server.stubRoute('POST', '/auth/sign-in', () => ({ token: 'token', user: buildUser() }));
+    await renderApp(device, LETTER_PATH);
+    await pressButton('Sign in and read');
+    await fillField('E-mail', 'lena@example.org');
+    await fillField('Password', 'correct horse');
+    await pressButton('Sign in');
+  }
+
+  it('shows the letter after signing in', async () => {
+    await signInFromLink();
+
+    expect(await screen.findByText('We meet at 8:00.')).toBeOnTheScreen();
+  });
+
+  it("leads back to the Overview of the letter's class", async () => {
+    await signInFromLink();
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('tab', { name: 'Overview' })).toBeSelected();
   });
 });
 

@@ -14,6 +14,6 @@ export const lettersScreens = {
   Letters: { screen: LettersScreen, if: useIsAdminOrParent, linking: 'letters' },
   NewLetter: { screen: NewLetterScreen, if: useIsAdmin, linking: 'letters/new' },
   InviteParents: { screen: InviteParentsScreen, if: useIsAdmin, linking: 'letters/invite' },
-  // The letter can belong to any of the user's classes, so the role in the active one does not matter.
-  LetterDetail: { screen: LetterDetailScreen, if: useHasActiveClass, linking: 'letters/:letterId' },
+  // Always exists: a link in a mail opens it while signed out, and for a letter of any of the user's classes.
+  LetterDetail: { screen: LetterDetailScreen, linking: 'letters/:letterId' },
 };

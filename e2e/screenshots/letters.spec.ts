@@ -35,6 +35,12 @@ test('parent invite', async ({ openApp, getDemoUser, captureScreen, t }) => {
   await captureScreen(page, 'letters-invite');
 });
 
+test('letter link while signed out', async ({ openApp, captureScreen, t }) => {
+  const page = await openApp(null, '/letters/any');
+  await expect(page.getByText(t('letters.signInTitle'))).toBeVisible();
+  await captureScreen(page, 'letter-signed-out');
+});
+
 test('letter states', async ({ server, openApp, captureScreen, t }) => {
   const { classId, admin, parent } = await createTestClass(server);
   const title =

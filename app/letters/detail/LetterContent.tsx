@@ -8,7 +8,7 @@ import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
 import { useUserClass } from '@/stores/classes';
-import { useParentSummary } from '@/stores/letters';
+import { useChildLabel } from '@/stores/letters';
 import { useRecord } from '@/stores/records';
 import { AttachmentView } from '../../attachments/AttachmentView';
 import { showErrorToast } from '../../shell/errorMessages';
@@ -20,7 +20,7 @@ export function LetterContent({ letter }: { letter: Schemas['Letter'] }): ReactE
   const { t } = useTranslation();
   const formatDate = useDateFormat();
   const className = useUserClass(classId)?.schoolClass.name;
-  const { childLabel } = useParentSummary(classId);
+  const childLabel = useChildLabel(classId);
   const name = useRecord('members', classId, authorId ?? '')?.displayName;
   const sender = name ? t('letters.from', { name }) : t('letters.fromFormerAdmin');
   return (

@@ -7,7 +7,7 @@ import { Row } from '@/components/common/Row';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import { useUserClass } from '@/stores/classes';
-import { useParentSummary, type ReceivedLetter } from '@/stores/letters';
+import { useChildLabel, type ReceivedLetter } from '@/stores/letters';
 import type { LetterRowProps } from './types';
 
 interface ReceivedLetterRowProps extends LetterRowProps<ReceivedLetter> {
@@ -20,7 +20,7 @@ export function ReceivedLetterRow({ letter, isSelected, showsClass, onOpen }: Re
   const { t } = useTranslation();
   const date = useDateFormat()(sentAt, 'shortDay');
   const className = useUserClass(classId)?.schoolClass.name;
-  const { childLabel } = useParentSummary(classId);
+  const childLabel = useChildLabel(classId);
   const status = needsConfirm && t(isOpen ? 'letters.pleaseConfirm' : 'letters.confirmed');
   const completeIcon = needsConfirm ? MailCheck : MailOpen;
   return (
@@ -30,7 +30,6 @@ export function ReceivedLetterRow({ letter, isSelected, showsClass, onOpen }: Re
       subtitle={
         showsClass ? joinPhrases(childLabel, className, date) : joinPhrases(!receipt && t('letters.new'), status, date)
       }
-
       isSelected={isSelected}
       onPress={() => onOpen(id)}
     />
