@@ -7,8 +7,8 @@ import { ErrorText } from '@/components/common/ErrorText';
 import { ValueRow } from '@/components/common/FormRow';
 import { Sheet } from '@/components/common/Sheet';
 import { useServices } from '@/stores/services';
-import { getErrorMessage, translateErrorCode } from '../shell/errorMessages';
-import { useAsyncAction } from '../shell/useAsyncAction';
+import { translateErrorCode } from '../shell/errorMessages';
+import { useSheetAction } from '../shell/useSheetAction';
 import type { FieldDescription } from './recordDescriber';
 
 interface RejectionSheetProps {
@@ -23,18 +23,14 @@ export function RejectionSheet({ rejectionCode, fields, onDiscard, onClose }: Re
   const { t } = useTranslation();
   const { textSharing } = useServices();
   const [isCopied, setIsCopied] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const copyAction = useAsyncAction(
-    async () => {
-      await textSharing.copyText(fields.map(({ label, text }) => `${label}: ${text}`).join('\n'));
-      setIsCopied(true);
-    },
-    (error) => setErrorMessage(getErrorMessage(error)),
-  );
+  const copyAction = useSheetAction(async () => {
+    await textSharing.copyText(fields.map(({ label, text }) => `${label}: ${text}`).join('\n'));
+    setIsCopied(true);
+  });
 
   const actions = (
     <>
-      {!isCopied && <ErrorText message={errorMessage} />}
+      <ErrorText message={copyAction.errorMessage} />
       {fields.length > 0 && (
         <Button
           label={t(isCopied ? 'common.copied' : 'sync.copyText')}

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROW_GAP } from '@/constants/layout';
+import { ListCell } from './listCell/ListCell';
 import { ScrollContent, useRefreshControl } from './ScrollContent';
 
 export interface ListSection<Item> {
@@ -51,6 +52,7 @@ export function SectionedList<Item extends { id: string }>({
   return (
     <FlashList
       ref={listRef}
+      CellRendererComponent={ListCell}
       data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
