@@ -6,7 +6,7 @@ import { loadAccess, requireRole, requireVisibleRecord } from '../sync/access.ts
 import { getRow } from '../sync/collection.ts';
 import { runWrite } from '../sync/runWrite.ts';
 import type { Write } from '../sync/write.ts';
-import { MAX_PERIOD } from '../timetable/schemas.ts';
+import { MAX_PERIOD } from '../time/periods.ts';
 import { substitutionCollection } from './collections.ts';
 import { loadClassTimetable, type ClassTimetable } from './matching/classTimetable.ts';
 import type { LessonChange, Substitution } from './schemas.ts';

@@ -3,9 +3,9 @@ import { loadAccess, requireRole } from '../sync/access.ts';
 import { runWrite } from '../sync/runWrite.ts';
 import { getSchoolDate } from '../time/plainDate.ts';
 import { buildClassPlan, storeClassPlan } from './classPlan.ts';
-import { parsePlanPage } from './parsers/parsePlanPage.ts';
 import type { Plan } from './parsers/types.ts';
 import { PlanError } from './planError.ts';
+import { parsePlanFile } from './planParser.ts';
 import { loadPlanSettings, updatePlanSettings } from './planSettings.ts';
 import type { PlanImportQuery, PlanPreview } from './schemas.ts';
 import type { SubstitutionRow } from './tables.ts';
@@ -18,13 +18,13 @@ function isReplacedByFile(row: SubstitutionRow, { dates, isPartial }: Plan, clas
   return dates.some((date) => date <= row.date) && dates.some((date) => date >= row.date);
 }
 
-export function importPlanFile(
+export async function importPlanFile(
   context: UserContext,
   classId: string,
   bytes: Buffer,
   query: PlanImportQuery,
 ): Promise<PlanPreview> {
-  const { plan } = parsePlanPage(bytes, getSchoolDate(context.clock.now()));
+  const { plan } = await parsePlanFile(bytes, getSchoolDate(context.clock.now()));
   if (!plan) {
     throw new PlanError(
       'plan_unrecognized',

@@ -4,7 +4,7 @@ import { classParamsSchema, idParamsSchema } from '../http/schemas.ts';
 import { authorizeFileRead } from './classPlan.ts';
 import { deleteFeed, previewFeed, refreshFeed, saveFeed } from './feed/service.ts';
 import { deleteManualSubstitution, setLessonChange } from './manualChanges.ts';
-import { MAX_PLAN_BYTES } from './parsers/parseLimits.ts';
+import { MAX_PLAN_BYTES } from './limits.ts';
 import { importPlanFile } from './planImport.ts';
 import {
   feedInputSchema,

@@ -2,12 +2,11 @@ import { z } from 'zod';
 import { idSchema, plainDateSchema, textSchema } from '../http/schemas.ts';
 import { roomSchema, teacherSchema } from '../subjects/schemas.ts';
 import { syncedRecordSchema } from '../sync/collection.ts';
-import { MAX_PERIOD } from '../timetable/schemas.ts';
+import { MAX_PERIOD } from '../time/periods.ts';
+import { MAX_NOTE_LENGTH } from './limits.ts';
 import { PLAN_FORMATS } from './parsers/types.ts';
 import { PLAN_FAILURES } from './planError.ts';
 import { SUBSTITUTION_KINDS, SUBSTITUTION_SOURCES } from './tables.ts';
-
-export const MAX_NOTE_LENGTH = 500;
 
 const periodSchema = z.int().min(1).max(MAX_PERIOD);
 const planFormatSchema = z.enum(PLAN_FORMATS).meta({ id: 'PlanFormat' });

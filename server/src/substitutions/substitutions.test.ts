@@ -73,6 +73,7 @@ describe('uploading a plan', () => {
   it.each([
     ['an empty file', 422, ''],
     ['a binary file', 422, Array.from({ length: 4096 }, (_, index) => (index * 131) % 256)],
+    ['very deep nesting', 422, `<div class="mon_title">${'<span>'.repeat(50_000)}`],
     ['a file above 5 MB', 413, ' '.repeat(5 * 1024 * 1024 + 1)],
     ['more than 3,000 entries', 422, buildPlanCsv(...Array(251).fill('11.01.2027;7b;1-12;M;;;Entfall'))],
   ])('answers %s with %i', async (_file, expectedStatus, body) => {
@@ -163,8 +164,11 @@ describe('a manual change', () => {
   it('replaces the lesson at the target of a move', async () => {
     const testClass = await createTestClass(server);
     const germanId = testClass.subjects[1].id;
-    const slot = { id: randomUUID(), classId: testClass.id, weekday: 2, period: 3, subjectId: germanId };
-    await testClass.admin.api.post('/timetable-slots').send(slot).expect(201);
+    const slot = { id: randomUUID(), weekday: 2, period: 3, subjectId: germanId };
+    await testClass.admin.api
+      .patch(`/classes/${testClass.id}/timetable-slots`)
+      .send({ edits: [slot] })
+      .expect(200);
 
     await changeLesson(testClass, MOVE_TO_TUESDAY);
 

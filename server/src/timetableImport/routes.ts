@@ -2,7 +2,7 @@ import { readRawBody } from '../http/requestInput.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { classParamsSchema } from '../http/schemas.ts';
 import { authorizeFileRead } from '../substitutions/classPlan.ts';
-import { MAX_PLAN_BYTES } from '../substitutions/parsers/parseLimits.ts';
+import { MAX_PLAN_BYTES } from '../substitutions/limits.ts';
 import { timetableImportSchema, timetablePreviewQuerySchema, timetablePreviewSchema } from './schemas.ts';
 import { importTimetable, previewTimetable } from './service.ts';
 

@@ -11,11 +11,11 @@ import { runWrite } from '../sync/runWrite.ts';
 import type { Write } from '../sync/write.ts';
 import { savePeriodTimes, selectPeriodTimes } from '../timetable/periodTimes.ts';
 import { periodScheduleInputSchema, type SlotFields } from '../timetable/schemas.ts';
-import { replaceClassSlots } from '../timetable/slots.ts';
+import { replaceClassSlots, requireSlotCountWithinLimit } from '../timetable/slots.ts';
 import type { PeriodTime } from '../timetable/tables.ts';
 import { buildCourses } from './courses.ts';
-import { parseTimetable } from './parseTimetable.ts';
 import type { ImportedCourse, TimetableImport, TimetablePreview } from './schemas.ts';
+import { timetableParser } from './timetableParser.ts';
 
 const MAX_FEED_NAMES = 20;
 
@@ -27,7 +27,8 @@ export async function previewTimetable(
   requestedClassName: string | undefined,
 ): Promise<TimetablePreview> {
   const className = requestedClassName ?? (await loadPlanSettings(db, classId)).className;
-  const { lessons, ...timetable } = parseTimetable(bytes, className);
+  const { lessons, ...timetable } = await timetableParser.parse({ bytes, className });
+  requireSlotCountWithinLimit(lessons.length);
   const { locale } = await getRow(db, userCollection, userId);
   return { ...timetable, className, courses: buildCourses(lessons, await selectClassSubjects(db, classId), locale) };
 }

@@ -1,5 +1,5 @@
 import { includesClass, listClassNames } from '../substitutions/notation/classNames.ts';
-import { MAX_PERIOD } from '../timetable/schemas.ts';
+import { MAX_PERIOD } from '../time/periods.ts';
 import type { ParsedLesson, ParsedTimetable } from './schemas.ts';
 
 const INTEGER = /^\d+([.,]0+)?$/;

@@ -1,10 +1,10 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { OutboundError, type OutboundFailure, type OutboundResponse } from '../../outbound/outboundClient.ts';
 import { getSchoolDate } from '../../time/plainDate.ts';
-import { MAX_PLAN_BYTES } from '../parsers/parseLimits.ts';
-import { parsePlanPage } from '../parsers/parsePlanPage.ts';
+import { MAX_PLAN_BYTES } from '../limits.ts';
 import type { PlanPage } from '../parsers/types.ts';
 import { PlanError, type PlanFailure } from '../planError.ts';
+import { parsePlanFile } from '../planParser.ts';
 
 const MAX_RETRY_DELAY_MS = 24 * 60 * 60 * 1000;
 
@@ -52,8 +52,8 @@ function rethrowAsPlanError(error: unknown): never {
   throw error instanceof OutboundError ? new PlanError(FAILURES_BY_OUTBOUND_CODE[error.code], error.message) : error;
 }
 
-function parseResponse(url: string, response: OutboundResponse, now: Date): FetchedPage {
-  const { plan, links } = parsePlanPage(response.body, getSchoolDate(now));
+async function parseResponse(url: string, response: OutboundResponse, now: Date): Promise<FetchedPage> {
+  const { plan, links } = await parsePlanFile(response.body, getSchoolDate(now));
   const absoluteLinks = links.flatMap((link) => {
     const href = URL.parse(link.href.replace(/#.*/, ''), response.url)?.href;
     return href ? [{ ...link, href }] : [];

@@ -1,4 +1,4 @@
-import { MAX_PERIOD } from '../../timetable/schemas.ts';
+import { MAX_PERIOD } from '../../time/periods.ts';
 
 const BREAK_SUPERVISION = /^\d+\/\d+$/;
 const PERIOD_RANGE = /^(\d{1,2})(?:-(\d{1,2}))?$/;

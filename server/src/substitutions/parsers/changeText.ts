@@ -1,7 +1,7 @@
+import { MAX_NOTE_LENGTH } from '../limits.ts';
 import { truncateName, truncateText } from '../notation/cellText.ts';
 import { readCourse } from '../notation/classNames.ts';
 import { isChanged, type ValueChange } from '../notation/valueChanges.ts';
-import { MAX_NOTE_LENGTH } from '../schemas.ts';
 import type { SubstitutionKind } from '../tables.ts';
 import type { ChangeText, PlanRow } from './types.ts';
 

@@ -10,7 +10,6 @@ import { parseDelimitedText } from './delimitedText.ts';
 import { parseIndiwareHtml, parseIndiwareList } from './indiwareList.ts';
 import { parseIndiwareMobil } from './indiwareMobil.ts';
 import { listPageLinks } from './pageLinks.ts';
-import { parseWithinLimits } from './parseLimits.ts';
 import type { ParsedRows, Plan, PlanPage } from './types.ts';
 import { parseUntisGpu014 } from './untisGpu014.ts';
 import { parseUntisInfo } from './untisInfo.ts';
@@ -51,7 +50,9 @@ function parseHtmlPage(html: string, referenceDate: string): PlanPage {
   return { plan: parsedRows && buildPlan(parsedRows), links };
 }
 
-function parseText(text: string, referenceDate: string): PlanPage {
+/** Recognizes the format of `bytes` by content. Dates without a year are the ones nearest to `referenceDate`. */
+export function parsePlanPage(bytes: Buffer, referenceDate: string): PlanPage {
+  const text = decodeText(bytes);
   const markup = text.trimStart();
   if (markup.startsWith('<')) {
     const parsedRows = parseIndiwareList(markup, referenceDate) ?? parseIndiwareMobil(markup, referenceDate);
@@ -62,10 +63,4 @@ function parseText(text: string, referenceDate: string): PlanPage {
     (records) => parseCsv(records, referenceDate) ?? parseUntisGpu014(records, referenceDate),
   );
   return { plan: parsedRows && buildPlan(parsedRows), links: [] };
-}
-
-/** Recognizes the format of `bytes` by content. Dates without a year are the ones nearest to `referenceDate`. */
-export function parsePlanPage(bytes: Buffer, referenceDate: string): PlanPage {
-  const text = decodeText(bytes);
-  return parseWithinLimits(() => parseText(text, referenceDate));
 }
