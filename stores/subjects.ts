@@ -22,9 +22,10 @@ export function useClassSubjects(): Subject[] {
   );
 }
 
-/** Undefined until the user has chosen their subjects in the active class. */
+/** Undefined until the user has chosen their subjects in the active class, and again in a new school year. */
 export function useSubjectSelection(): Schemas['SubjectSelection'] | undefined {
-  return useRecord('subjectSelections', useSession().userId, useActiveClass().classId);
+  const selection = useRecord('subjectSelections', useSession().userId, useActiveClass().classId);
+  return selection?.deleted ? undefined : selection;
 }
 
 /** The subjects that the user does not take. Every list and count leaves them out. */

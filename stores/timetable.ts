@@ -15,6 +15,7 @@ import { useHiddenSubjectIds, useSubjectsById, useSubjectSelection } from './sub
 import { useNow } from './time';
 
 const NO_PERIOD_TIMES: PeriodTime[] = [];
+const NO_SUBJECT_IDS: ReadonlySet<string> = new Set();
 
 /** All slots of the active class, including those of subjects that the user does not take. */
 export function useSlots(): Schemas['TimetableSlot'][] {
@@ -54,11 +55,15 @@ export function useTimetable(): Timetable {
   );
 }
 
-/** The user's lessons in period order. Empty on a day without school. */
-export function useLessons(date: string): Lesson[] {
+/** The user's lessons in period order, or those of the whole class. Empty on a day without school. */
+export function useLessons(date: string, { includesHiddenSubjects = false } = {}): Lesson[] {
   const timetable = useTimetable();
+  const hiddenSubjectIds = includesHiddenSubjects ? NO_SUBJECT_IDS : timetable.hiddenSubjectIds;
   const schoolDay = useSchoolCalendar().data?.schoolDays.find((candidate) => candidate.date === date);
-  return useMemo(() => (schoolDay ? listLessons(timetable, schoolDay) : []), [schoolDay, timetable]);
+  return useMemo(
+    () => (schoolDay ? listLessons({ ...timetable, hiddenSubjectIds }, schoolDay) : []),
+    [hiddenSubjectIds, schoolDay, timetable],
+  );
 }
 
 export function useDaySummary(date: string): DaySummary | undefined {

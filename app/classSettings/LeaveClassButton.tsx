@@ -6,7 +6,7 @@ import { Button } from '@/components/common/Button';
 import { useActiveClass } from '@/stores/classes';
 import { useClassRequests } from '@/stores/classRequests';
 import { requestConfirmation } from '@/stores/dialog';
-import { useActiveMembers } from '@/stores/members';
+import { useRoleCount } from '@/stores/members';
 import { useSession } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import { useAsyncAction } from '../shell/useAsyncAction';
@@ -17,7 +17,7 @@ export function LeaveClassButton(): ReactElement {
   const { userId } = useSession();
   const { role, schoolClass } = useActiveClass();
   const { removeMember } = useClassRequests();
-  const adminCount = useActiveMembers().filter((member) => member.role === 'admin').length;
+  const adminCount = useRoleCount('admin');
   const { name } = schoolClass;
 
   async function offerMemberList(): Promise<void> {

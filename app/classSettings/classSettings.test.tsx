@@ -153,7 +153,15 @@ describe('the member list', () => {
   });
 
   it('explains why the last admin cannot step down', async () => {
-    const server = await renderScreen('/class/members');
+    await renderScreen('/class/members');
+
+    await pressButton(/Lena/);
+
+    expect(screen.getByText(/A class needs an admin/)).toBeOnTheScreen();
+  });
+
+  it('shows why the server rejects an action', async () => {
+    const server = await renderScreen('/class/members', { classmate: { role: 'admin' } });
     server.stubRoute('PATCH', '/classes/{classId}/members/{userId}', () => buildErrorResponse(409, 'last_admin'));
 
     await pressButton(/Lena/);
@@ -211,6 +219,22 @@ describe('a new school year', () => {
     expect(listWrites(server)[0].body.clearsTimetable).toBe(false);
   });
 });
+
+it.each([
+  ['admin', '2025/26', 1],
+  ['admin', '2026/27', 0],
+  ['member', '2025/26', 0],
+])(
+  'in January 2027 the Overview of a %s in %s has %i reminders of a new school year',
+  async (role, schoolYear, count) => {
+    const server = await renderScreen('/', { role });
+
+    await actAndSettle(() => server.putRecord('classes', buildClass({ schoolYear })));
+
+    await screen.findByText('Lessons');
+    expect(screen.queryAllByRole('button', { name: /^New school year/ })).toHaveLength(count);
+  },
+);
 
 describe('linking to a school', () => {
   async function submitSchoolCode() {

@@ -6,5 +6,14 @@ import { useMemberSummary } from './members/useMemberSummary';
 export function useClassSettingsMenuItems(): MenuItem[] {
   const { t } = useTranslation();
   const subtitle = useMemberSummary();
-  return [{ group: 'class', screen: 'ClassSettings', icon: Users, title: t('classSettings.menuTitle'), subtitle }];
+  return [
+    {
+      group: 'class',
+      screen: 'ClassSettings',
+      icon: Users,
+      title: t('classSettings.menuTitle'),
+      subtitle,
+      sidebarLabel: t('classes.name'),
+    },
+  ];
 }

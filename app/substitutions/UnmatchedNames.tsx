@@ -13,7 +13,7 @@ import { useClassSubjects } from '@/stores/subjects';
 import { useUpcomingSubstitutions } from '@/stores/substitutions';
 import { showUndoToast } from '../shell/undoToast';
 import { useAsyncAction } from '../shell/useAsyncAction';
-import { useSubjectOptions } from './useSubjectOptions';
+import { useSubjectOptions } from '../subjects/useSubjectOptions';
 
 /** Lets an admin assign the plan's abbreviations that match no subject. */
 export function UnmatchedNames(): ReactElement | null {

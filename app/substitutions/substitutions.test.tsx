@@ -43,6 +43,14 @@ describe('the substitution plan', () => {
     expect(await screen.findByText(/did not answer within 60 seconds/)).toBeOnTheScreen();
   });
 
+  it('leads an admin from the timetable to a failed fetch', async () => {
+    await renderPlan('/timetable', { feed: { failure: 'feed_timeout' } });
+
+    await pressButton(/Fetching failed$/);
+
+    expect(await screen.findByText(/did not answer within 60 seconds/)).toBeOnTheScreen();
+  });
+
   it('offers a member no actions', async () => {
     await renderPlan('/substitutions', { role: 'member', feed: { url: null } });
     await screen.findByText('All as usual');

@@ -43,7 +43,7 @@ export function WeekBar({ weekStart, onStep, onReset }: WeekBarProps): ReactElem
     : t('timetable.calendarWeek', { week: getISOWeek(parsePlainDate(weekStart)) });
 
   const title = (
-    <GridText variant={isSmallPhone ? 'caption' : 'body'} weight="medium">
+    <GridText variant={isSmallPhone ? 'caption' : 'body'} weight="medium" adjustsFontSizeToFit>
       {dateRange}
     </GridText>
   );
@@ -59,7 +59,9 @@ export function WeekBar({ weekStart, onStep, onReset }: WeekBarProps): ReactElem
         ) : (
           <Touchable label={`${dateRange}, ${t('timetable.toToday')}`} onPress={onReset} style={[outline, styles.week]}>
             {title}
-            <GridText weight="semibold">{t('timetable.toToday')}</GridText>
+            <GridText weight="semibold" adjustsFontSizeToFit>
+              {t('timetable.toToday')}
+            </GridText>
           </Touchable>
         )}
         <IconButton icon={ChevronRight} label={t('timetable.nextWeek')} onPress={() => onStep(1)} />

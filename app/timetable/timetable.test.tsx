@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
-import { buildSchoolCalendar, buildSubject, buildTask, GERMAN_ID } from '@/test/builders';
+import {
+  buildSchoolCalendar,
+  buildSubject,
+  buildSyncedFields,
+  buildTask,
+  CLASS_ID,
+  GERMAN_ID,
+  USER_ID,
+} from '@/test/builders';
 import { actAndSettle, pressButton, renderApp } from '@/test/renderApp';
 import { buildSlot, buildSubstitution, MONDAY } from '@/test/timetableBuilders';
 import { createTimetableDevice } from '@/test/timetableDevice';
@@ -95,11 +103,43 @@ describe('the week grid', () => {
     expect(await screen.findByRole('button', { name: /^Maths/ })).toBeOnTheScreen();
   });
 
+  it('truncates a long room instead of shrinking it', async () => {
+    await renderTimetable(NEXT_WEEK_PATH, { slots: [{ room: 'Sports hall at the park' }] });
+
+    expect(await screen.findByText('Sports hall at the park')).toHaveProp('adjustsFontSizeToFit', false);
+  });
+
   it('offers a member no editor', async () => {
     await renderTimetable('/timetable', { role: 'member' });
     await screen.findByRole('button', { name: 'Next week' });
 
     expect(screen.queryByRole('button', { name: 'Edit timetable' })).not.toBeOnTheScreen();
+  });
+});
+
+describe('a hidden parallel course', () => {
+  async function renderWithHiddenGerman(role, selectionOverrides) {
+    const device = createTimetableDevice({ role, slots: [{}, { subjectId: GERMAN_ID }] });
+    const selection = { ...buildSyncedFields(USER_ID, CLASS_ID), hiddenSubjectIds: [GERMAN_ID] };
+    device.server.putRecord('subjectSelections', { ...selection, ...selectionOverrides });
+    await renderApp(device, NEXT_WEEK_PATH);
+  }
+
+  it.each([
+    ['admin', 1],
+    ['member', 0],
+  ])('appears in the lesson sheet of a %s %i times', async (role, expectedCount) => {
+    await renderWithHiddenGerman(role);
+
+    await pressButton(/^Maths/);
+
+    expect(screen.queryAllByText('German')).toHaveLength(expectedCount);
+  });
+
+  it('is offered again after the selection was reset', async () => {
+    await renderWithHiddenGerman('member', { deleted: true });
+
+    expect(await screen.findByRole('button', { name: /^Which subjects/ })).toBeOnTheScreen();
   });
 });
 

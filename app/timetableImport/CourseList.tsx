@@ -9,7 +9,7 @@ import { useSubjectStyle } from '@/components/ui/subjectStyle';
 import { joinPhrases } from '@/locales/joinPhrases';
 import type { Schemas } from '@/services/api/types';
 import { useSubjectsById } from '@/stores/subjects';
-import { useSubjectOptions } from '../substitutions/useSubjectOptions';
+import { useSubjectOptions } from '../subjects/useSubjectOptions';
 
 type Course = Schemas['ImportedCourse'];
 

@@ -113,9 +113,10 @@ export const classSettings = {
   newYear: {
     title: 'Neues Schuljahr',
     subtitle: 'Zusammen eine Stufe weiter',
+    reminder: 'Eure Klasse steht noch auf {{schoolYear}}',
     name: 'Neuer Name',
     clearTimetable: 'Stundenplan leeren',
-    clearTimetableHint: 'Entfernt alle Stunden, damit du die neuen eintragen kannst.',
+    clearTimetableHint: 'Entfernt alle Stunden, damit du die neuen eintragen kannst. Alle wählen ihre Fächer neu.',
     retainedTitle: 'Das bleibt',
     retained: {
       members: 'Mitglieder, Eltern und Einladungscodes',

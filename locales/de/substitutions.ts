@@ -67,12 +67,12 @@ export const substitutions = {
   check: 'Plan prüfen',
   editConnection: 'Adresse und Zugang ändern',
   scheduleHint:
-    'Ranzen ruft den Plan an Schultagen und am Tag davor alle 15 Minuten ab. Mit eurer Schule verknüpfte Klassen nutzen ihn mit.',
+    'Ranzen ruft den Plan an Schultagen und am Tag davor alle 15 Minuten ab. Verbundene Klassen nutzen ihn mit.',
   connectedToast: 'Plan verbunden',
   disconnect: 'Plan trennen',
   disconnectTitle: 'Plan trennen?',
   disconnectMessage:
-    'Adresse, Zugang und kommende Änderungen werden entfernt, auch für verknüpfte Klassen. Von Hand eingetragene Änderungen bleiben.',
+    'Adresse, Zugang und kommende Änderungen werden entfernt, auch für verbundene Klassen. Von Hand eingetragene Änderungen bleiben.',
   disconnectConfirm: 'Trennen',
   disconnectedToast: 'Plan getrennt',
 
@@ -131,7 +131,7 @@ export const substitutions = {
       'Der Server der Schule bittet um eine Pause zwischen den Abrufen. Später sollte es wieder gehen.',
     feed_server_error: 'Der Server der Schule meldet einen Fehler. Meist geht das von selbst vorbei.',
     feed_too_many_pages: 'Der Plan hat mehr als 40 Seiten. Nimm die Adresse eines Tages oder deiner Klasse.',
-    feed_school_changed: 'Die Klasse wurde gerade mit einer anderen Schule verknüpft. Bitte versuch es noch einmal.',
+    feed_school_changed: 'Die Klasse wurde gerade mit einer anderen Schule verbunden. Bitte versuch es noch einmal.',
     move_to_free_day: 'An diesem Tag ist keine Schule.',
     move_to_invalid_period: 'Wähle eine andere Zeit als die gewohnte.',
     move_to_changed_lesson: 'Für diese Stunde ist schon eine Änderung eingetragen. Nimm sie zuerst zurück.',

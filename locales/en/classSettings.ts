@@ -109,9 +109,10 @@ export const classSettings = {
   newYear: {
     title: 'New school year',
     subtitle: 'Move up together, with a fresh timetable',
+    reminder: 'Your class is still in {{schoolYear}}',
     name: 'New name',
     clearTimetable: 'Clear the timetable',
-    clearTimetableHint: 'Removes all lessons, so that you can enter the new ones.',
+    clearTimetableHint: 'Removes all lessons, so that you can enter the new ones. Everyone picks their subjects again.',
     retainedTitle: 'What stays',
     retained: {
       members: 'Members, parents and invite codes',

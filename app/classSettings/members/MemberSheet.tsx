@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/common/Sheet';
+import { Hint } from '@/components/ui/Hint';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
+import { useRoleCount } from '@/stores/members';
 import { useSession } from '@/stores/session';
 import { MuteSwitch } from '../../chat/safety/MuteSwitch';
 import { MemberActionRow } from './MemberActionRow';
@@ -13,6 +15,8 @@ export function MemberSheet({ member, onClose }: { member: Schemas['Member']; on
   const { t } = useTranslation();
   const formatDate = useDateFormat();
   const isSelf = useSession().userId === member.id;
+  const isLastAdmin = useRoleCount('admin') === 1 && isSelf;
+  const actions = isLastAdmin ? [] : listMemberActions(member, isSelf);
   const description = joinPhrases(
     t(`classes.roles.${member.role}`),
     member.joinedAt && t('classSettings.joinedAt', { date: formatDate(member.joinedAt, 'shortDayWithYear') }),
@@ -20,7 +24,8 @@ export function MemberSheet({ member, onClose }: { member: Schemas['Member']; on
   return (
     <Sheet title={member.displayName} description={description} onClose={onClose}>
       <MuteSwitch userId={member.id} />
-      {listMemberActions(member, isSelf).map((action) => (
+      {isLastAdmin && <Hint text={t('classes.errors.last_admin')} />}
+      {actions.map((action) => (
         <MemberActionRow key={action} member={member} action={action} onDone={onClose} />
       ))}
     </Sheet>

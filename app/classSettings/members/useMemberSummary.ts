@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useActiveClass } from '@/stores/classes';
-import { useActiveMembers } from '@/stores/members';
+import { useRoleCount } from '@/stores/members';
 
 /** Counts the people whom the user may see, such as "27 members, 24 parents". */
 export function useMemberSummary(): string {
   const { t } = useTranslation();
   const { role } = useActiveClass();
-  const members = useActiveMembers();
-  const parentCount = members.filter((member) => member.role === 'parent').length;
-  const studentCount = members.length - parentCount;
-
+  const parentCount = useRoleCount('parent');
+  const studentCount = useRoleCount('admin') + useRoleCount('member');
   if (role === 'parent') {
     return t('classSettings.adminCount', { count: studentCount });
   }

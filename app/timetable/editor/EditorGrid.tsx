@@ -38,13 +38,14 @@ export function EditorGrid({
   const periodCount = Math.max(periodTimes.length || PERIOD_COUNT_WITHOUT_TIMES, ...slots.map(({ period }) => period));
   const getSortIndex = ({ subjectId }: DraftSlot): number => subjectsById[subjectId]?.sortIndex ?? 0;
   const sortedSlots = [...slots].sort((first, second) => getSortIndex(first) - getSortIndex(second));
+  const weekdayNames = WEEKDAYS.map((weekday) => formatWeekday(formatDate, weekday, 'weekday'));
 
   function renderCell(cell: GridCell): ReactElement {
     const { weekday, period } = cell;
     return (
       <EditorCell
         key={weekday}
-        label={`${formatWeekday(formatDate, weekday, 'weekday')}, ${t('timetable.periods.single', { period })}`}
+        label={`${weekdayNames[weekday - 1]}, ${t('timetable.periods.single', { period })}`}
         slots={listCellSlots(sortedSlots, cell)}
         subjectsById={subjectsById}
         selectedSubjectId={selectedSubjectId}

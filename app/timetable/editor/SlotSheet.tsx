@@ -7,12 +7,11 @@ import { Sheet } from '@/components/common/Sheet';
 import { HStack } from '@/components/common/Stack';
 import { TextField } from '@/components/common/TextField';
 import { SelectField } from '@/components/ui/SelectField';
-import { getSubjectStyle } from '@/components/ui/subjectStyle';
 import { MAX_ROOM_LENGTH, MAX_TEACHER_LENGTH } from '@/constants/subjectLimits';
 import type { DraftSlot } from '@/domain/timetable/slotDraft';
-import { useClassSubjects, useSubjectsById } from '@/stores/subjects';
-import { useTheme } from '@/stores/theme';
+import { useSubjectsById } from '@/stores/subjects';
 import { confirmDiscard } from '../../shell/useDiscardGuard';
+import { useSubjectOptions } from '../../subjects/useSubjectOptions';
 import { SlotPositionFields } from './SlotPositionFields';
 import { SlotTimeFields } from './SlotTimeFields';
 
@@ -25,16 +24,11 @@ interface SlotSheetProps {
 
 export function SlotSheet({ slot, isNew, onApply, onClose }: SlotSheetProps): ReactElement {
   const { t } = useTranslation();
-  const theme = useTheme();
-  const { control, handleSubmit, formState } = useForm({ defaultValues: slot });
+  const { control, handleSubmit, formState, setFocus } = useForm({ defaultValues: slot });
   const { isDirty } = formState;
   const subjectField = useController({ control, name: 'subjectId', rules: { required: t('tasks.subjectRequired') } });
-  const classSubjects = useClassSubjects();
   const subject = useSubjectsById()[subjectField.field.value];
-  const subjectOptions = (subject?.archived ? [...classSubjects, subject] : classSubjects).map((option) => {
-    const { icon, color } = getSubjectStyle(theme, option);
-    return { value: option.id, label: option.name, icon, iconColor: color };
-  });
+  const subjectOptions = useSubjectOptions(subject);
 
   function applySlot(values: DraftSlot): void {
     onApply({ ...values, room: values.room.trim(), teacher: values.teacher.trim() });
@@ -80,6 +74,7 @@ export function SlotSheet({ slot, isNew, onApply, onClose }: SlotSheetProps): Re
         placeholder={subject?.room}
         maxLength={MAX_ROOM_LENGTH}
         autoCorrect={false}
+        onNext={() => setFocus('teacher')}
       />
       <TextField
         control={control}
@@ -89,6 +84,7 @@ export function SlotSheet({ slot, isNew, onApply, onClose }: SlotSheetProps): Re
         maxLength={MAX_TEACHER_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
+        returnKeyType="done"
       />
       <SlotPositionFields control={control} />
       <SlotTimeFields control={control} />

@@ -27,7 +27,7 @@ const MAX_LANES_AT_ANY_WIDTH = 2;
 interface DayColumnProps {
   date: string;
   lessons: Lesson[];
-  tasks: Schemas['Task'][];
+  dueTasks: Schemas['Task'][];
   periodCount: number;
   width: number;
   onOpenLesson: (lesson: Lesson) => void;
@@ -69,14 +69,13 @@ function ClusterCell({
 export const DayColumn = memo(function DayColumn({
   date,
   lessons,
-  tasks,
+  dueTasks,
   periodCount,
   width,
   onOpenLesson,
   onOpenCluster,
 }: DayColumnProps): ReactElement {
   const now = useNow();
-  const dueTasks = tasks.filter(({ dueDate }) => dueDate === date);
   const tasksByLesson = groupItems(dueTasks, (task) => findTaskLesson(lessons, task));
 
   function renderCluster(cluster: LessonCluster): ReactElement | ReactElement[] {

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { VStack } from '@/components/common/Stack';
+import { groupItems } from '@/domain/grouping';
 import { listLessons } from '@/domain/timetable/dayLessons';
 import type { Lesson } from '@/domain/timetable/lesson';
 import { listPeriods } from '@/domain/timetable/periodTimes';
@@ -22,6 +23,7 @@ const MIN_PERIOD_COUNT = 6;
 const MIN_PERIOD_HEIGHT = 60;
 const MAX_PERIOD_HEIGHT = 96;
 const PHONE_COLUMN_WIDTH = 62;
+const NO_TASKS: Schemas['Task'][] = [];
 
 interface WeekGridProps {
   weekStart: string;
@@ -34,6 +36,7 @@ export function WeekGrid({ weekStart, calendar }: WeekGridProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const timetable = useTimetable();
   const tasks = useTasks();
+  const tasksByDueDate = useMemo(() => groupItems(tasks, ({ dueDate }) => dueDate), [tasks]);
   const schoolFreeDays = useRecords('schoolFreeDays', useActiveClass().classId);
   const [columnWidth, setColumnWidth] = useState(PHONE_COLUMN_WIDTH);
   const [openedLesson, setOpenedLesson] = useState<Lesson>();
@@ -80,7 +83,7 @@ export function WeekGrid({ weekStart, calendar }: WeekGridProps): ReactElement {
               <DayColumn
                 date={column.date}
                 lessons={column.lessons}
-                tasks={tasks}
+                dueTasks={tasksByDueDate.get(column.date) ?? NO_TASKS}
                 periodCount={periodCount}
                 width={columnWidth}
                 onOpenLesson={setOpenedLesson}

@@ -13,9 +13,10 @@ import { listPeriods } from '@/domain/timetable/periodTimes';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
+import { useHiddenSubjectIds } from '@/stores/subjects';
 import { useToday } from '@/stores/time';
 import { useLessons } from '@/stores/timetable';
-import { useIsStudent } from '../../navigation/conditions';
+import { useIsAdmin, useIsStudent } from '../../navigation/conditions';
 import { LessonChangeActions } from '../../substitutions/LessonChangeActions';
 import { formatPeriods, formatTimeRange } from '../lessonText';
 import { useLessonSubject } from '../useLessonSubject';
@@ -47,7 +48,9 @@ export function LessonSheet({ openedLesson, onClose }: { openedLesson: Lesson; o
   const today = useToday();
   const isStudent = useIsStudent();
   const [lessonId, setLessonId] = useState(openedLesson.id);
-  const dayLessons = useLessons(openedLesson.date);
+  // An admin also enters changes for the parallel courses that they do not take.
+  const dayLessons = useLessons(openedLesson.date, { includesHiddenSubjects: useIsAdmin() });
+  const hiddenSubjectIds = useHiddenSubjectIds();
   const lesson = dayLessons.find(({ id }) => id === lessonId);
   const { name } = useLessonSubject(lesson ?? openedLesson);
   if (!lesson) {
@@ -65,7 +68,8 @@ export function LessonSheet({ openedLesson, onClose }: { openedLesson: Lesson; o
     navigation.navigate('NewTask', { type, ...(subjectId && { subjectId }), ...(dueDate && { dueDate }) });
   }
 
-  const actions = isStudent && subjectId !== null && (
+  const isOwnLesson = subjectId !== null && !hiddenSubjectIds.has(lesson.planned?.subjectId ?? subjectId);
+  const actions = isStudent && isOwnLesson && (
     <HStack>
       <IconButton variant="outline" icon={GraduationCap} label={t('tasks.add.exam')} onPress={() => addTask('exam')} />
       <Button icon={Plus} label={t('tasks.add.homework')} onPress={() => addTask('homework')} fills />

@@ -7,6 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { countChanges, type Lesson } from '@/domain/timetable/lesson';
 import { useDateFormat } from '@/locales/useDateFormat';
 import { useLessons, useSlots } from '@/stores/timetable';
+import { SchoolYearEndedRow } from '../../classSettings/SchoolYearEndedRow';
 import { useIsAdmin } from '../../navigation/conditions';
 import { SubjectChoiceRow } from '../../subjects/SubjectChoiceRow';
 import { LessonRow } from '../lesson/LessonRow';
@@ -34,6 +35,7 @@ export function LessonsSection({ date }: { date: string }): ReactElement {
       title={t('timetable.lessons')}
       note={changeCount > 0 ? t('timetable.changeCount', { count: changeCount }) : undefined}
     >
+      <SchoolYearEndedRow />
       <SubjectChoiceRow />
       {lessons.map((lesson) => (
         <LessonRow key={lesson.id} lesson={lesson} onPress={() => setOpenedLesson(lesson)} />
