@@ -86,8 +86,12 @@ export async function selectRowsById<Table extends SyncedTable>(
   scopeId: string,
   ids: string[],
 ): Promise<Row<Table>[]> {
-  const query = defineLookupQueries(collection.table).getScopedIdsQuery(db);
-  return castRows<Table>(await query.execute({ scopeId, ids }));
+  const { getScopedIdQuery, getScopedIdsQuery } = defineLookupQueries(collection.table);
+  const rows =
+    ids.length === 1
+      ? await getScopedIdQuery(db).execute({ scopeId, id: ids[0] })
+      : await getScopedIdsQuery(db).execute({ scopeId, ids });
+  return castRows<Table>(rows);
 }
 
 /** Loads a row or its tombstone, without an access check. */
@@ -97,8 +101,7 @@ export async function findRow<Table extends SyncedTable>(
   scopeId: string,
   id: string,
 ): Promise<Row<Table> | undefined> {
-  const query = defineLookupQueries(collection.table).getScopedIdQuery(db);
-  const [row] = castRows<Table>(await query.execute({ scopeId, id }));
+  const [row] = await selectRowsById(db, collection, scopeId, [id]);
   return row;
 }
 
