@@ -18,11 +18,11 @@ const RENEWAL_INTERVAL_HOURS = 1;
 
 const idempotencyKeySchema = idSchema.optional();
 
-type SessionRow = typeof sessions.$inferSelect;
+type ActiveSession = Pick<typeof sessions.$inferSelect, 'id' | 'userId'>;
 
 const getSessionQuery = definePreparedQuery((db) =>
   db
-    .select()
+    .select({ id: sessions.id, userId: sessions.userId, lastUsedAt: sessions.lastUsedAt })
     .from(sessions)
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
     .prepare('select_session'),
@@ -57,7 +57,7 @@ export function parseBearerToken(authorizationHeader: string | undefined): strin
 export async function findSession(
   { db, clock }: Dependencies,
   token: string | undefined,
-): Promise<SessionRow | undefined> {
+): Promise<ActiveSession | undefined> {
   if (token === undefined) {
     return undefined;
   }

@@ -45,7 +45,10 @@ export function buildAuthorship(userId: string | null, now: Date): Authorship {
 }
 
 export function formatTimestamps(row: Authorship): Pick<EditableRecord, 'createdAt' | 'updatedAt'> {
-  return { createdAt: row.createdAt.toISOString(), updatedAt: row.updatedAt.toISOString() };
+  const createdAt = row.createdAt.toISOString();
+  // Most records are never edited, and formatting is a large part of a first load.
+  const isEdited = row.updatedAt.getTime() !== row.createdAt.getTime();
+  return { createdAt, updatedAt: isEdited ? row.updatedAt.toISOString() : createdAt };
 }
 
 /** Applies an update, deletion or restore to `row`, which the caller has loaded under the lock. */

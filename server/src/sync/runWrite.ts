@@ -69,6 +69,31 @@ export function runWrite<Result>(
   return runLockedWrite(dependencies, scopeIds, () => Promise.resolve(), work);
 }
 
+/** `writeRecord` for the most frequent writes: the query of `readUnderLock` costs no round trip of its own. */
+export function readAndWriteRecord<Table extends SyncedTable, ApiRecord extends SyncedFields, State>(
+  context: UserContext,
+  collection: Collection<Table, ApiRecord>,
+  scopeIds: string[],
+  readUnderLock: (tx: Queryable) => Promise<State>,
+  work: (write: Write, access: Access, state: State) => Promise<Row<Table>>,
+): Promise<ApiRecord> {
+  return runLockedWrite(
+    context,
+    scopeIds,
+    (tx) => Promise.all([loadAccess(tx, context.userId), findOutcome(tx, context), readUnderLock(tx)]),
+    async (write, [access, outcome, state]) => {
+      if (outcome) {
+        return requireVisibleRecord(access, collection, await loadReplayedRow(write.tx, collection, outcome));
+      }
+      const row = await work(write, access, state);
+      saveOutcome(write, context, collection, row);
+      const hasCreatedScope = !scopeIds.includes(row.scopeId);
+      const currentAccess = hasCreatedScope ? await loadAccess(write.tx, context.userId) : access;
+      return requireVisibleRecord(currentAccess, collection, row);
+    },
+  );
+}
+
 /** Runs a user's write of one record at most once per idempotency key, and returns the record as that user sees it. */
 export function writeRecord<Table extends SyncedTable, ApiRecord extends SyncedFields>(
   context: UserContext,
@@ -76,19 +101,5 @@ export function writeRecord<Table extends SyncedTable, ApiRecord extends SyncedF
   scopeIds: string[],
   work: (write: Write, access: Access) => Promise<Row<Table>>,
 ): Promise<ApiRecord> {
-  return runLockedWrite(
-    context,
-    scopeIds,
-    (tx) => Promise.all([loadAccess(tx, context.userId), findOutcome(tx, context)]),
-    async (write, [access, outcome]) => {
-      if (outcome) {
-        return requireVisibleRecord(access, collection, await loadReplayedRow(write.tx, collection, outcome));
-      }
-      const row = await work(write, access);
-      saveOutcome(write, context, collection, row);
-      const hasCreatedScope = !scopeIds.includes(row.scopeId);
-      const currentAccess = hasCreatedScope ? await loadAccess(write.tx, context.userId) : access;
-      return requireVisibleRecord(currentAccess, collection, row);
-    },
-  );
+  return readAndWriteRecord(context, collection, scopeIds, () => Promise.resolve(), work);
 }

@@ -4,17 +4,28 @@ import { requireSubjectsInClass } from '../subjects/service.ts';
 import { requireRole, requireVisibleRecord } from '../sync/access.ts';
 import { getRow } from '../sync/collection.ts';
 import { applyEdit, buildAuthorship, type Deletion } from '../sync/editable.ts';
-import { writeRecord } from '../sync/runWrite.ts';
+import { readAndWriteRecord, writeRecord } from '../sync/runWrite.ts';
 import { taskCollection, taskStatusCollection } from './collections.ts';
 import type { NewTask, Task, TaskPatch, TaskStatus } from './schemas.ts';
+import { isSubjectInClass } from './subjectLookup.ts';
 
 export function createTask(context: UserContext, input: NewTask): Promise<Task> {
-  const scopeId = input.visibility === 'private' ? context.userId : input.classId;
-  return writeRecord(context, taskCollection, [input.classId, scopeId], async (write, access) => {
-    requireRole(access, input.classId, STUDENT_ROLES);
-    await requireSubjectsInClass(write.tx, input.classId, [input.subjectId]);
-    return write.insert(taskCollection, { ...input, scopeId, ...buildAuthorship(context.userId, write.now) });
-  });
+  const { classId, subjectId } = input;
+  const scopeId = input.visibility === 'private' ? context.userId : classId;
+  return readAndWriteRecord(
+    context,
+    taskCollection,
+    [classId, scopeId],
+    (tx) => isSubjectInClass(tx, classId, subjectId),
+    async (write, access, isKnownSubject) => {
+      requireRole(access, classId, STUDENT_ROLES);
+      if (!isKnownSubject) {
+        // The full check raises the error that every route gives for an unknown subject.
+        await requireSubjectsInClass(write.tx, classId, [subjectId]);
+      }
+      return write.insert(taskCollection, { ...input, scopeId, ...buildAuthorship(context.userId, write.now) });
+    },
+  );
 }
 
 export async function editTask(context: UserContext, taskId: string, edit: TaskPatch | Deletion): Promise<Task> {
