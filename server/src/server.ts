@@ -2,17 +2,12 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { promisify } from 'node:util';
 import { createApp } from './app.ts';
-import { createFileStorage } from './attachments/storage/createFileStorage.ts';
 import type { Config } from './config.ts';
-import { connectDatabase } from './database/database.ts';
 import type { Adapters, Dependencies } from './dependencies.ts';
-import { startJobQueue } from './jobs/jobQueue.ts';
 import { startJobWorkers, startSweep } from './jobs/workers.ts';
-import { registry } from './registry.ts';
-import { startChangeBus } from './sync/changeBus.ts';
+import { closeDependencies, openDependencies, SHUTDOWN_TIMEOUT_MS } from './openDependencies.ts';
 import { attachSocketServer, type SocketServer } from './sync/socketServer.ts';
 
-const SHUTDOWN_TIMEOUT_MS = 10_000;
 const HEARTBEAT_INTERVAL_MS = 25_000;
 
 export interface RunningServer {
@@ -32,12 +27,7 @@ async function closeHttpServer(httpServer: Server): Promise<void> {
 }
 
 export async function startServer(config: Config, adapters: Adapters): Promise<RunningServer> {
-  const fileStorage = await createFileStorage(config);
-  const db = connectDatabase(config.DATABASE_URL, adapters.logger);
-  const jobQueue = await startJobQueue(config.DATABASE_URL, registry.jobs, adapters.logger);
-  const changeBus = await startChangeBus(db, config.DATABASE_URL, adapters.logger);
-  const dependencies: Dependencies = { ...adapters, config, db, fileStorage, jobQueue, changeBus, registry };
-
+  const dependencies = await openDependencies(config, adapters);
   const httpServer = createServer(createApp(dependencies));
   const socketServer = attachSocketServer(httpServer, dependencies);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
@@ -53,16 +43,14 @@ export async function startServer(config: Config, adapters: Adapters): Promise<R
         intervalMs: HEARTBEAT_INTERVAL_MS,
         run: () => socketServer.sendHeartbeats(),
       };
-      sweepStopFunctions = [heartbeat, ...registry.sweeps].map((sweep) => startSweep(dependencies, sweep));
+      sweepStopFunctions = [heartbeat, ...dependencies.registry.sweeps].map((sweep) => startSweep(dependencies, sweep));
       await startJobWorkers(dependencies);
     },
     async stop() {
       socketServer.close();
       await closeHttpServer(httpServer);
       await Promise.all(sweepStopFunctions.map((stopSweep) => stopSweep()));
-      await jobQueue.stop({ timeout: SHUTDOWN_TIMEOUT_MS });
-      await changeBus.stop();
-      await db.$client.end();
+      await closeDependencies(dependencies);
     },
   };
 }
