@@ -26,7 +26,7 @@ function buildExcerpt(text: string): string {
 export const chatTrigger = defineTrigger(chatMessageCollection, async (write, changes) => {
   for (const { row, previousRow } of changes) {
     if (!previousRow && !row.deleted && row.authorId !== null) {
-      await enqueueNotifications(write, {
+      enqueueNotifications(write, {
         classId: row.scopeId,
         kind: 'chat',
         itemId: row.id,

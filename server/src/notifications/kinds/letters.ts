@@ -13,7 +13,7 @@ export const letterTrigger = defineTrigger(letterCollection, async (write, chang
     const isNew = !previousRow && row.authorId !== null;
     const isReminded = previousRow && previousRow.remindedAt?.getTime() !== row.remindedAt?.getTime();
     if (isNew || isReminded) {
-      await enqueueNotifications(write, {
+      enqueueNotifications(write, {
         classId: row.scopeId,
         kind: 'letter',
         itemId: row.id,

@@ -29,7 +29,7 @@ export const substitutionTrigger = defineTrigger(substitutionCollection, async (
       ({ row }) => row.classId === classId && (row.date === today || row.date === nextSchoolDate),
     );
     for (const change of urgentChanges) {
-      await enqueueNotifications(write, {
+      enqueueNotifications(write, {
         classId,
         kind: 'lessonChange',
         itemId: change.row.id,

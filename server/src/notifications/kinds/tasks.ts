@@ -1,8 +1,5 @@
 import { max } from 'date-fns/max';
-import { and, eq, gte, inArray, notInArray, sql } from 'drizzle-orm';
-import { memberships } from '../../classes/tables.ts';
-import type { Queryable } from '../../database/database.ts';
-import { definePreparedQuery } from '../../database/preparedQuery.ts';
+import { and, eq, gte, inArray, notInArray } from 'drizzle-orm';
 import { subjects } from '../../subjects/tables.ts';
 import { defineTrigger } from '../../sync/trigger.ts';
 import { taskCollection } from '../../tasks/collections.ts';
@@ -13,31 +10,13 @@ import { describeTask } from '../itemTexts.ts';
 import { enqueueNotifications } from '../outbox.ts';
 import { enqueueRetraction } from '../retraction.ts';
 import { getEndOfSchoolDate, getSchoolInstant } from '../schoolTime.ts';
-import { notificationSettings } from '../tables.ts';
 import { isInsertion } from './insertion.ts';
-
-const getHomeworkSubscriberQuery = definePreparedQuery((db) =>
-  db
-    .select({ userId: memberships.userId })
-    .from(memberships)
-    .innerJoin(notificationSettings, eq(notificationSettings.id, memberships.userId))
-    .where(and(eq(memberships.classId, sql.placeholder('classId')), sql`${notificationSettings.homework}`))
-    .prepare('select_homework_subscribers'),
-);
-
-/** Creating homework is the most frequent write, and its notification is off by default. */
-async function hasHomeworkSubscriber(db: Queryable, classId: string): Promise<boolean> {
-  return (await getHomeworkSubscriberQuery(db).execute({ classId })).length > 0;
-}
 
 export const taskTrigger = defineTrigger(taskCollection, async (write, changes) => {
   for (const { row } of changes.filter(
     (change) => change.row.visibility === 'class' && isInsertion(change, write.now),
   )) {
-    if (row.type === 'homework' && !(await hasHomeworkSubscriber(write.tx, row.classId))) {
-      continue;
-    }
-    await enqueueNotifications(write, {
+    enqueueNotifications(write, {
       classId: row.classId,
       kind: row.type,
       itemId: row.id,
