@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { commitDuringRequest } from '../../test/scopeLocks.ts';
 import { createTestClass } from '../../test/testClasses.ts';
 import { startTestServer } from '../../test/testServer.ts';
 import { pullClassChanges } from '../../test/testSync.ts';
 import { createApiAgent, createTestUser } from '../../test/testUsers.ts';
+import { userCollection } from '../auth/collections.ts';
+import { addMember } from '../classes/members.ts';
 
 const server = await startTestServer();
 
@@ -23,6 +26,39 @@ it('shows a changed name to classmates', async () => {
   await member.api.patch('/me').send({ displayName: 'Jo' });
 
   expect((await pullClassChanges(admin, id)).members).toContainEqual(expect.objectContaining({ displayName: 'Jo' }));
+});
+
+it('keeps a changed name from a class that has removed the user', async () => {
+  const { id, admin, member } = await createTestClass(server);
+  await admin.api.delete(`/classes/${id}/members/${member.id}`).expect(204);
+
+  await member.api.patch('/me').send({ displayName: 'Jo' }).expect(200);
+
+  expect((await pullClassChanges(admin, id)).members).toContainEqual(expect.objectContaining({ displayName: 'Jonas' }));
+});
+
+it('shows a changed name to a class that the user joins at the same moment', async () => {
+  const { id, admin } = await createTestClass(server);
+  const user = await createTestUser(server);
+
+  await commitDuringRequest(server, user.api.patch('/me').send({ displayName: 'Jo' }), [id, user.id], (write) =>
+    addMember(write, id, { id: user.id, displayName: 'Mia' }, 'member'),
+  );
+
+  expect((await pullClassChanges(admin, id)).members).toContainEqual(expect.objectContaining({ displayName: 'Jo' }));
+});
+
+it.each([
+  ['/me/password', { newPassword: 'another long password' }],
+  ['/me/email', { email: 'other@example.org' }],
+])('rejects a change of %s whose password is reset at the same moment', async (path, change) => {
+  const { id, api, password } = await createTestUser(server);
+
+  const response = await commitDuringRequest(server, api.put(path).send({ ...change, password }), [id], (write) =>
+    write.updateWhere(userCollection, id, undefined, { passwordHash: 'reset' }),
+  );
+
+  expect(response.body.code).toBe('wrong_password');
 });
 
 describe('changing the e-mail address', () => {

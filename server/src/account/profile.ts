@@ -1,59 +1,33 @@
-import { and, eq, ne } from 'drizzle-orm';
-import { requireAvailableEmail } from '../auth/accounts.ts';
+import { eq } from 'drizzle-orm';
 import { userCollection } from '../auth/collections.ts';
-import { sendVerificationMailJob } from '../auth/emailVerification.ts';
-import { deleteMailTokens } from '../auth/mailTokens.ts';
-import { hashPassword } from '../auth/passwords.ts';
 import type { User } from '../auth/schemas.ts';
-import { sessions } from '../auth/tables.ts';
-import { renameMember, selectMemberListScopeIds } from '../classes/memberNames.ts';
-import type { RequestContext, UserContext } from '../dependencies.ts';
-import { consumeAttempt } from '../rateLimits/rateLimits.ts';
+import { memberCollection } from '../classes/collections.ts';
+import { members } from '../classes/tables.ts';
+import type { Queryable } from '../database/database.ts';
+import type { UserContext } from '../dependencies.ts';
+import { loadAccess, requireVisibleRecord, selectClassAccess } from '../sync/access.ts';
 import { getRow } from '../sync/collection.ts';
-import { runWrite, writeRecord } from '../sync/runWrite.ts';
-import { confirmIdentity } from './identity.ts';
-import type { EmailChange, PasswordChange, ProfilePatch } from './schemas.ts';
+import { runWriteOnSelectedScopes } from '../sync/runWriteOnSelectedScopes.ts';
+import type { ProfilePatch } from './schemas.ts';
 
-const MAX_EMAIL_CHANGES = 5;
+/** Former classes keep the old name, or a removed user could still write to them by renaming. */
+export function updateProfile(context: UserContext, patch: ProfilePatch): Promise<User> {
+  const { userId } = context;
+  const { displayName } = patch;
 
-export async function updateProfile(context: UserContext, patch: ProfilePatch): Promise<User> {
-  const { db, userId } = context;
-  const classIds = patch.displayName === undefined ? [] : await selectMemberListScopeIds(db, userId);
-  return writeRecord(context, userCollection, [userId, ...classIds], async (write) => {
-    if (patch.displayName !== undefined) {
-      await renameMember(write, userId, patch.displayName);
+  async function selectAffectedScopeIds(db: Queryable): Promise<string[]> {
+    const classAccess = displayName === undefined ? [] : await selectClassAccess(db, [userId]);
+    return [userId, ...classAccess.map(({ classId }) => classId)];
+  }
+
+  return runWriteOnSelectedScopes(context, selectAffectedScopeIds, async (write) => {
+    const access = await loadAccess(write.tx, userId);
+    if (displayName !== undefined) {
+      for (const { classId } of access.classes) {
+        await write.updateWhere(memberCollection, classId, eq(members.id, userId), { displayName });
+      }
     }
-    return write.update(userCollection, await getRow(write.tx, userCollection, userId), patch);
+    const user = await write.update(userCollection, await getRow(write.tx, userCollection, userId), patch);
+    return requireVisibleRecord(access, userCollection, user);
   });
-}
-
-export async function changeEmail(context: RequestContext, { email, ...proof }: EmailChange): Promise<User> {
-  const { db, userId } = context;
-  await confirmIdentity(context, proof);
-  await consumeAttempt(db, { key: `change-email:${userId}`, maxAttempts: MAX_EMAIL_CHANGES });
-  return writeRecord(context, userCollection, [userId], async (write) => {
-    const user = await getRow(write.tx, userCollection, userId);
-    if (user.email === email) {
-      return user;
-    }
-    await requireAvailableEmail(write.tx, email);
-    await write.enqueueJob(sendVerificationMailJob, { userId });
-    return write.update(userCollection, user, { email, emailVerifiedAt: null });
-  });
-}
-
-/** Also ends the account's other sessions. */
-export async function changePassword(
-  context: RequestContext,
-  { password, newPassword }: PasswordChange,
-): Promise<void> {
-  const { userId, sessionId } = context;
-  await confirmIdentity(context, { password });
-  const passwordHash = await hashPassword(newPassword);
-  await runWrite(context, [userId], async (write) => {
-    await write.update(userCollection, await getRow(write.tx, userCollection, userId), { passwordHash });
-    await deleteMailTokens(write.tx, 'resetPassword', userId);
-    await write.tx.delete(sessions).where(and(eq(sessions.userId, userId), ne(sessions.id, sessionId)));
-  });
-  context.changeBus.invalidateScope(userId);
 }

@@ -3,10 +3,11 @@ import { userSchema } from '../auth/schemas.ts';
 import { endSession } from '../auth/sessions.ts';
 import { defineRoute, type Route } from '../http/route.ts';
 import { idParamsSchema } from '../http/schemas.ts';
+import { changeEmail, changePassword } from './credentials.ts';
 import { buildDataExport } from './dataExport.ts';
 import { deleteAccount } from './deletion.ts';
 import { listDeviceSessions } from './deviceSessions.ts';
-import { changeEmail, changePassword, updateProfile } from './profile.ts';
+import { updateProfile } from './profile.ts';
 import {
   deviceSessionSchema,
   emailChangeSchema,

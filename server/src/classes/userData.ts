@@ -2,12 +2,11 @@ import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../database/database.ts';
 import { schools } from '../schools/tables.ts';
 import { selectClassAccess, type ClassAccess } from '../sync/access.ts';
-import { selectRows } from '../sync/collection.ts';
+import { selectRows, selectScopeIds } from '../sync/collection.ts';
 import type { Write } from '../sync/write.ts';
 import { definePersonalData, type UserDataHandler } from '../userData/handlers.ts';
 import { classCollection, MEMBER_TOMBSTONE_FIELDS, memberCollection, membershipCollection } from './collections.ts';
 import { eraseClass, selectErasureScopeIds } from './deleteClass.ts';
-import { selectMemberListScopeIds } from './memberNames.ts';
 import { selectClassMemberships, updateMembership } from './members.ts';
 import { classes, members, memberships, type ClassRow } from './tables.ts';
 import { applyMemberPatch } from './updateMember.ts';
@@ -42,6 +41,11 @@ const membershipData: UserDataHandler = {
     }
   },
 };
+
+/** The ids of the current and former classes of `userId`. */
+function selectMemberListScopeIds(db: Queryable, userId: string): Promise<string[]> {
+  return selectScopeIds(db, members, eq(members.id, userId));
+}
 
 const memberListData: UserDataHandler = {
   table: members,
