@@ -1,15 +1,14 @@
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../database/database.ts';
-import type { RequestContext } from '../dependencies.ts';
+import type { Dependencies, RequestContext } from '../dependencies.ts';
 import { runWriteOnSelectedScopes } from '../sync/runWriteOnSelectedScopes.ts';
 import { scopes } from '../sync/tables.ts';
 import { confirmIdentity } from './identity.ts';
 import type { IdentityProof } from './schemas.ts';
 
 /** In one transaction: anonymizes shared records, and deletes the user with their sessions and personal records. */
-export async function deleteAccount(context: RequestContext, proof: IdentityProof): Promise<void> {
-  const { registry, changeBus, userId } = context;
-  await confirmIdentity(context, proof);
+export async function eraseAccount(dependencies: Dependencies, userId: string): Promise<void> {
+  const { registry, changeBus } = dependencies;
 
   async function selectAffectedScopeIds(db: Queryable): Promise<string[]> {
     const scopeIds = [userId];
@@ -19,7 +18,10 @@ export async function deleteAccount(context: RequestContext, proof: IdentityProo
     return scopeIds;
   }
 
-  await runWriteOnSelectedScopes(context, selectAffectedScopeIds, async (write) => {
+  for (const handler of registry.userData) {
+    await handler.revokeExternalAccess?.(dependencies, userId);
+  }
+  await runWriteOnSelectedScopes(dependencies, selectAffectedScopeIds, async (write) => {
     // In reverse, so that features finish with a class before the classes feature may delete it.
     for (const handler of registry.userData.toReversed()) {
       await handler.erase?.(write, userId);
@@ -27,4 +29,9 @@ export async function deleteAccount(context: RequestContext, proof: IdentityProo
     await write.tx.delete(scopes).where(eq(scopes.id, userId));
   });
   changeBus.invalidateScope(userId);
+}
+
+export async function deleteAccount(context: RequestContext, proof: IdentityProof): Promise<void> {
+  await confirmIdentity(context, proof);
+  await eraseAccount(context, context.userId);
 }

@@ -144,6 +144,22 @@ describe('the URL', () => {
     expect((await getFeed()).status).toBe(404);
   });
 
+  it('stops working when its owner changes their password', async () => {
+    const { member, getFeed } = await createSubscribedClass();
+
+    await member.api.put('/me/password').send({ password: member.password, newPassword: 'a new password' }).expect(204);
+
+    expect((await getFeed()).status).toBe(404);
+  });
+
+  it('keeps working when its owner changes their name', async () => {
+    const { member, getFeed } = await createSubscribedClass();
+
+    await member.api.patch('/me').send({ displayName: 'Jo' }).expect(200);
+
+    expect((await getFeed()).status).toBe(200);
+  });
+
   it('does not work again when its owner rejoins', async () => {
     const { id, member, inviteCode, getFeed } = await createSubscribedClass();
     await member.api.delete(`/classes/${id}/members/${member.id}`).expect(204);

@@ -1,4 +1,5 @@
 import { and, eq, type SQL } from 'drizzle-orm';
+import { userCollection } from '../auth/collections.ts';
 import { membershipCollection } from '../classes/collections.ts';
 import { ROLES } from '../classes/roles.ts';
 import { decryptSecret, encryptSecret } from '../crypto/secrets.ts';
@@ -68,5 +69,14 @@ export async function authenticateToken(db: Queryable, token: string): Promise<C
 export const revokeOnLeaveTrigger = defineTrigger(membershipCollection, async ({ tx }, changes) => {
   for (const { row } of changes.filter((change) => change.row.deleted)) {
     await tx.delete(calendarSubscriptions).where(matchSubscription(row.userId, row.classId));
+  }
+});
+
+/** Whoever knew the old password could have copied a token. */
+export const revokeOnPasswordChangeTrigger = defineTrigger(userCollection, async ({ tx }, changes) => {
+  for (const { row, previousRow = row } of changes) {
+    if (row.passwordHash !== previousRow.passwordHash) {
+      await tx.delete(calendarSubscriptions).where(eq(calendarSubscriptions.userId, row.id));
+    }
   }
 });

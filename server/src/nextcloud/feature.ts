@@ -1,8 +1,9 @@
 import { lt } from 'drizzle-orm';
 import type { Feature } from '../feature.ts';
 import { defineCronJob } from '../jobs/job.ts';
-import { defineInternalData, definePersonalData } from '../userData/handlers.ts';
+import { defineInternalData, definePersonalData, type UserDataHandler } from '../userData/handlers.ts';
 import { nextcloudLinkCollection } from './collections.ts';
+import { findLink, revokeAppPassword } from './links.ts';
 import { nextcloudRoutes } from './routes.ts';
 import { nextcloudLoginFlows, nextcloudSuspensions } from './tables.ts';
 
@@ -11,9 +12,15 @@ const purgeJob = defineCronJob('purge-nextcloud-state', '20 * * * *', async ({ d
   await db.delete(nextcloudSuspensions).where(lt(nextcloudSuspensions.expiresAt, clock.now()));
 });
 
+const linkData: UserDataHandler = {
+  ...definePersonalData(nextcloudLinkCollection),
+  revokeExternalAccess: async (dependencies, userId) =>
+    revokeAppPassword(dependencies, await findLink(dependencies.db, userId)),
+};
+
 export const nextcloudFeature: Feature = {
   routes: nextcloudRoutes,
   collections: [nextcloudLinkCollection],
   jobs: [purgeJob],
-  userData: [definePersonalData(nextcloudLinkCollection), defineInternalData(nextcloudLoginFlows)],
+  userData: [linkData, defineInternalData(nextcloudLoginFlows)],
 };

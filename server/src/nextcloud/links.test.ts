@@ -124,6 +124,14 @@ describe('Login Flow v2', () => {
   });
 });
 
+it('revokes the app password when the account is deleted', async () => {
+  const { user, nextcloud } = await createLinkedUser();
+
+  await user.api.delete('/me').send({ password: user.password }).expect(204);
+
+  expect(nextcloud.isPasswordRevoked).toBe(true);
+});
+
 describe('unlinking', () => {
   it('revokes the app password', async () => {
     const { user, nextcloud } = await createLinkedUser();

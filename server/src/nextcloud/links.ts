@@ -83,16 +83,21 @@ export function updateLink(context: UserContext, patch: Partial<NextcloudLinkRow
   );
 }
 
+/** Succeeds while Nextcloud is unreachable, because the caller deletes our copy of the password either way. */
+export async function revokeAppPassword(dependencies: Dependencies, link: NextcloudLinkRow | undefined): Promise<void> {
+  if (!link?.encryptedAppPassword) {
+    return;
+  }
+  const request = buildOcsRequest(decryptCredentials(dependencies, link), 'v2.php/core/apppassword');
+  await Promise.allSettled([
+    sendNextcloudRequest(dependencies, { ...request, method: 'DELETE', timeoutMs: REVOCATION_TIMEOUT_MS }),
+  ]);
+}
+
 export async function unlinkAccount(context: UserContext): Promise<NextcloudLink> {
   const link = await getLink(context.db, context.userId);
   const tombstone = await updateLink(context, { ...ERASED_LINK, deleted: true });
-  if (link.encryptedAppPassword !== null) {
-    const request = buildOcsRequest(decryptCredentials(context, link), 'v2.php/core/apppassword');
-    // Unlinking must succeed while Nextcloud is unreachable; our copy of the password is gone either way.
-    await Promise.allSettled([
-      sendNextcloudRequest(context, { ...request, method: 'DELETE', timeoutMs: REVOCATION_TIMEOUT_MS }),
-    ]);
-  }
+  await revokeAppPassword(context, link);
   return tombstone;
 }
 

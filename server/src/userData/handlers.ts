@@ -1,6 +1,7 @@
 import { eq, or } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../database/database.ts';
+import type { Dependencies } from '../dependencies.ts';
 import { createOwnerViewer, findVisibleRecord, loadAccess } from '../sync/access.ts';
 import { selectRows, selectScopeIds, type Collection, type Row } from '../sync/collection.ts';
 import type { EditableTable } from '../sync/editable.ts';
@@ -11,6 +12,8 @@ export interface UserDataHandler {
   table: PgTable;
   /** Returns sections of the export file by name. Absent when the table holds only secrets or bookkeeping. */
   exportRecords?(db: Queryable, userId: string): Promise<Record<string, unknown[]>>;
+  /** Runs before the deletion's transaction, which must not wait for another server. */
+  revokeExternalAccess?(dependencies: Dependencies, userId: string): Promise<void>;
   /** The class and school scopes that `erase` writes to. */
   selectSharedScopeIds?(db: Queryable, userId: string): Promise<string[]>;
   /** Does what the cascade from the user's scope does not: anonymizes shared rows, enqueues file removal. */
