@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns/subDays';
-import { subHours } from 'date-fns/subHours';
 import { and, eq, isNull, lt, or } from 'drizzle-orm';
+import type { Queryable } from '../database/database.ts';
 import type { Dependencies, UserContext } from '../dependencies.ts';
 import { defineCronJob } from '../jobs/job.ts';
 import { FILE_VARIANTS, getFileKey } from './storage/fileKeys.ts';
@@ -8,7 +8,10 @@ import { attachments, storedFiles } from './tables.ts';
 
 // An upload can wait in a draft, or in the offline queue of a phone that stays off over a weekend.
 const UNATTACHED_RETENTION_DAYS = 7;
-const MAX_UPLOAD_HOURS = 1;
+
+export async function setFileRetention(db: Queryable, attachmentId: string, retainedUntil: Date | null): Promise<void> {
+  await db.update(storedFiles).set({ retainedUntil }).where(eq(storedFiles.id, attachmentId));
+}
 
 async function deleteExpiredUploads({ db, clock }: Dependencies): Promise<void> {
   const isExpired = lt(attachments.createdAt, subDays(clock.now(), UNATTACHED_RETENTION_DAYS));
@@ -16,13 +19,12 @@ async function deleteExpiredUploads({ db, clock }: Dependencies): Promise<void> 
 }
 
 async function deleteOrphanedFiles({ db, clock, fileStorage }: Dependencies): Promise<void> {
-  const { uploadStartedAt } = storedFiles;
-  const hasUploadEnded = or(isNull(uploadStartedAt), lt(uploadStartedAt, subHours(clock.now(), MAX_UPLOAD_HOURS)));
+  const hasRetentionEnded = or(isNull(storedFiles.retainedUntil), lt(storedFiles.retainedUntil, clock.now()));
   const orphanedFiles = await db
     .select({ id: storedFiles.id })
     .from(storedFiles)
     .leftJoin(attachments, eq(attachments.id, storedFiles.id))
-    .where(and(isNull(attachments.id), hasUploadEnded));
+    .where(and(isNull(attachments.id), hasRetentionEnded));
   for (const { id } of orphanedFiles) {
     await Promise.all(FILE_VARIANTS.map((variant) => fileStorage.deleteFile(getFileKey(id, variant))));
     await db.delete(storedFiles).where(eq(storedFiles.id, id));

@@ -1,17 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { addHours } from 'date-fns/addHours';
 import { STUDENT_ROLES } from '../classes/roles.ts';
 import { getFirstRow } from '../database/database.ts';
 import type { UserContext } from '../dependencies.ts';
 import type { NextcloudFileReference } from '../nextcloud/fileReference.ts';
 import { loadAccess, requireRole } from '../sync/access.ts';
 import { runWrite } from '../sync/runWrite.ts';
+import { setFileRetention } from './cleanup.ts';
 import { createThumbnail } from './images.ts';
 import { requireCloudQuota } from './limits.ts';
 import type { SanitizedFile } from './sanitizeFile.ts';
 import { attachmentSchema, type Attachment } from './schemas.ts';
 import { getFileKey } from './storage/fileKeys.ts';
 import { attachments, storedFiles } from './tables.ts';
+
+const MAX_UPLOAD_HOURS = 1;
 
 /** Stores `file` as an unattached upload. With `nextcloudFile`, the content stays there and only a thumbnail is kept. */
 export async function createAttachment(
@@ -24,7 +27,7 @@ export async function createAttachment(
   const id = randomUUID();
   const storage = nextcloudFile ? 'nextcloud' : 'cloud';
 
-  await db.insert(storedFiles).values({ id, uploadStartedAt: clock.now() });
+  await db.insert(storedFiles).values({ id, retainedUntil: addHours(clock.now(), MAX_UPLOAD_HOURS) });
   if (storage === 'cloud') {
     await fileStorage.putFile(getFileKey(id, 'content'), path);
   }
@@ -44,7 +47,7 @@ export async function createAttachment(
       .insert(attachments)
       .values({ ...metadata, id, ownerId: userId, classId, scopeId: classId, storage, nextcloudFile, createdAt: now })
       .returning();
-    await tx.update(storedFiles).set({ uploadStartedAt: null }).where(eq(storedFiles.id, id));
+    await setFileRetention(tx, id, null);
     return attachmentSchema.parse(getFirstRow(rows));
   });
 }

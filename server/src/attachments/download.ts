@@ -1,21 +1,10 @@
-import { createReadStream } from 'node:fs';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import type { Response } from 'express';
 import type { UserContext } from '../dependencies.ts';
-import { NotFoundError } from '../http/errors.ts';
-import { openDavClient } from '../nextcloud/davClient.ts';
-import { getReferencedFile } from '../nextcloud/files.ts';
 import { getReadableAttachment } from './access.ts';
+import { openStoredFile, withContent, type FileMetadata } from './content.ts';
 import { THUMBNAIL_MIME } from './images.ts';
-import { withNextcloudCopy } from './nextcloudCopy.ts';
-import { getFileKey, type FileVariant } from './storage/fileKeys.ts';
-
-interface FileMetadata {
-  name: string;
-  mime: string;
-  sizeBytes?: number;
-}
 
 /** Encodes an RFC 8187 value, which also forbids four characters that `encodeURIComponent` keeps. */
 function encodeHeaderParameter(value: string): string {
@@ -42,24 +31,9 @@ async function sendFile(response: Response, { name, mime, sizeBytes }: FileMetad
   }
 }
 
-async function openStoredFile({ fileStorage }: UserContext, id: string, variant: FileVariant): Promise<Readable> {
-  const body = await fileStorage.openFile(getFileKey(id, variant));
-  if (!body) {
-    throw new NotFoundError(`Attachment ${variant}`);
-  }
-  return body;
-}
-
 export async function sendContent(context: UserContext, id: string, response: Response): Promise<void> {
   const attachment = await getReadableAttachment(context, id);
-  if (!attachment.nextcloudFile) {
-    return sendFile(response, attachment, await openStoredFile(context, id, 'content'));
-  }
-  const davClient = await openDavClient(context, attachment.ownerId);
-  const nextcloudFile = await getReferencedFile(davClient, attachment.nextcloudFile);
-  return withNextcloudCopy(davClient, nextcloudFile, attachment.name, (file) =>
-    sendFile(response, file, createReadStream(file.path)),
-  );
+  return withContent(context, attachment, (body, metadata) => sendFile(response, metadata, body));
 }
 
 export async function sendThumbnail(context: UserContext, id: string, response: Response): Promise<void> {

@@ -39,8 +39,8 @@ export const attachments = pgTable(
  */
 export const storedFiles = pgTable('stored_files', {
   id: uuid().primaryKey(),
-  /** Null once the attachment row has been inserted. */
-  uploadStartedAt: timestamp(INSTANT),
+  /** Until then the bytes stay even without an attachment row: during the upload, and after a chat report. */
+  retainedUntil: timestamp(INSTANT),
 });
 
 /** In the task's scope, under the attachment's id. A tombstone has neither owner nor summary. */

@@ -3,13 +3,17 @@ import { deleteAttachmentsOf, linkAttachment } from '../attachments/linking.ts';
 import { STUDENT_ROLES } from '../classes/roles.ts';
 import type { Queryable } from '../database/database.ts';
 import type { UserContext } from '../dependencies.ts';
+import { consumeAttempt } from '../rateLimits/rateLimits.ts';
 import { requireRole } from '../sync/access.ts';
 import { getRow } from '../sync/collection.ts';
 import { writeRecord } from '../sync/runWrite.ts';
+import type { Write } from '../sync/write.ts';
 import { chatMessageCollection } from './collections.ts';
 import { requireNotMuted } from './mutes.ts';
 import type { ChatMessage, NewChatMessage } from './schemas.ts';
-import { chatMessages } from './tables.ts';
+import { chatMessages, type ChatMessageRow } from './tables.ts';
+
+const MAX_MESSAGES_PER_WINDOW = 300;
 
 /** Returns 0 for a class without messages. */
 export async function selectLastSequence(db: Queryable, classId: string): Promise<number> {
@@ -20,9 +24,10 @@ export async function selectLastSequence(db: Queryable, classId: string): Promis
   return row?.sequence ?? 0;
 }
 
-export function sendChatMessage(context: UserContext, input: NewChatMessage): Promise<ChatMessage> {
+export async function sendChatMessage(context: UserContext, input: NewChatMessage): Promise<ChatMessage> {
   const { id, classId, text, attachmentId } = input;
-  const { userId } = context;
+  const { db, userId } = context;
+  await consumeAttempt(db, { key: `chat-message:${userId}`, maxAttempts: MAX_MESSAGES_PER_WINDOW });
   return writeRecord(context, chatMessageCollection, [classId], async (write, access) => {
     await requireNotMuted(write.tx, requireRole(access, classId, STUDENT_ROLES));
     const attachment = attachmentId
@@ -40,6 +45,11 @@ export function sendChatMessage(context: UserContext, input: NewChatMessage): Pr
   });
 }
 
+export async function eraseChatMessage(write: Write, message: ChatMessageRow): Promise<ChatMessageRow> {
+  await deleteAttachmentsOf(write, 'chatMessage', [message.id]);
+  return write.update(chatMessageCollection, message, { deleted: true, authorId: null, text: '', attachment: null });
+}
+
 /** Erases the message at once. Its author and admins may do so; repeating a deletion changes nothing. */
 export async function deleteChatMessage(context: UserContext, messageId: string): Promise<ChatMessage> {
   const { scopeId: classId } = await getRow(context.db, chatMessageCollection, messageId);
@@ -52,7 +62,6 @@ export async function deleteChatMessage(context: UserContext, messageId: string)
     if (message.authorId !== context.userId) {
       requireRole(access, classId, ['admin']);
     }
-    await deleteAttachmentsOf(write, 'chatMessage', [messageId]);
-    return write.update(chatMessageCollection, message, { deleted: true, authorId: null, text: '', attachment: null });
+    return eraseChatMessage(write, message);
   });
 }

@@ -1,5 +1,7 @@
+import { addDays } from 'date-fns/addDays';
 import { subDays } from 'date-fns/subDays';
 import { lt } from 'drizzle-orm';
+import { setFileRetention } from '../attachments/cleanup.ts';
 import { STUDENT_ROLES } from '../classes/roles.ts';
 import type { UserContext } from '../dependencies.ts';
 import { NotFoundError, ValidationError } from '../http/errors.ts';
@@ -16,7 +18,7 @@ import { chatReports } from './tables.ts';
 const MAX_REPORTS_PER_WINDOW = 20;
 const REPORT_RETENTION_DAYS = 90;
 
-/** Stores a copy of the message and mails it to the operator. No class admin can see a report. */
+/** Keeps the message and its file, and mails the text to the operator. No class admin can see a report. */
 export async function reportChatMessage(context: UserContext, messageId: string, reason: ReportReason): Promise<void> {
   const { db, userId: reporterId } = context;
   await consumeAttempt(db, { key: `chat-report:${reporterId}`, maxAttempts: MAX_REPORTS_PER_WINDOW });
@@ -35,9 +37,13 @@ export async function reportChatMessage(context: UserContext, messageId: string,
       .values({ reporterId, reason, reportedAt: write.now, classId, messageId, authorId, text, attachment, sentAt })
       .onConflictDoNothing()
       .returning();
-    if (newReport) {
-      await write.enqueueJob(sendReportMailJob, { reportId: newReport.id });
+    if (!newReport) {
+      return;
     }
+    if (attachment) {
+      await setFileRetention(write.tx, attachment.id, addDays(write.now, REPORT_RETENTION_DAYS));
+    }
+    await write.enqueueJob(sendReportMailJob, { reportId: newReport.id });
   });
 }
 
