@@ -126,14 +126,18 @@ describe('the timeout', () => {
 });
 
 describe('faulty content', () => {
-  it.each([[['DTSTART:soon']], [[]], [[BERLIN_START, 'RRULE:FREQ=SOMETIMES']]])(
-    'counts an event with %j as invalid',
-    async (lines) => {
-      const calendar = await parseText(buildIcs(['UID:valid', BERLIN_START], ['UID:invalid', ...lines]));
+  it.each([
+    [['DTSTART:soon']],
+    [['DTSTART;VALUE=DATE:20270231']],
+    [['DTSTART:20270111T250000Z']],
+    [['DTSTART:20270231T100000Z', 'RRULE:FREQ=WEEKLY']],
+    [[]],
+    [[BERLIN_START, 'RRULE:FREQ=SOMETIMES']],
+  ])('counts an event with %j as invalid', async (lines) => {
+    const calendar = await parseText(buildIcs(['UID:valid', BERLIN_START], ['UID:invalid', ...lines]));
 
-      expect(calendar).toMatchObject({ occurrences: [{ icsUid: 'valid' }], invalidEventCount: 1 });
-    },
-  );
+    expect(calendar).toMatchObject({ occurrences: [{ icsUid: 'valid' }], invalidEventCount: 1 });
+  });
 
   it.each([
     ['', 'Untitled'],

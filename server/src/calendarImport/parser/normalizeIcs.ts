@@ -1,9 +1,12 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { formatPlainDate, SCHOOL_TIME_ZONE } from '../../time/plainDate.ts';
 import { IcsError } from './types.ts';
 
 const CALENDAR_START = 'BEGIN:VCALENDAR\n';
 const CALENDAR_END = '\nEND:VCALENDAR';
 const ALL_DAY_START = /^DTSTART(;.*)?:\d{8}$/m;
+const START_LINE = /^DTSTART(?:;.*)?:(\d{8}(?:T\d{6}Z?)?)$/gm;
 const UTC_UNTIL = /UNTIL=(\d{4})(\d\d)(\d\d)T(\d\d)0000Z/;
 
 // node-ical reads floating times in the file's first zone, and expands their series in UTC if there is none.
@@ -27,10 +30,15 @@ function normalizeLine(line: string): string {
     : line.trimEnd();
 }
 
+/** node-ical would roll 31 February over into March. It leaves a value that is no date as text. */
+function invalidateImpossibleStart(line: string, start: string): string {
+  return isValid(parseISO(start)) ? line : 'DTSTART:invalid';
+}
+
 /** Returns the VCALENDAR in `text` in a form that node-ical reads correctly. */
 export function normalizeIcs(text: string): string {
   const unfoldedText = text.replace(/\r{1,2}\n|\r/g, '\n').replace(/\n[ \t]/g, '');
-  const lines = unfoldedText.split('\n').map(normalizeLine).join('\n');
+  const lines = unfoldedText.split('\n').map(normalizeLine).join('\n').replace(START_LINE, invalidateImpossibleStart);
   const startIndex = lines.indexOf(CALENDAR_START);
   const endIndex = lines.indexOf(CALENDAR_END, startIndex);
   // node-ical returns no events and no error for an HTML page or a truncated file.
