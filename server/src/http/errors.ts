@@ -41,7 +41,10 @@ export class VersionConflictError extends ApiError {
 }
 
 export class RateLimitError extends ApiError {
-  constructor(readonly retryAfterSeconds: number) {
-    super(429, 'rate_limited', `Attempt limit reached; retry after ${retryAfterSeconds} s`);
+  constructor(
+    maxAttempts: number,
+    readonly retryAfterSeconds: number,
+  ) {
+    super(429, 'rate_limited', `Limit of ${maxAttempts} attempts reached; retry after ${retryAfterSeconds} s`);
   }
 }

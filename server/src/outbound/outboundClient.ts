@@ -10,9 +10,10 @@ export type OutboundFailure = 'forbidden_url' | 'timeout' | 'too_large' | 'unrea
 export class OutboundError extends Error {
   constructor(
     readonly code: OutboundFailure,
+    message = `Outbound request failed with code ${code}`,
     options?: ErrorOptions,
   ) {
-    super(`Outbound request failed with code ${code}`, options);
+    super(message, options);
   }
 }
 
@@ -41,17 +42,16 @@ export interface OutboundResponse {
 export interface OutboundClient {
   /** Resolves for every HTTP status; rejects with OutboundError. */
   sendRequest(request: OutboundRequest): Promise<OutboundResponse>;
-  /** With `agents`, applies the same policy to a library that sends its own requests. */
-  assertUrlAllowed(url: string): void;
-  agents: { http: RequestFilteringHttpAgent; https: RequestFilteringHttpsAgent };
 }
 
-function convertToOutboundError(error: unknown): OutboundError {
+function convertToOutboundError(error: unknown, timeoutMs: number): OutboundError {
   const cause = error instanceof RequestError ? error.cause : error;
   if (cause instanceof OutboundError) {
     return cause;
   }
-  return new OutboundError(error instanceof TimeoutError ? 'timeout' : 'unreachable', { cause: error });
+  return error instanceof TimeoutError
+    ? new OutboundError('timeout', `Request exceeds the timeout of ${timeoutMs} ms`, { cause: error })
+    : new OutboundError('unreachable', 'Host is unreachable or not public', { cause: error });
 }
 
 /**
@@ -103,7 +103,7 @@ export function createOutboundClient(trustedIpAddresses: string[] = []): Outboun
     for await (const chunk of chunkSource) {
       byteCount += chunk.length;
       if (byteCount > maxBytes) {
-        throw new OutboundError('too_large');
+        throw new OutboundError('too_large', `Response body exceeds the limit of ${maxBytes} bytes`);
       }
       if (onChunk) {
         await onChunk(chunk);
@@ -118,9 +118,9 @@ export function createOutboundClient(trustedIpAddresses: string[] = []): Outboun
     try {
       return await readResponse(request);
     } catch (error) {
-      throw convertToOutboundError(error);
+      throw convertToOutboundError(error, request.timeoutMs);
     }
   }
 
-  return { sendRequest, assertUrlAllowed, agents };
+  return { sendRequest };
 }

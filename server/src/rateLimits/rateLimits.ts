@@ -40,7 +40,9 @@ export async function consumeAttempt(db: Database, { key, maxAttempts }: RateLim
   try {
     await createLimiter(db, maxAttempts).consume(hashToken(key));
   } catch (error) {
-    throw error instanceof RateLimiterRes ? new RateLimitError(Math.ceil(error.msBeforeNext / 1000)) : error;
+    throw error instanceof RateLimiterRes
+      ? new RateLimitError(maxAttempts, Math.ceil(error.msBeforeNext / 1000))
+      : error;
   }
 }
 

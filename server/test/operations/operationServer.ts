@@ -17,7 +17,6 @@ export interface OperationServer extends TestServer {
 function createRestrictedClient(nextcloudUrl: string): OutboundClient {
   const client = addFakeFeed(createOutboundClient(['127.0.0.1']), { now: () => new Date(INITIAL_TIME) });
   return {
-    ...client,
     sendRequest: (request) =>
       [nextcloudUrl, DEMO_FEED_URL].some((url) => request.url.startsWith(url))
         ? client.sendRequest(request)
