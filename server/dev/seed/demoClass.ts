@@ -29,7 +29,7 @@ export const DEMO_LOGINS = {
 const OTHER_STUDENT_NAMES = ['Mia', 'Elif', 'Noah', 'Daria', 'Ben', 'Amira', 'Paul', 'Sofia'];
 const OTHER_PARENT_NAMES = ['Anja Brandt', 'Selin Demir', 'Olena Kovalenko', 'Marek Nowak', 'Julia Weber'];
 const CLASS_AGE_MINUTES = 90 * 24 * 60;
-const SEED_IP_ADDRESS = '127.0.0.1';
+export const SEED_IP_ADDRESS = '127.0.0.1';
 
 /** What each feature's seed function needs in order to call its own services as a demo user. */
 export interface DemoClass {
@@ -57,7 +57,7 @@ function buildLogin(displayName: string): DemoLogin {
   return { displayName, email: `${displayName.toLowerCase().replace(' ', '.')}@example.org` };
 }
 
-async function createVerifiedUser(dependencies: Dependencies, login: DemoLogin): Promise<UserContext> {
+export async function createVerifiedUser(dependencies: Dependencies, login: DemoLogin): Promise<UserContext> {
   const { user } = await signUp(
     dependencies,
     signUpSchema.parse({ ...login, password: DEMO_PASSWORD, acceptedTerms: true }),

@@ -1,5 +1,4 @@
-import { findUserByEmail, signUp } from '../../src/auth/accounts.ts';
-import { signUpSchema } from '../../src/auth/schemas.ts';
+import { findUserByEmail } from '../../src/auth/accounts.ts';
 import { classCollection } from '../../src/classes/collections.ts';
 import { createClass } from '../../src/classes/createClass.ts';
 import { joinClass } from '../../src/classes/invites.ts';
@@ -11,9 +10,8 @@ import { schoolCollection } from '../../src/schools/collections.ts';
 import { linkSchool } from '../../src/schools/linking.ts';
 import { selectClassAccess } from '../../src/sync/access.ts';
 import { getRow } from '../../src/sync/collection.ts';
-import { backdateContext, DEMO_PASSWORD, type DemoClass } from './demoClass.ts';
+import { backdateContext, createVerifiedUser, SEED_IP_ADDRESS, type DemoClass } from './demoClass.ts';
 
-const SEED_IP_ADDRESS = '127.0.0.1';
 const SIBLING_CLASS_ADMIN = { displayName: 'Frau Albers', email: 'albers@example.org' };
 const SIBLING_CLASS_AGE_MINUTES = 60 * 24 * 60;
 
@@ -29,9 +27,7 @@ async function createSiblingClass({ admin, parent, classId, schoolId }: DemoClas
   const { db } = admin;
   const { schoolYear } = await getRow(db, classCollection, classId);
   const { name: schoolName, federalState, schoolCode } = await getRow(db, schoolCollection, schoolId);
-  const signUpInput = signUpSchema.parse({ ...SIBLING_CLASS_ADMIN, password: DEMO_PASSWORD, acceptedTerms: true });
-  const { user } = await signUp(admin, signUpInput, SEED_IP_ADDRESS);
-  const creator = backdateContext({ ...admin, userId: user.id }, SIBLING_CLASS_AGE_MINUTES);
+  const creator = backdateContext(await createVerifiedUser(admin, SIBLING_CLASS_ADMIN), SIBLING_CLASS_AGE_MINUTES);
 
   const { id } = await createClass(creator, { name: '5a', schoolName, schoolYear, federalState });
   await linkSchool(creator, id, schoolCode, SEED_IP_ADDRESS);

@@ -3,13 +3,13 @@ import { and, eq, gt } from 'drizzle-orm';
 import { getFirstRow } from '../../src/database/database.ts';
 import type { UserContext } from '../../src/dependencies.ts';
 import { events } from '../../src/events/tables.ts';
-import { getSchoolInstant } from '../../src/notifications/schoolTime.ts';
 import { pendingNotifications } from '../../src/notifications/tables.ts';
 import { fireRemindersSweep } from '../../src/reminders/firing.ts';
 import type { NewReminder } from '../../src/reminders/schemas.ts';
 import { createReminder } from '../../src/reminders/service.ts';
 import { tasks } from '../../src/tasks/tables.ts';
 import { addPlainDays, getSchoolDate } from '../../src/time/plainDate.ts';
+import { getSchoolInstant } from '../../src/time/schoolTime.ts';
 import type { DemoClass } from './demoClass.ts';
 
 type DemoReminder = Pick<NewReminder, 'text'> & Partial<NewReminder>;

@@ -36,5 +36,3 @@ export const calendarImports = pgTable(
   },
   (table) => [index().on(table.classId), index().on(table.scopeId), index().on(table.createdBy)],
 );
-
-export type CalendarImportRow = typeof calendarImports.$inferSelect;

@@ -1,6 +1,7 @@
 import { and, desc, eq, gt, lt } from 'drizzle-orm';
 import { STUDENT_ROLES } from '../classes/roles.ts';
 import type { Queryable } from '../database/database.ts';
+import { readSnapshot } from '../database/transaction.ts';
 import type { UserContext } from '../dependencies.ts';
 import { NotFoundError } from '../http/errors.ts';
 import { loadAccess, requireRole, requireVisibleRecord } from '../sync/access.ts';
@@ -48,8 +49,5 @@ async function selectPage(tx: Queryable, userId: string, { classId, before, limi
 
 /** Reads the caller's role, the messages and the tombstones from one snapshot. */
 export function getChatPage({ db, userId }: UserContext, query: ChatPageQuery): Promise<ChatPage> {
-  return db.transaction((tx) => selectPage(tx, userId, query), {
-    isolationLevel: 'repeatable read',
-    accessMode: 'read only',
-  });
+  return readSnapshot(db, (tx) => selectPage(tx, userId, query));
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute, type Route } from '../http/route.ts';
-import { classParamsSchema, idParamsSchema, idSchema } from '../http/schemas.ts';
+import { classParamsSchema, idParamsSchema, memberParamsSchema } from '../http/schemas.ts';
 import { setUserHidden } from './hiddenUsers.ts';
 import { getChatPage } from './history.ts';
 import { deleteChatMessage, sendChatMessage } from './messages.ts';
@@ -17,8 +17,6 @@ import {
   newChatMessageSchema,
   reportReasonSchema,
 } from './schemas.ts';
-
-const memberParamsSchema = classParamsSchema.extend({ userId: idSchema });
 
 export const chatRoutes: Route[] = [
   defineRoute({

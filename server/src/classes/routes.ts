@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { getIpAddress } from '../http/requestInput.ts';
 import { definePublicRoute, defineRoute, type Route } from '../http/route.ts';
-import { classParamsSchema, idSchema } from '../http/schemas.ts';
+import { classParamsSchema, memberParamsSchema } from '../http/schemas.ts';
 import { createClass } from './createClass.ts';
 import { deleteClass } from './deleteClass.ts';
 import { joinClass, previewInvite } from './invites.ts';
@@ -20,8 +20,6 @@ import {
 } from './schemas.ts';
 import { regenerateInviteCode, startSchoolYear, updateClass } from './settings.ts';
 import { updateMember } from './updateMember.ts';
-
-const memberParamsSchema = classParamsSchema.extend({ userId: idSchema });
 
 export const classRoutes: Route[] = [
   defineRoute({

@@ -19,4 +19,5 @@ export const textSchema = z
 
 export const idParamsSchema = z.strictObject({ id: idSchema });
 export const classParamsSchema = z.strictObject({ classId: idSchema });
+export const memberParamsSchema = classParamsSchema.extend({ userId: idSchema });
 export const versionQuerySchema = z.strictObject({ version: z.coerce.number().pipe(versionSchema) });

@@ -14,7 +14,7 @@ import { composeLessonChangeMessages } from './kinds/lessonChanges.ts';
 import { composeLetterMessages } from './kinds/letters.ts';
 import { composeTaskMessages } from './kinds/tasks.ts';
 import { RECIPIENT_ROLES } from './outbox.ts';
-import { findQuietHoursEnd } from './schoolTime.ts';
+import { findQuietHoursEnd } from './quietHours.ts';
 import { loadSettings } from './settings.ts';
 import { pendingNotifications, type ClassNotificationKind, type PendingNotificationRow } from './tables.ts';
 

@@ -6,8 +6,8 @@ import type { Locale } from '../auth/tables.ts';
 import type { EventRow } from '../events/tables.ts';
 import type { Task } from '../tasks/schemas.ts';
 import { addPlainDays, getSchoolDate } from '../time/plainDate.ts';
+import { getSchoolTime } from '../time/schoolTime.ts';
 import { PHRASES } from './phrases.ts';
-import { getSchoolTime } from './schoolTime.ts';
 
 const DATE_LOCALES = { de, en: enGB };
 

@@ -8,7 +8,7 @@ import { openTestSocket, pullUserChanges } from '../../test/testSync.ts';
 import { createTestTask } from '../../test/testTasks.ts';
 import { pushDeviceData } from './pushDevices.ts';
 import { syncPushGateway } from './pushGateway.ts';
-import { findQuietHoursEnd } from './schoolTime.ts';
+import { findQuietHoursEnd } from './quietHours.ts';
 import { pendingNotifications } from './tables.ts';
 
 const pushGateway = createRecordingPushGateway(syncPushGateway);

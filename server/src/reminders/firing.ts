@@ -1,12 +1,12 @@
 import { and, eq, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/database.ts';
 import { defineClaimingSweep } from '../notifications/claimingSweep.ts';
-import { getEndOfSchoolDate } from '../notifications/schoolTime.ts';
 import { loadSettings } from '../notifications/settings.ts';
 import { loadAccess } from '../sync/access.ts';
 import { selectRows } from '../sync/collection.ts';
 import type { Write } from '../sync/write.ts';
 import { getSchoolDate } from '../time/plainDate.ts';
+import { getEndOfSchoolDate } from '../time/schoolTime.ts';
 import { reminderCollection } from './collections.ts';
 import { loadReminderContext, type ReminderContext } from './context.ts';
 import { buildDerivedFields } from './derivedFields.ts';

@@ -1,7 +1,8 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import { addCalendarDays, findQuietHoursEnd } from '../notifications/schoolTime.ts';
+import { findQuietHoursEnd } from '../notifications/quietHours.ts';
 import { getSchoolDate } from '../time/plainDate.ts';
+import { addCalendarDays } from '../time/schoolTime.ts';
 import type { ReminderContext } from './context.ts';
 import type { ReminderRow } from './tables.ts';
 

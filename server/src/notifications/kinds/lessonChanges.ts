@@ -4,9 +4,9 @@ import { selectClassSubjects } from '../../subjects/service.ts';
 import { substitutions, type SubstitutionRow } from '../../substitutions/tables.ts';
 import type { Write } from '../../sync/write.ts';
 import { getSchoolDate } from '../../time/plainDate.ts';
-import { periodSchedules } from '../../timetable/tables.ts';
+import { getEndOfSchoolDate, getSchoolTime } from '../../time/schoolTime.ts';
+import { selectPeriodTimes } from '../../timetable/periodTimes.ts';
 import { isNewItem, listItemIds, type Composer, type Recipient } from '../composer.ts';
-import { getEndOfSchoolDate, getSchoolTime } from '../schoolTime.ts';
 import { describeLessonChanges, describeSubstitution } from './lessonChangeTexts.ts';
 
 // Applies to a class that has not entered its period times.
@@ -24,8 +24,8 @@ async function loadUpcomingEntries({ tx, now }: Write, recipient: Recipient): Pr
   const today = getSchoolDate(now);
   const time = getSchoolTime(now);
   const subjects = await selectClassSubjects(tx, schoolClass.id);
-  const [schedule] = await tx.select().from(periodSchedules).where(eq(periodSchedules.id, schoolClass.id));
-  const getEndTime = (period: number): string => schedule?.periods[period - 1]?.endTime ?? DEFAULT_LESSON_END_TIME;
+  const periodTimes = await selectPeriodTimes(tx, schoolClass.id);
+  const getEndTime = (period: number): string => periodTimes[period - 1]?.endTime ?? DEFAULT_LESSON_END_TIME;
   const entries = await tx
     .select()
     .from(substitutions)

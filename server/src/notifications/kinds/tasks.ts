@@ -5,11 +5,11 @@ import { defineTrigger } from '../../sync/trigger.ts';
 import { taskCollection } from '../../tasks/collections.ts';
 import { tasks } from '../../tasks/tables.ts';
 import { getSchoolDate } from '../../time/plainDate.ts';
+import { getEndOfSchoolDate, getSchoolInstant } from '../../time/schoolTime.ts';
 import { listItemIds, type Composer } from '../composer.ts';
 import { describeTask } from '../itemTexts.ts';
 import { enqueueNotifications } from '../outbox.ts';
 import { enqueueRetraction } from '../retraction.ts';
-import { getEndOfSchoolDate, getSchoolInstant } from '../schoolTime.ts';
 import { isInsertion } from './insertion.ts';
 
 export const taskTrigger = defineTrigger(taskCollection, async (write, changes) => {

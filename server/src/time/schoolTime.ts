@@ -2,7 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { addPlainDays, getSchoolDate, SCHOOL_TIME_ZONE } from '../time/plainDate.ts';
+import { addPlainDays, getSchoolDate, SCHOOL_TIME_ZONE } from './plainDate.ts';
 
 /** Returns the instant at which clocks in SCHOOL_TIME_ZONE show `time` (HH:mm) on `date`. */
 export function getSchoolInstant(date: string, time: string): Date {
@@ -23,16 +23,4 @@ export function getSchoolTime(instant: Date): string {
 /** Keeps the wall-clock time in SCHOOL_TIME_ZONE across daylight saving changes. */
 export function addCalendarDays(instant: Date, dayCount: number): Date {
   return new Date(addDays(new TZDate(instant, SCHOOL_TIME_ZONE), dayCount).getTime());
-}
-
-const QUIET_HOURS = { startTime: '21:00', endTime: '06:00' };
-
-/** Returns undefined outside the quiet hours. */
-export function findQuietHoursEnd(instant: Date): Date | undefined {
-  const date = getSchoolDate(instant);
-  const time = getSchoolTime(instant);
-  if (time < QUIET_HOURS.endTime) {
-    return getSchoolInstant(date, QUIET_HOURS.endTime);
-  }
-  return time >= QUIET_HOURS.startTime ? getSchoolInstant(addPlainDays(date, 1), QUIET_HOURS.endTime) : undefined;
 }
