@@ -30,9 +30,9 @@ function normalizeLine(line: string): string {
     : line.trimEnd();
 }
 
-/** node-ical would roll 31 February over into March. It leaves a value that is no date as text. */
+/** node-ical would roll 31 February over into March. `isSupportedDate` rejects the year of the replacement. */
 function invalidateImpossibleStart(line: string, start: string): string {
-  return isValid(parseISO(start)) ? line : 'DTSTART:invalid';
+  return isValid(parseISO(start)) ? line : line.replace(start, '10000101' + start.slice('YYYYMMDD'.length));
 }
 
 /** Returns the VCALENDAR in `text` in a form that node-ical reads correctly. */
