@@ -33,13 +33,19 @@ export async function createJoinedUser(server: TestServer, code: string, overrid
 }
 
 /** Creates a class with the admin Lena, the member Jonas and the parent Katrin. */
-export async function createTestClass(server: TestServer, overrides: object = {}): Promise<TestClass> {
+export async function createTestClass(
+  server: TestServer,
+  overrides: object = {},
+  createUser = createTestUser,
+): Promise<TestClass> {
   const { db } = server.dependencies;
-  const admin = await createTestUser(server, { displayName: 'Lena' });
+  const admin = await createUser(server, { displayName: 'Lena' });
+  const member = await createUser(server, { displayName: 'Jonas' });
+  const parent = await createUser(server, { displayName: 'Katrin' });
   const { id } = await createClassAs(admin, overrides);
   const schoolClass = await getRow(db, classCollection, id);
-  const member = await createJoinedUser(server, schoolClass.inviteCode, { displayName: 'Jonas' });
-  const parent = await createJoinedUser(server, schoolClass.parentInviteCode, { displayName: 'Katrin' });
+  await member.api.post('/memberships').send({ code: schoolClass.inviteCode }).expect(201);
+  await parent.api.post('/memberships').send({ code: schoolClass.parentInviteCode }).expect(201);
   const subjects = await selectClassSubjects(db, schoolClass.id);
   return { ...schoolClass, admin, member, parent, subjects, subjectId: getFirstRow(subjects).id };
 }

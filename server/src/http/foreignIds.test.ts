@@ -3,14 +3,13 @@ import { listFields, replaceField } from '../../test/fieldPaths.ts';
 import { listIdPaths, OPERATIONS } from '../../test/operations/apiDocument.ts';
 import { getAllowedUser, sendOperationRequest } from '../../test/operations/operationRequest.ts';
 import { startOperationServer } from '../../test/operations/operationServer.ts';
-import { createTestClass } from '../../test/testClasses.ts';
 import { startWriteLog } from '../../test/writeLog.ts';
 
 const server = await startOperationServer();
 const writeLog = await startWriteLog(server);
 // The tests can share their classes, because each creates the records that it names.
-const ownClass = await createTestClass(server);
-const foreignClass = await createTestClass(server);
+const ownClass = await server.createClass();
+const foreignClass = await server.createClass();
 
 const NEW_RECORD_ID_PATHS = ['body.id', 'body.edits.0.id'];
 

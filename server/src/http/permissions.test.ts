@@ -3,8 +3,8 @@ import { OPERATIONS } from '../../test/operations/apiDocument.ts';
 import { sendOperationRequest } from '../../test/operations/operationRequest.ts';
 import { startOperationServer } from '../../test/operations/operationServer.ts';
 import { getOperationCase, OPERATION_TABLE } from '../../test/operations/table.ts';
-import { createClassAs, createTestClass } from '../../test/testClasses.ts';
-import { createTestUser } from '../../test/testUsers.ts';
+import { createClassAs } from '../../test/testClasses.ts';
+import { insertTestUser } from '../../test/testUsers.ts';
 
 const server = await startOperationServer();
 
@@ -18,9 +18,9 @@ it('has a table entry for exactly the operations of openapi.json', () => {
 });
 
 it.each(OPERATIONS)('$operationId answers each caller as the table says', async (operation) => {
-  const testClass = await createTestClass(server);
+  const testClass = await server.createClass();
   const { parent, member, admin } = testClass;
-  const nonMember = await createTestUser(server);
+  const nonMember = await insertTestUser(server);
   await createClassAs(nonMember);
   const statuses = {};
 

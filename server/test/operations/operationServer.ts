@@ -2,14 +2,15 @@ import { afterAll } from 'vitest';
 import { addFakeFeed, DEMO_FEED_URL } from '../../dev/fakeFeed.ts';
 import { startFakeNextcloud } from '../../dev/nextcloud/fakeNextcloud.ts';
 import { createOutboundClient, OutboundError, type OutboundClient } from '../../src/outbound/outboundClient.ts';
-import type { TestClass } from '../testClasses.ts';
+import { createTestClass, type TestClass } from '../testClasses.ts';
 import { INITIAL_TIME, startTestServer, type TestServer } from '../testServer.ts';
-import type { TestUser } from '../testUsers.ts';
+import { insertTestUser, type TestUser } from '../testUsers.ts';
 import type { Operation } from './apiDocument.ts';
 import type { OperationRequest } from './operationCase.ts';
 import { getOperationCase } from './table.ts';
 
 export interface OperationServer extends TestServer {
+  createClass(): Promise<TestClass>;
   buildValidRequest(operation: Operation, testClass: TestClass, user: TestUser): Promise<OperationRequest>;
 }
 
@@ -34,6 +35,7 @@ export async function startOperationServer(): Promise<OperationServer> {
   });
   return {
     ...server,
+    createClass: () => createTestClass(server, {}, insertTestUser),
     async buildValidRequest(operation, testClass, user) {
       nextcloud.isPasswordRevoked = false;
       const scenario = { server, nextcloud, testClass, classId: testClass.id, user };
