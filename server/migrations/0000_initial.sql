@@ -16,7 +16,7 @@ CREATE TABLE "attachments" (
 --> statement-breakpoint
 CREATE TABLE "stored_files" (
 	"id" uuid PRIMARY KEY NOT NULL,
-	"upload_started_at" timestamp (3) with time zone
+	"retained_until" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "task_attachments" (
