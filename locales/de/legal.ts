@@ -31,7 +31,7 @@ export const legal = {
       },
       {
         heading: 'Dein Standort',
-        text: 'Ob du für das Wetter ein Zuhause festlegst, entscheidest du. Dein Gerät rundet den Ort vorher auf etwa einen Kilometer, deine Adresse erfahren wir also nie. Du kannst ihn jederzeit entfernen. Aus Fotos löschen wir beim Hochladen den Aufnahmeort.',
+        text: 'Ob du für das Wetter ein Zuhause festlegst, entscheidest du. Dein Gerät rundet den Ort vorher auf etwa einen Kilometer, deine Adresse erfahren wir also nie. Du kannst ihn jederzeit entfernen. Aus Fotos löschen wir beim Hochladen den Aufnahmeort. Videos und andere Dateien bleiben, wie sie sind.',
       },
       {
         heading: 'Andere Dienste',
@@ -39,7 +39,7 @@ export const legal = {
       },
       {
         heading: 'Gemeldete Nachrichten',
-        text: 'Wenn jemand eine Chat-Nachricht meldet, bekommen die Betreiber von Ranzen eine Kopie mit den Namen der Beteiligten, damit sie helfen können.',
+        text: 'Wenn jemand eine Chat-Nachricht meldet, bekommen die Betreiber von Ranzen eine Kopie mit den Namen der Beteiligten, damit sie helfen können. Sie bleibt 90 Tage gespeichert, auch wenn die Nachricht oder ein Konto gelöscht wird.',
       },
       {
         heading: 'Wie lange',

@@ -31,7 +31,7 @@ export const legal = {
       },
       {
         heading: 'Your location',
-        text: 'You choose whether to set a home for the weather. Your device rounds it to about one kilometre first, so we never learn your address. You can remove it at any time. We remove the place where a photo was taken when you upload it.',
+        text: 'You choose whether to set a home for the weather. Your device rounds it to about one kilometre first, so we never learn your address. You can remove it at any time. We remove the place where a photo was taken when you upload it. Videos and other files stay as they are.',
       },
       {
         heading: 'Other services',
@@ -39,7 +39,7 @@ export const legal = {
       },
       {
         heading: 'Reported messages',
-        text: 'When someone reports a chat message, the people who run Ranzen get a copy with the names of those involved, so that they can help.',
+        text: 'When someone reports a chat message, the people who run Ranzen get a copy with the names of those involved, so that they can help. It is kept for 90 days, even if the message or an account is deleted.',
       },
       {
         heading: 'How long',
