@@ -9,6 +9,8 @@ import { closeDependencies, openDependencies, SHUTDOWN_TIMEOUT_MS } from './open
 import { attachSocketServer, type SocketServer } from './sync/socketServer.ts';
 
 const HEARTBEAT_INTERVAL_MS = 25_000;
+// Exceeds the 2 minutes for which Caddy reuses an idle connection; closing it first could reset a request.
+const KEEP_ALIVE_TIMEOUT_MS = 130_000;
 
 export interface RunningServer {
   dependencies: Dependencies;
@@ -28,7 +30,7 @@ async function closeHttpServer(httpServer: Server): Promise<void> {
 
 export async function startServer(config: Config, adapters: Adapters): Promise<RunningServer> {
   const dependencies = await openDependencies(config, adapters);
-  const httpServer = createServer(createApp(dependencies));
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(dependencies));
   const socketServer = attachSocketServer(httpServer, dependencies);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
 
