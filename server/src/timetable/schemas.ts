@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { idSchema, versionSchema } from '../http/schemas.ts';
 import { roomSchema, teacherSchema } from '../subjects/schemas.ts';
 import { syncedRecordSchema } from '../sync/collection.ts';
+import { MAX_PERIOD } from '../time/periods.ts';
 import { SLOT_WEEK_TYPES, type PeriodTime } from './tables.ts';
 
-export const MAX_PERIOD = 12;
 export const MAX_SLOTS_PER_CLASS = 1000;
 
 const timeSchema = z.iso.time({ precision: -1 }).describe('HH:mm');
