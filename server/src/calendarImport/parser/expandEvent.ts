@@ -35,9 +35,9 @@ function buildInstance(source: Component, start: Date, recurrenceId: Date | unde
 function listRuleStarts(event: VEvent, from: Date, to: Date): Date[] {
   try {
     return ical.expandRecurringEvent(event, { from, to, includeOverrides: false }).map(({ start }) => start);
-  } catch (error) {
+  } catch {
     // node-ical throws when a rule needs more than 10,000 iterations.
-    throw new IcsError('ics_too_many_events', { cause: error });
+    throw new IcsError('ics_too_many_events');
   }
 }
 

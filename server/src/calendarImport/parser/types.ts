@@ -1,4 +1,5 @@
 import type { EventRow } from '../../events/tables.ts';
+import { ApiError } from '../../http/errors.ts';
 import type { DateRange } from '../../schoolCalendar/holidays.ts';
 
 export type EventContent = Pick<EventRow, 'title' | 'description' | 'location' | 'allDay' | 'start' | 'end'>;
@@ -29,20 +30,18 @@ export interface ParsedCalendar {
   outOfRangeSeriesCount: number;
 }
 
-export type ParseFailure = 'invalid_ics' | 'ics_too_many_events';
+const FAILURE_MESSAGES = {
+  invalid_ics: 'File could not be read',
+  ics_too_many_events: 'The file exceeds the limit of 5,000 occurrences or of 5 million description characters',
+};
 
-export class IcsError extends Error {
-  readonly code: ParseFailure;
-
-  constructor(code: ParseFailure, options?: ErrorOptions) {
-    super(`Parsing failed with code ${code}`, options);
-    this.code = code;
+export class IcsError extends ApiError {
+  constructor(code: keyof typeof FAILURE_MESSAGES) {
+    super(422, code, FAILURE_MESSAGES[code]);
   }
 }
 
-export interface ParserRequest {
+export interface ParserInput {
   bytes: Buffer;
   options: ParseOptions;
 }
-
-export type ParserResponse = { calendar: ParsedCalendar } | { failure: ParseFailure };
