@@ -14,6 +14,11 @@ export function setHiddenSubjects(
   return writeRecord(context, subjectSelectionCollection, [classId, context.userId], async (write, access) => {
     requireRole(access, classId, ROLES);
     await requireSubjectsInClass(write.tx, classId, hiddenSubjectIds);
-    return write.upsert(subjectSelectionCollection, { id: classId, scopeId: context.userId, hiddenSubjectIds });
+    return write.upsert(subjectSelectionCollection, {
+      id: classId,
+      scopeId: context.userId,
+      hiddenSubjectIds,
+      deleted: false,
+    });
   });
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createTestClass } from '../../test/testClasses.ts';
 import { startTestServer } from '../../test/testServer.ts';
 import { pullUserChanges } from '../../test/testSync.ts';
@@ -84,4 +84,43 @@ it('unarchives a subject that is added again', async () => {
   await updateSubject(admin, subjectId, { archived: true }).expect(200);
 
   expect((await createSubject(member, id, 'Maths')).body).toMatchObject({ id: subjectId, archived: false });
+});
+
+describe('a new school year', () => {
+  async function startYearWithHiddenSubject(clearsTimetable) {
+    const testClass = await createTestClass(server);
+    const { id, admin, member, subjectId } = testClass;
+    const slot = { id: randomUUID(), subjectId, weekday: 1, period: 1 };
+    const year = { version: 1, name: '8b', schoolYear: '2027/28', clearsTimetable };
+    await admin.api
+      .patch(`/classes/${id}/timetable-slots`)
+      .send({ edits: [slot] })
+      .expect(200);
+    await member.api.put(`/classes/${id}/subject-selection`).send({ hiddenSubjectIds: [subjectId] });
+    await admin.api.post(`/classes/${id}/school-years`).send(year);
+    await server.runEnqueuedJobs();
+    return testClass;
+  }
+
+  it('resets hidden subjects with the timetable', async () => {
+    const { member } = await startYearWithHiddenSubject(true);
+
+    expect(
+      (await pullUserChanges(member)).subjectSelections.flatMap(({ hiddenSubjectIds }) => hiddenSubjectIds),
+    ).toEqual([]);
+  });
+
+  it('keeps hidden subjects with the timetable', async () => {
+    const { member, subjectId } = await startYearWithHiddenSubject(false);
+
+    expect((await pullUserChanges(member)).subjectSelections).toMatchObject([{ hiddenSubjectIds: [subjectId] }]);
+  });
+
+  it('lets a user choose again', async () => {
+    const { id, member } = await startYearWithHiddenSubject(true);
+
+    await member.api.put(`/classes/${id}/subject-selection`).send({ hiddenSubjectIds: [] });
+
+    expect((await pullUserChanges(member)).subjectSelections).toMatchObject([{ deleted: false }]);
+  });
 });
