@@ -6,7 +6,7 @@ import { deleteMailTokens } from '../auth/mailTokens.ts';
 import { hashPassword } from '../auth/passwords.ts';
 import type { User } from '../auth/schemas.ts';
 import { sessions, type UserRow } from '../auth/tables.ts';
-import type { RequestContext, UserContext } from '../dependencies.ts';
+import type { RequestContext } from '../dependencies.ts';
 import { consumeAttempt } from '../rateLimits/rateLimits.ts';
 import { getRow } from '../sync/collection.ts';
 import { runWrite, writeRecord } from '../sync/runWrite.ts';

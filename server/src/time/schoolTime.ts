@@ -2,7 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { addPlainDays, getSchoolDate, SCHOOL_TIME_ZONE } from './plainDate.ts';
+import { addPlainDays, SCHOOL_TIME_ZONE } from './plainDate.ts';
 
 /** Returns the instant at which clocks in SCHOOL_TIME_ZONE show `time` (HH:mm) on `date`. */
 export function getSchoolInstant(date: string, time: string): Date {
