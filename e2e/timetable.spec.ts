@@ -75,7 +75,7 @@ test('an admin cancels half a double lesson for the class in two taps', async ({
   const memberPage = await openApp(member);
 
   await findLessonCells(adminPage).click();
-  await pressButton(adminPage, 'Cancel period 2 only');
+  await pressButton(adminPage, 'Cancel period 2');
 
   await expect(memberPage.getByText('ends early')).toBeVisible();
 });

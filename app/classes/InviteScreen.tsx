@@ -1,10 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { openURL } from 'expo-linking';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { ErrorText } from '@/components/common/ErrorText';
 import { VStack } from '@/components/common/Stack';
@@ -17,18 +14,18 @@ import { hasErrorCode } from '@/services/api/errors';
 import { setPreferences } from '@/stores/preferences';
 import { usePublicApi } from '@/stores/services';
 import { useIsSignedIn } from '../navigation/conditions';
-import { getErrorMessage, showErrorToast } from '../shell/errorMessages';
-import { useAsyncAction } from '../shell/useAsyncAction';
+import { getErrorMessage } from '../shell/errorMessages';
+import { OpenInAppButton } from '../shell/OpenInAppButton';
+import { useSheetAction } from '../shell/useSheetAction';
 import { useRequest } from '../shell/useRequest';
 import { useJoinClass } from './useJoinClass';
 
 function JoinButton({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const joinAction = useAsyncAction(useJoinClass(), (error) => setErrorMessage(getErrorMessage(error)));
+  const joinAction = useSheetAction(useJoinClass());
   return (
     <>
-      <ErrorText message={errorMessage} />
+      <ErrorText message={joinAction.errorMessage} />
       <Button label={t('classes.join')} onPress={() => joinAction.run(code)} isLoading={joinAction.isPending} />
     </>
   );
@@ -61,7 +58,6 @@ function InviteContent({ code }: { code: string }): ReactElement {
     isLoading,
     retry,
   } = useRequest(code, () => unwrapData(api.POST('/invite-previews', { body: { code } })));
-  const openInstalledApp = (): void => void openURL(`ranzen://join/${encodeURIComponent(code)}`).catch(showErrorToast);
 
   if (isLoading) {
     return <LoadingState />;
@@ -87,9 +83,7 @@ function InviteContent({ code }: { code: string }): ReactElement {
           schoolName: invite.schoolName,
         })}
       >
-        {Platform.OS === 'web' && (
-          <Button variant="plain" icon={Smartphone} label={t('classes.openInApp')} onPress={openInstalledApp} />
-        )}
+        <OpenInAppButton path={`join/${encodeURIComponent(code)}`} />
       </EmptyState>
       <VStack gap="sm">{isSignedIn ? <JoinButton code={code} /> : <AuthButtons code={code} />}</VStack>
     </>

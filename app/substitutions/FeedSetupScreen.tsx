@@ -27,7 +27,7 @@ const FIELDS_BY_ERROR_CODE = {
   feed_not_found: 'url',
   plan_unrecognized: 'url',
   plan_login_page: 'url',
-  feed_login_rejected: 'password',
+  feed_login_rejected: 'username',
 } as const;
 
 /** Two steps: the admin enters the URL and login, then checks what the feed holds before saving. */

@@ -4,7 +4,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
@@ -16,9 +16,8 @@ import { useActiveClass } from '@/stores/classes';
 import { useLessonChangeWrites, useLessonSubstitutions, type LessonReference } from '@/stores/substitutions';
 import { useTheme } from '@/stores/theme';
 import { showToast } from '@/stores/toast';
-import { getErrorMessage } from '../shell/errorMessages';
 import { showUndoToast } from '../shell/undoToast';
-import { useAsyncAction } from '../shell/useAsyncAction';
+import { useSheetAction } from '../shell/useSheetAction';
 
 const EDITOR_KINDS = ['room', 'teacher', 'moved'] as const;
 const KIND_ICONS = { room: DoorOpen, teacher: UserRound, moved: ArrowRightLeft };
@@ -35,16 +34,14 @@ function AdminActions({ lesson, onDone }: LessonChangeActionsProps & { lesson: {
   const theme = useTheme();
   const isSmallPhone = useIsSmallPhone();
   const { saveChange, withdrawChanges } = useLessonChangeWrites();
-  const [errorMessage, setErrorMessage] = useState<string>();
   const { date, periods, subjectId } = lesson;
   const substitutions = useLessonSubstitutions(lesson);
   const manualChanges = substitutions.filter(({ source }) => source === 'manual');
   const isMoved = manualChanges.some(({ linkedDate }) => linkedDate !== null);
   const isCancelled = substitutions.length > 0 && substitutions.every(({ kind }) => kind === 'cancelled');
   const canCancel = !isMoved && !isCancelled && !manualChanges.some(({ kind }) => kind === 'cancelled');
-  const handleError = (error: unknown): void => setErrorMessage(getErrorMessage(error));
 
-  const cancelAction = useAsyncAction(async (cancelledPeriods: number[]) => {
+  const cancelAction = useSheetAction(async (cancelledPeriods: number[]) => {
     const records = await saveChange({ date, subjectId, periods: cancelledPeriods, kind: 'cancelled' });
     onDone();
     showUndoToast(t('substitutions.cancelledToast'), async () => {
@@ -53,13 +50,13 @@ function AdminActions({ lesson, onDone }: LessonChangeActionsProps & { lesson: {
         await saveChange({ date, subjectId, periods: [period], kind, room, teacher, note });
       }
     });
-  }, handleError);
+  });
 
-  const withdrawAction = useAsyncAction(async () => {
+  const withdrawAction = useSheetAction(async () => {
     await withdrawChanges(manualChanges);
     onDone();
     showToast({ message: t('substitutions.withdrawnToast') });
-  }, handleError);
+  });
 
   function openEditor(kind: (typeof EDITOR_KINDS)[number]): void {
     onDone();
@@ -113,7 +110,7 @@ function AdminActions({ lesson, onDone }: LessonChangeActionsProps & { lesson: {
             isCompact
           />
         )}
-        <ErrorText message={errorMessage} />
+        <ErrorText message={cancelAction.errorMessage ?? withdrawAction.errorMessage} />
       </VStack>
     </Section>
   );

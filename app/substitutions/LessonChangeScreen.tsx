@@ -102,6 +102,7 @@ function LessonChangeForm({ lesson, subjectName, initialKind }: LessonChangeForm
             placeholder={kind === 'room' ? undefined : t('common.optional')}
             requiredMessage={kind === 'room' ? t('substitutions.roomRequired') : undefined}
             maxLength={MAX_ROOM_LENGTH}
+            autoFocus={kind === 'room'}
             autoCorrect={false}
             onNext={() => form.setFocus('note')}
           />

@@ -190,7 +190,7 @@ describe('changing a double lesson from its sheet', () => {
 
   it.each([
     ['Cancel lesson', [1, 2]],
-    ['Cancel period 2 only', [2]],
+    ['Cancel period 2', [2]],
   ])('saves "%s" with the second tap', async (label, periods) => {
     const server = await openLesson();
 

@@ -10,8 +10,9 @@ import { addPlainDays, getWeekStart, isPlainDate } from '@/domain/plainDate';
 import { getDefaultWeekStart } from '@/domain/timetable/week';
 import { useSchoolCalendar } from '@/stores/schoolCalendar';
 import { useSession } from '@/stores/session';
+import { useUpcomingSubstitutions } from '@/stores/substitutions';
 import { useToday } from '@/stores/time';
-import { useTimetable } from '@/stores/timetable';
+import { useSlots } from '@/stores/timetable';
 import { ClassSwitcher } from '../classes/ClassSwitcher';
 import { getErrorMessage } from '../shell/errorMessages';
 import { useSubstitutionCaption } from '../substitutions/useSubstitutionCaption';
@@ -48,8 +49,9 @@ export function TimetableScreen({ route }: StaticScreenProps<{ date?: string } |
   const { sync } = useSession();
   const today = useToday();
   const caption = useSubstitutionCaption();
-  const { slots, substitutions } = useTimetable();
-  const isEmpty = slots.length === 0 && substitutions.length === 0;
+  const slots = useSlots();
+  const upcomingSubstitutions = useUpcomingSubstitutions();
+  const isEmpty = slots.length === 0 && upcomingSubstitutions.length === 0;
   const date = route.params?.date;
   const weekStart = isPlainDate(date) ? getWeekStart(date) : getDefaultWeekStart(today);
 

@@ -109,6 +109,12 @@ describe('the week grid', () => {
     expect(await screen.findByText('Sports hall at the park')).toHaveProp('adjustsFontSizeToFit', false);
   });
 
+  it('is replaced by the empty state when only past substitutions remain', async () => {
+    await renderTimetable('/timetable', { slots: [], substitutions: [{ date: '2026-12-14' }] });
+
+    expect(await screen.findByText('No timetable yet')).toBeOnTheScreen();
+  });
+
   it('offers a member no editor', async () => {
     await renderTimetable('/timetable', { role: 'member' });
     await screen.findByRole('button', { name: 'Next week' });

@@ -135,8 +135,8 @@ export const timetable = {
     nextSchoolWeek: 'Die nächste Schulwoche ist',
     mode: 'Der Buchstabe wechselt',
     modes: {
-      everyWeek: 'Wöchentlich',
-      skipHolidayWeeks: 'Jede Schulwoche',
+      everyWeek: 'Jede Woche, auch in den Ferien',
+      skipHolidayWeeks: 'Nur in Schulwochen',
       calendarWeekParity: 'Nach Kalenderwoche',
     },
     modeHints: {

@@ -89,7 +89,7 @@ export const substitutions = {
   changeLesson: 'Enter a change',
   forWholeClass: 'for the whole class',
   cancelLesson: 'Cancel lesson',
-  cancelPeriod: 'Cancel period {{period}} only',
+  cancelPeriod: 'Cancel period {{period}}',
   actions: { room: 'Room', teacher: 'Substitute', moved: 'Move' },
   withdraw: 'Take back change',
   cancelledToast: 'Lesson cancelled',

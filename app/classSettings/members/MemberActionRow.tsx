@@ -4,7 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorText } from '@/components/common/ErrorText';
 import { Row } from '@/components/common/Row';
@@ -13,8 +13,7 @@ import type { Schemas } from '@/services/api/types';
 import { useClassRequests } from '@/stores/classRequests';
 import { requestConfirmation } from '@/stores/dialog';
 import { showToast } from '@/stores/toast';
-import { getErrorMessage } from '../../shell/errorMessages';
-import { useAsyncAction } from '../../shell/useAsyncAction';
+import { useSheetAction } from '../../shell/useSheetAction';
 import type { MemberAction } from './memberActions';
 
 const ICONS: Record<MemberAction, LucideIcon> = {
@@ -37,7 +36,6 @@ interface MemberActionRowProps {
 export function MemberActionRow({ member, action, onDone }: MemberActionRowProps): ReactElement {
   const { t } = useTranslation();
   const { updateMember, removeMember, readmitMember } = useClassRequests();
-  const [errorMessage, setErrorMessage] = useState<string>();
   const { id, displayName: name } = member;
 
   function sendRequest(): Promise<void> {
@@ -57,7 +55,6 @@ export function MemberActionRow({ member, action, onDone }: MemberActionRowProps
   }
 
   async function confirmAction(): Promise<void> {
-    setErrorMessage(undefined);
     const isConfirmed = await requestConfirmation({
       title: t(`classSettings.actions.${action}.title`, { name }),
       message: t(`classSettings.actions.${action}.message`, { name }),
@@ -71,7 +68,7 @@ export function MemberActionRow({ member, action, onDone }: MemberActionRowProps
     }
   }
 
-  const { run, isPending } = useAsyncAction(confirmAction, (error) => setErrorMessage(getErrorMessage(error)));
+  const { run, isPending, errorMessage } = useSheetAction(confirmAction);
   return (
     <>
       <Row

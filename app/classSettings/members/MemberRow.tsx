@@ -32,7 +32,7 @@ export function MemberRow({ member, onPress }: { member: Schemas['Member']; onPr
           </Text>
         )}
       </VStack>
-      {isSelf && <Badge label={t('common.you')} />}
+      {isSelf && <Badge label={t('classSettings.self')} />}
       {onPress && <Icon icon={ChevronRight} size={18} />}
     </RowFrame>
   );

@@ -25,7 +25,13 @@ export function FreeDays({ column: { name, dayCount } }: { column: FreeDayColumn
       {dayCount >= MIN_DAYS_FOR_UPRIGHT_LABEL ? (
         <>
           <Icon icon={name === undefined ? CalendarOff : TreePalm} size={36} tone={tone} />
-          <Text weight="medium" tone={tone} align="center" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+          <Text
+            weight="medium"
+            tone={tone}
+            align="center"
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            style={styles.uprightLabel}
+          >
             {label}
           </Text>
         </>
@@ -42,5 +48,6 @@ export function FreeDays({ column: { name, dayCount } }: { column: FreeDayColumn
 
 const styles = StyleSheet.create({
   block: { marginTop: CELL_GAP, gap: SPACING.md, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  uprightLabel: { paddingHorizontal: SPACING.xs },
   rotatedLabel: { width: ROTATED_LABEL_WIDTH, transform: [{ rotate: '-90deg' }] },
 });

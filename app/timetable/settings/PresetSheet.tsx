@@ -6,8 +6,7 @@ import { ErrorText } from '@/components/common/ErrorText';
 import { Sheet } from '@/components/common/Sheet';
 import { formatPeriodTime, type PeriodInterval } from '@/domain/timetable/periodTimes';
 import { useSavePeriodTimes } from '@/stores/timetable';
-import { getErrorMessage } from '../../shell/errorMessages';
-import { useAsyncAction } from '../../shell/useAsyncAction';
+import { useSheetAction } from '../../shell/useSheetAction';
 import { PresetChoices } from './PresetChoices';
 
 /** Gives a class its first period times with one tap. */
@@ -16,38 +15,42 @@ export function PresetSheet({ onClose }: { onClose: () => void }): ReactElement 
   const navigation = useNavigation();
   const savePeriodTimes = useSavePeriodTimes();
   const [chosenIntervals, setChosenIntervals] = useState<PeriodInterval[]>([]);
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const saveAction = useAsyncAction(
-    async (intervals: PeriodInterval[]) => {
-      setChosenIntervals(intervals);
-      setErrorMessage(undefined);
-      await savePeriodTimes(intervals.map(formatPeriodTime));
-      onClose();
-    },
-    (error) => setErrorMessage(getErrorMessage(error)),
-  );
-
-  function openPeriodTimes(): void {
+  const saveAction = useSheetAction(async (intervals: PeriodInterval[]) => {
+    setChosenIntervals(intervals);
+    await savePeriodTimes(intervals.map(formatPeriodTime));
     onClose();
-    navigation.navigate('PeriodTimes');
+  });
+
+  function openScreen(name: 'PeriodTimes' | 'TimetableImport'): void {
+    onClose();
+    navigation.navigate(name);
   }
 
+  const actions = (
+    <>
+      <Button
+        variant="outline"
+        label={t('timetable.times.enterOwn')}
+        onPress={() => openScreen('PeriodTimes')}
+        isLoading={saveAction.isPending}
+      />
+      <Button
+        variant="plain"
+        label={t('timetable.importFile')}
+        onPress={() => openScreen('TimetableImport')}
+        isCompact
+      />
+    </>
+  );
   return (
     <Sheet
       title={t('timetable.times.question')}
       description={t('timetable.times.presetHint')}
       onClose={onClose}
-      actions={
-        <Button
-          variant="outline"
-          label={t('timetable.times.enterOwn')}
-          onPress={openPeriodTimes}
-          isLoading={saveAction.isPending}
-        />
-      }
+      actions={actions}
     >
       <PresetChoices intervals={chosenIntervals} onChoose={saveAction.run} />
-      <ErrorText message={errorMessage} />
+      <ErrorText message={saveAction.errorMessage} />
     </Sheet>
   );
 }

@@ -17,8 +17,7 @@ import { useSchoolCalendar } from '@/stores/schoolCalendar';
 import { useSession } from '@/stores/session';
 import { useToday } from '@/stores/time';
 import { useSlots, useWeekRotation } from '@/stores/timetable';
-import { getErrorMessage } from '../../shell/errorMessages';
-import { useAsyncAction } from '../../shell/useAsyncAction';
+import { useSheetAction } from '../../shell/useSheetAction';
 import { formatSchoolWeek } from '../lessonText';
 
 type WeekRotation = Schemas['WeekRotation'];
@@ -39,31 +38,26 @@ export function WeekRotationSheet({ onClose }: { onClose: () => void }): ReactEl
   const anchorDate = anchorDay?.date ?? today;
   const [anchorWeekType, setAnchorWeekType] = useState(anchorDay?.weekType ?? 'A');
   const [mode, setMode] = useState(rotation?.mode ?? 'everyWeek');
-  const [errorMessage, setErrorMessage] = useState<string>();
 
   async function finishRequest(response: Promise<WeekRotation>): Promise<void> {
-    setErrorMessage(undefined);
     await sync.cacheResponse('weekRotations', response);
     onClose();
   }
 
-  const handleError = (error: unknown): void => setErrorMessage(getErrorMessage(error));
   const params = { path: { classId } };
   const body = { mode, anchorDate, anchorWeekType };
-  const saveAction = useAsyncAction(
-    () => finishRequest(unwrapData(api.PUT('/classes/{classId}/week-rotation', { params, body }))),
-    handleError,
+  const saveAction = useSheetAction(() =>
+    finishRequest(unwrapData(api.PUT('/classes/{classId}/week-rotation', { params, body }))),
   );
-  const turnOffAction = useAsyncAction(
-    () => finishRequest(unwrapData(api.DELETE('/classes/{classId}/week-rotation', { params }))),
-    handleError,
+  const turnOffAction = useSheetAction(() =>
+    finishRequest(unwrapData(api.DELETE('/classes/{classId}/week-rotation', { params }))),
   );
 
   const isCurrentWeek = getWeekStart(anchorDate) === getWeekStart(today);
   const anchorLabel = t(isCurrentWeek ? 'timetable.rotation.thisWeek' : 'timetable.rotation.nextSchoolWeek');
   const actions = (
     <>
-      <ErrorText message={errorMessage} />
+      <ErrorText message={saveAction.errorMessage ?? turnOffAction.errorMessage} />
       <Button label={t('common.save')} onPress={saveAction.run} isLoading={saveAction.isPending} />
       {rotation && !hasFortnightlySlots && (
         <Button

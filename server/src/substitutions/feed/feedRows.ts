@@ -1,4 +1,4 @@
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import { classes } from '../../classes/tables.ts';
 import type { Queryable } from '../../database/database.ts';
 import { selectRowsById } from '../../sync/collection.ts';
@@ -7,9 +7,9 @@ import { getSchoolDate } from '../../time/plainDate.ts';
 import { buildClassPlan, storeClassPlan } from '../classPlan.ts';
 import { feedCollection } from '../collections.ts';
 import type { Plan } from '../parsers/types.ts';
-import { loadPlanSettings, updatePlanSettings } from '../planSettings.ts';
+import { updatePlanSettings } from '../planSettings.ts';
 import { deleteSubstitutions, selectSubstitutions } from '../substitutionRows.ts';
-import { substitutionFeedCaches, substitutions, type FeedRow } from '../tables.ts';
+import { planSettings, substitutionFeedCaches, substitutions, type FeedRow } from '../tables.ts';
 import type { FeedSource, FetchedFeed } from './fetchFeed.ts';
 import type { FetchedPage } from './fetchPage.ts';
 
@@ -24,15 +24,18 @@ export async function findFeed(db: Queryable, schoolId: string): Promise<FeedRow
   return rows.find(({ deleted }) => !deleted);
 }
 
-export async function selectFeedClasses(db: Queryable, schoolId: string): Promise<FeedClass[]> {
-  const feedClasses: FeedClass[] = [];
-  for (const { classId } of await db
-    .select({ classId: classes.id })
+export function selectFeedClasses(db: Queryable, schoolId: string): Promise<FeedClass[]> {
+  return db
+    .select({ classId: classes.id, className: sql<string>`coalesce(${planSettings.className}, ${classes.name})` })
     .from(classes)
-    .where(eq(classes.schoolId, schoolId))) {
-    feedClasses.push({ classId, className: (await loadPlanSettings(db, classId)).className });
-  }
-  return feedClasses;
+    .leftJoin(planSettings, eq(planSettings.scopeId, classes.id))
+    .where(eq(classes.schoolId, schoolId));
+}
+
+/** A class can join or leave the school between the choice of the scopes to lock and the write. */
+export async function selectLockedFeedClasses(write: Write, schoolId: string): Promise<FeedClass[]> {
+  const feedClasses = await selectFeedClasses(write.tx, schoolId);
+  return feedClasses.filter(({ classId }) => write.isLocked(classId));
 }
 
 export async function selectCachedPages(db: Queryable, schoolId: string): Promise<FetchedPage[]> {
@@ -56,8 +59,7 @@ export async function storeFetchedFeed(
   { plan, pages, startedAt }: FetchedFeed,
 ): Promise<FeedRow> {
   const today = getSchoolDate(write.now);
-  const feedClasses = await selectFeedClasses(write.tx, schoolId);
-  for (const feedClass of feedClasses.filter(({ classId }) => write.isLocked(classId))) {
+  for (const feedClass of await selectLockedFeedClasses(write, schoolId)) {
     const classPlan = await buildClassPlan(write.tx, plan, feedClass, write.now);
     await storeClassPlan(write, feedClass.classId, classPlan, ({ date }) => isReplacedByFeed(date, plan, today));
   }

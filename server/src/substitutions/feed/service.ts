@@ -11,7 +11,13 @@ import { PlanError } from '../planError.ts';
 import { updatePlanSettings } from '../planSettings.ts';
 import type { Feed, FeedInput, PlanPreview } from '../schemas.ts';
 import { substitutionFeedCaches } from '../tables.ts';
-import { deleteUpcomingFeedEntries, findFeed, selectFeedClasses, storeFetchedFeed } from './feedRows.ts';
+import {
+  deleteUpcomingFeedEntries,
+  findFeed,
+  selectFeedClasses,
+  selectLockedFeedClasses,
+  storeFetchedFeed,
+} from './feedRows.ts';
 import { fetchFeed, type FeedSource } from './fetchFeed.ts';
 import { refreshSchoolFeed } from './refreshFeed.ts';
 
@@ -87,8 +93,8 @@ export async function deleteFeed(context: UserContext, classId: string): Promise
     if (feed.deleted) {
       return feed;
     }
-    for (const linkedClassId of classIds) {
-      await deleteUpcomingFeedEntries(write, linkedClassId);
+    for (const feedClass of await selectLockedFeedClasses(write, schoolId)) {
+      await deleteUpcomingFeedEntries(write, feedClass.classId);
     }
     await write.tx.delete(substitutionFeedCaches).where(eq(substitutionFeedCaches.schoolId, schoolId));
     return write.update(feedCollection, feed, { ...NO_LOGIN, url: '', deleted: true });
