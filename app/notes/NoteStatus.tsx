@@ -39,7 +39,7 @@ export function NoteStatus({ noteId, draft, hasUnsavedText }: NoteStatusProps): 
     <VStack gap="none" fills isCentered>
       <HStack gap="row">
         <Icon icon={STATUS_ICONS[status]} size={16} />
-        <Text variant="secondary" weight="medium">
+        <Text variant="secondary" weight="medium" numberOfLines={1} adjustsFontSizeToFit>
           {t(`notes.statuses.${status}`)}
         </Text>
       </HStack>

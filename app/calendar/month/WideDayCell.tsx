@@ -14,6 +14,18 @@ import type { DayCellProps } from './DayCell';
 const MAX_ENTRY_COUNT = 3;
 const MIN_HEIGHT = 96;
 
+function HolidayName({ name }: { name: string }): ReactElement {
+  const styles = useStyles();
+  const { color } = getHolidayColors(useTheme());
+  // A second line would break a single long word at an arbitrary letter.
+  const lineCount = name.includes(' ') ? 2 : 1;
+  return (
+    <Text variant="caption" color={color} numberOfLines={lineCount} style={styles.caption}>
+      {name}
+    </Text>
+  );
+}
+
 /** A day of the wide layout's month grid, with the titles of its entries. */
 export const WideDayCell = memo(function WideDayCell({
   cell,
@@ -22,7 +34,6 @@ export const WideDayCell = memo(function WideDayCell({
   onSelect,
 }: DayCellProps): ReactElement {
   const { t } = useTranslation();
-  const theme = useTheme();
   const styles = useStyles();
   const { date, label, isMuted, entries, holidayBand } = cell;
   const shownEntries = entries.length > MAX_ENTRY_COUNT ? entries.slice(0, MAX_ENTRY_COUNT - 1) : entries;
@@ -41,11 +52,7 @@ export const WideDayCell = memo(function WideDayCell({
           {parsePlainDate(date).getDate()}
         </Text>
       </View>
-      {holidayBand?.name !== undefined && (
-        <Text variant="caption" color={getHolidayColors(theme).color} numberOfLines={1} style={styles.caption}>
-          {holidayBand.name}
-        </Text>
-      )}
+      {holidayBand?.name !== undefined && <HolidayName name={holidayBand.name} />}
       {shownEntries.map(({ id, title, shape, color, fillColor }) => (
         <HStack key={id} gap="xs" style={[styles.entry, { borderColor: color, backgroundColor: fillColor }]}>
           <Marker shape={shape} color={color} />
