@@ -39,7 +39,7 @@ describe('the editor', () => {
 
     await pressControl('radio', 'Task');
     await pressButton('Task: Choose');
-    await pressControl('radio', /^Maths · p\. 42/);
+    await pressControl('radio', /^p\. 42.*Maths/);
     await pressButton('Save');
 
     expect(server.listRecords('reminders')).toMatchObject([TASK_REMINDER]);

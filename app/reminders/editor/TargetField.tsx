@@ -75,8 +75,8 @@ export function TargetField({ control, targetType }: TargetFieldProps): ReactEle
   const options = targets.map(({ id, title, date, subjectId, eventVisibility }) => {
     const subject = subjectsById[subjectId ?? ''];
     const { icon, color } = eventVisibility ? getEventStyle(theme, eventVisibility) : getSubjectStyle(theme, subject);
-    const label = joinPhrases(subject?.name, title, formatDate(date, 'dayAndMonth'));
-    return { value: id, label, icon, iconColor: color };
+    const description = joinPhrases(subject?.name, formatDate(date, 'shortDay'));
+    return { value: id, label: title, description, icon, iconColor: color };
   });
   return (
     <SelectField
