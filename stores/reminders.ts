@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { advanceReminder, buildReminderTarget, type ReminderTarget } from '@/domain/reminders';
 import type { Schemas } from '@/services/api/types';
 import { useQueuedWrites, type QueuedWrites } from './queuedWrites';
-import { useSyncState } from './records';
+import { useRecords, useSyncState } from './records';
 import { useSession } from './session';
 import { selectRecords, selectRecordsById } from './sync/selectors';
 import type { RecordsById, ScopesById } from './sync/types';
@@ -31,30 +32,41 @@ function selectIsDone(scopes: ScopesById, userId: string, targetId: string | nul
 }
 
 /** Anticipates the server's cancellation, so that a task that was finished or deleted offline does not fire. */
-function applyTargetState(scopes: ScopesById, userId: string, reminder: Reminder): Reminder {
+function selectCancelReason(scopes: ScopesById, userId: string, reminder: Reminder): Reminder['cancelReason'] {
   if (reminder.state !== 'scheduled') {
-    return reminder;
+    return null;
   }
   if (selectTargetItem(scopes, userId, reminder)?.deleted) {
-    return { ...reminder, state: 'cancelled', cancelReason: 'targetDeleted' };
+    return 'targetDeleted';
   }
-  return selectIsDone(scopes, userId, reminder.targetId)
-    ? { ...reminder, state: 'cancelled', cancelReason: 'targetDone' }
-    : reminder;
+  return selectIsDone(scopes, userId, reminder.targetId) ? 'targetDone' : null;
+}
+
+function applyCancelReason(reminder: Reminder, cancelReason?: Reminder['cancelReason']): Reminder {
+  return cancelReason ? { ...reminder, state: 'cancelled', cancelReason } : reminder;
 }
 
 /** The user's reminders in all their classes. */
 export function selectReminders(scopes: ScopesById, userId: string): Reminder[] {
-  return selectRecords(scopes, 'reminders', userId).map((reminder) => applyTargetState(scopes, userId, reminder));
+  return selectRecords(scopes, 'reminders', userId).map((reminder) =>
+    applyCancelReason(reminder, selectCancelReason(scopes, userId, reminder)),
+  );
 }
 
+/** Like `selectReminders`, advanced to the current time. A change to an unrelated record causes no render. */
 export function useReminders(): Reminder[] {
   const { userId } = useSession();
-  const scopes = useSyncState((state) => state.scopes);
   const nowInstant = useNow().toISOString();
+  const reminders = useRecords('reminders', userId);
+  const cancelReasons = useSyncState(
+    useShallow(({ scopes }) => reminders.map((reminder) => selectCancelReason(scopes, userId, reminder))),
+  );
   return useMemo(
-    () => selectReminders(scopes, userId).map((reminder) => advanceReminder(reminder, nowInstant)),
-    [nowInstant, scopes, userId],
+    () =>
+      reminders
+        .map((reminder, index) => applyCancelReason(reminder, cancelReasons[index]))
+        .map((reminder) => advanceReminder(reminder, nowInstant)),
+    [cancelReasons, nowInstant, reminders],
   );
 }
 
