@@ -27,6 +27,9 @@ const SCROLL_ANCHORING = {
 };
 // A delayed report could name an entry that has been deleted in the meantime.
 const VIEWABILITY = { minimumViewTime: 0 };
+// Most visits never scroll, so opening the chat mounts little more than the visible messages.
+const DRAW_DISTANCE_AT_END = 100;
+const DRAW_DISTANCE_IN_HISTORY = 500;
 const JUMP_BUTTON_MIN_MESSAGE_COUNT = 3;
 
 interface MessageListProps {
@@ -90,6 +93,7 @@ export function MessageList({
         getItemType={({ type }) => type}
         renderItem={({ item }) => <View style={styles.entry}>{renderEntry(item)}</View>}
         CellRendererComponent={ListCell}
+        drawDistance={position.messageCountBelow === 0 ? DRAW_DISTANCE_AT_END : DRAW_DISTANCE_IN_HISTORY}
         ListHeaderComponent={<HistoryHeader paging={previousPageCursor === undefined ? undefined : paging} />}
         initialScrollIndex={position.initialScrollIndex}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
