@@ -311,6 +311,15 @@ describe('safety', () => {
     expect(useToastStore.getState().toast).toBeUndefined();
   });
 
+  it("disables the retry of a muted member's failed message", async () => {
+    const device = await renderChat();
+    await sendFailingMessage(device, 'Hello');
+
+    await actAndSettle(() => device.server.putRecord('chatMutes', buildSyncedFields(CLASS_ID, USER_ID)));
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeDisabled();
+  });
+
   it("replaces a muted member's composer with the reason", async () => {
     const { server } = await renderChat();
 

@@ -3,7 +3,7 @@ export const chat = {
   memberCount_other: '{{count}} members',
   emptyTitle: 'Nothing here yet',
   emptyMessage: 'Write the first message to your class. Parents cannot read this chat.',
-  startOfChat: 'This is where your chat begins. Parents cannot read it.',
+  startOfChat: 'Your chat begins here. Parents cannot read it.',
   loadEarlier: 'Load earlier messages',
   earlierOffline: 'Earlier messages need a connection.',
   yesterday: 'Yesterday',

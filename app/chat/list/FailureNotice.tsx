@@ -6,11 +6,13 @@ import { Button } from '@/components/common/Button';
 import { ErrorText } from '@/components/common/ErrorText';
 import { HStack } from '@/components/common/Stack';
 import { SPACING } from '@/constants/layout';
-import { useIsChatConnected } from '@/stores/chat';
+import { useIsChatConnected, useIsMuted } from '@/stores/chat';
+import { useSession } from '@/stores/session';
 
 export function FailureNotice({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   const isConnected = useIsChatConnected();
+  const isMuted = useIsMuted(useSession().userId);
   return (
     <HStack gap="md" wraps style={styles.notice}>
       <ErrorText message={t('chat.notSent')} />
@@ -19,7 +21,7 @@ export function FailureNotice({ onRetry }: { onRetry: () => void }): ReactElemen
         icon={RotateCw}
         label={t('common.retry')}
         onPress={onRetry}
-        disabled={!isConnected}
+        disabled={!isConnected || isMuted}
         isCompact
       />
     </HStack>
