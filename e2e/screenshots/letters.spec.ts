@@ -53,7 +53,7 @@ test('letter states', async ({ server, openApp, captureScreen, t }) => {
   await pressButton(page, t('letters.confirm'));
   await expect(page.getByText(t('letters.confirmHint'))).toBeHidden();
   await captureScreen(page, 'letter-confirmed');
-  await page.getByText(t('letters.childQuestion')).click();
+  await page.getByRole('button', { name: t('letters.childQuestion') }).click();
   await captureScreen(page, 'letters-child-name');
   await admin.api.DELETE('/letters/{id}', { params: { path: { id } } });
   await expect(page.getByText(t('letters.withdrawnTitle'))).toBeVisible();
