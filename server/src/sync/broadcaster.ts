@@ -12,7 +12,6 @@ export interface Broadcaster {
   subscribers: ReadonlySet<Subscriber>;
   addSubscriber(subscriber: Subscriber): void;
   removeSubscriber(subscriber: Subscriber): void;
-  refreshAll(): Promise<void>;
 }
 
 function changesAccess(change: Change, { classId, scopeIds }: Subscriber): boolean {
@@ -78,7 +77,6 @@ export function createBroadcaster(dependencies: Dependencies): Broadcaster {
 
   return {
     subscribers,
-    refreshAll: () => refreshInBatches(subscribers),
     addSubscriber(subscriber) {
       subscribers.add(subscriber);
       for (const scopeId of subscriber.scopeIds) {

@@ -1,15 +1,19 @@
 import type { IncomingMessage, Server } from 'node:http';
 import type { Duplex } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { WebSocketServer, type WebSocket } from 'ws';
 import { findSession, parseBearerToken } from '../auth/sessions.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { loadAccess } from './access.ts';
 import { createBroadcaster } from './broadcaster.ts';
-import { CloseCode, enforceBufferLimit, type Subscriber, type Subscription } from './subscriber.ts';
+import { CloseCode, enforceBufferLimit, refreshSubscribers, type Subscriber, type Subscription } from './subscriber.ts';
 
 const SUBPROTOCOL = 'ranzen.v1';
 // Clients send no messages.
 const MAX_PAYLOAD_BYTES = 1024;
+// Spreads a heartbeat to thousands of sockets over seconds, so that it does not delay the delivery of changes.
+const HEARTBEAT_BATCH_SIZE = 100;
+const HEARTBEAT_PAUSE_MS = 75;
 
 export interface SocketServer {
   sendHeartbeats(): Promise<void>;
@@ -39,6 +43,16 @@ async function authorizeHandshake(dependencies: Dependencies, request: IncomingM
   }
   const { userId, classId, schoolId } = classAccess;
   return { subscription: { sessionId: session.id, classId, scopeIds: [userId, classId, schoolId], access } };
+}
+
+/** Disconnects a client that has not answered the previous ping. */
+function checkLiveness(subscriber: Subscriber): void {
+  if (subscriber.isAwaitingPong) {
+    subscriber.socket.terminate();
+  } else {
+    subscriber.isAwaitingPong = true;
+    subscriber.socket.ping();
+  }
 }
 
 export function attachSocketServer(httpServer: Server, dependencies: Dependencies): SocketServer {
@@ -84,15 +98,15 @@ export function attachSocketServer(httpServer: Server, dependencies: Dependencie
 
   return {
     async sendHeartbeats() {
-      for (const subscriber of broadcaster.subscribers) {
-        if (subscriber.isAwaitingPong) {
-          subscriber.socket.terminate();
-        } else {
-          subscriber.isAwaitingPong = true;
-          subscriber.socket.ping();
+      const remainingSubscribers = [...broadcaster.subscribers];
+      while (remainingSubscribers.length > 0) {
+        const batch = remainingSubscribers.splice(0, HEARTBEAT_BATCH_SIZE);
+        batch.forEach(checkLiveness);
+        await refreshSubscribers(dependencies, batch);
+        if (remainingSubscribers.length > 0) {
+          await sleep(HEARTBEAT_PAUSE_MS);
         }
       }
-      await broadcaster.refreshAll();
     },
     close() {
       webSocketServer.close();
