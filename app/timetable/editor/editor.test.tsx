@@ -5,6 +5,7 @@ import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
 import { buildSyncedFields, CLASS_ID, GERMAN_ID } from '@/test/builders';
 import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
 import { buildSlot } from '@/test/timetableBuilders';
+import { createTestDevice } from '@/test/testDevice';
 import { createTimetableDevice } from '@/test/timetableDevice';
 
 const SLOTS_PATH = '/classes/{classId}/timetable-slots';
@@ -172,4 +173,12 @@ it('anchors A/B weeks set at the weekend on the next school week', async () => {
 
   const expectedBody = { mode: 'skipHolidayWeeks', anchorDate: '2027-01-11', anchorWeekType: 'A' };
   expect(getLastBody(server, 'week-rotation')).toEqual(expectedBody);
+});
+
+it('offers the import to a class without period times', async () => {
+  await renderApp(createTestDevice(), '/timetable/edit');
+
+  await pressButton('Import a file');
+
+  expect(await screen.findByText('The whole week from one file')).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { eq } from 'drizzle-orm';
 import express from 'express';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { renderMonitorDay } from '../../../dev/fakeFeed.ts';
+import { commitDuringRequest } from '../../../test/scopeLocks.ts';
 import { createTestClass } from '../../../test/testClasses.ts';
 import {
   buildPlanCsv,
@@ -13,6 +15,7 @@ import {
 import { startTestServer } from '../../../test/testServer.ts';
 import { openTestSocket, pullClassChanges, pullSchoolChanges } from '../../../test/testSync.ts';
 import { createOutboundClient } from '../../outbound/outboundClient.ts';
+import { scopes } from '../../sync/tables.ts';
 import samples from '../fixtures/expected.json' with { type: 'json' };
 import { findFeed } from './feedRows.ts';
 
@@ -379,6 +382,17 @@ describe('linked classes', () => {
     await linkedClass.admin.api.delete(`/classes/${linkedClass.id}/school-link`).expect(200);
 
     expect(await pullSubstitutions(linkedClass)).toEqual([]);
+  });
+
+  it('can disconnect the feed while one of them is deleted', async () => {
+    const { firstClass, linkedClass } = await createLinkedClasses();
+    const request = firstClass.admin.api.delete(firstClass.feedPath);
+
+    const response = await commitDuringRequest(server, request, [linkedClass.id], (write) =>
+      write.tx.delete(scopes).where(eq(scopes.id, linkedClass.id)),
+    );
+
+    expect(response.status).toBe(200);
   });
 
   it('bring their feed to a school that has none', async () => {
