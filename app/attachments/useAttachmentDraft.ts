@@ -35,7 +35,7 @@ export interface AttachmentDraft extends Omit<Uploads, 'clearItems'> {
   setNotice: (notice: DraftNotice | undefined) => void;
   reportCountLimit: () => void;
   addSources: (sources: DraftSource[]) => void;
-  clear: () => void;
+  clearDraft: () => void;
 }
 
 export function useAttachmentDraft({
@@ -65,11 +65,21 @@ export function useAttachmentDraft({
     allowedSources.slice(0, remainingCount).forEach((source) => uploads.startUpload(createId(), source));
   }
 
-  function clear(): void {
+  function clearDraft(): void {
     clearItems();
     setNotice(undefined);
   }
 
   const isSettled = attachments.length === uploads.items.length;
-  return { ...uploads, attachments, isSettled, remainingCount, notice, setNotice, reportCountLimit, addSources, clear };
+  return {
+    ...uploads,
+    attachments,
+    isSettled,
+    remainingCount,
+    notice,
+    setNotice,
+    reportCountLimit,
+    addSources,
+    clearDraft,
+  };
 }

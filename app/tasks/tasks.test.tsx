@@ -1,8 +1,10 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
-import { buildSubject, buildTask, GERMAN_ID, USER_ID } from '@/test/builders';
+import { setPreferences } from '@/stores/preferences';
+import { buildSubject, buildTask, CLASS_ID, GERMAN_ID, USER_ID } from '@/test/builders';
+import { buildClass, buildMembership } from '@/test/classBuilders';
 import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
 import { createTestDevice } from '@/test/testDevice';
 
@@ -128,6 +130,22 @@ describe('the editor', () => {
     await renderFilledEditor([{}]);
 
     expect(screen.getByText('p. 42 · Jonas')).toBeOnTheScreen();
+  });
+
+  it('saves to its own class after another class was opened on top of it', async () => {
+    Linking.addEventListener.mockClear();
+    const { server } = await renderFilledEditor();
+    await actAndSettle(() => {
+      server.putRecord('classes', buildClass({ id: 'class-5a' }));
+      server.putRecord('memberships', buildMembership({ classId: 'class-5a' }));
+      Linking.addEventListener.mock.lastCall[1]({ url: 'https://app.example.org/recently-deleted' });
+    });
+    await actAndSettle(() => setPreferences({ activeClassId: 'class-5a' }));
+
+    await pressButton('Back');
+    await pressButton('Save');
+
+    expect(server.listRecords('tasks')).toMatchObject([{ classId: CLASS_ID }]);
   });
 
   it('asks before discarding input', async () => {

@@ -55,3 +55,43 @@ test('conflict', async ({ server, openApp, captureScreen, t }) => {
   await expect(page.getByText(t('sync.applyMine'))).toBeVisible();
   await captureScreen(page, 'task-conflict');
 });
+
+test('a title of 120 characters', async ({ server, openApp, captureScreen }) => {
+  const testClass = await createTestClass(server);
+  const title = 'Bruchrechnungsübungsaufgaben im Heft fertig rechnen, '.repeat(3).slice(0, 120);
+  await createTestTask(testClass.admin, testClass, { title });
+  await createTestTask(testClass.admin, testClass, { title, type: 'exam' });
+  const page = await openApp(testClass.member);
+  await expect(page.getByText(title)).toHaveCount(2);
+  await captureScreen(page, 'task-long-title');
+});
+
+test('a deleted task', async ({ server, openApp, captureScreen, t }) => {
+  const testClass = await createTestClass(server);
+  const { id } = await createTestTask(testClass.admin, testClass);
+  await testClass.admin.api.DELETE('/tasks/{id}', { params: { path: { id }, query: { version: 1 } } });
+  const page = await openApp(testClass.member, `/tasks/${id}`);
+  await expect(page.getByText(t('tasks.deletedTitle'))).toBeVisible();
+  await captureScreen(page, 'task-deleted');
+});
+
+test('an edit that is rejected after removal from the class', async ({ server, openApp, captureScreen, t }) => {
+  const { classId, admin, member } = await createTestClass(server);
+  const page = await openApp(member, '/tasks/new');
+  await page.context().setOffline(true);
+  await fillField(page, t('tasks.title'), 'p. 42');
+  await chooseOption(page, 'Maths');
+  await pressButton(page, t('common.save'));
+  await admin.api.DELETE('/classes/{classId}/members/{userId}', {
+    params: { path: { classId, userId: member.userId } },
+  });
+  await page.context().setOffline(false);
+  await expect(page.getByText(t('sync.discardChange'))).toBeVisible();
+  await captureScreen(page, 'task-rejected');
+});
+
+test("today's overview", async ({ openApp, getDemoUser, captureScreen }) => {
+  const page = await openApp(await getDemoUser('member'), '/today');
+  await expect(page.getByRole('heading', { name: /8\.? Jan/ })).toBeVisible();
+  await captureScreen(page, 'overview-today');
+});

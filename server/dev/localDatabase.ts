@@ -7,7 +7,7 @@ const DEV_DATABASE_NAME = 'ranzen_dev';
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 
 /** DATABASE_URL, or else the local PostgreSQL's socket as the current user. */
-export function getDevDatabaseUrl(): string {
+function getDevDatabaseUrl(): string {
   if (process.env.DATABASE_URL) {
     return process.env.DATABASE_URL;
   }
@@ -17,7 +17,7 @@ export function getDevDatabaseUrl(): string {
 }
 
 /** The URL of `databaseName` on the same PostgreSQL server as the dev database. */
-export function buildDatabaseUrl(databaseName: string): string {
+function buildDatabaseUrl(databaseName: string): string {
   const url = new URL(getDevDatabaseUrl());
   url.pathname = `/${databaseName}`;
   return url.href;
@@ -27,7 +27,7 @@ export function getDevDatabaseName(): string {
   return new URL(getDevDatabaseUrl()).pathname.slice(1) || DEV_DATABASE_NAME;
 }
 
-export class DatabaseSetupError extends Error {
+class DatabaseSetupError extends Error {
   constructor(cause: unknown) {
     const reason = cause instanceof Error && cause.message !== '' ? cause.message : 'no connection';
     super(

@@ -24,7 +24,7 @@ export function useTaskAttachmentDraft(taskId: string, visibility: Schemas['Task
     for (const attachment of draft.attachments) {
       await sync.enqueueMutation(buildAttachMutation(task, userId, attachment));
     }
-    draft.clear();
+    draft.clearDraft();
   }
 
   return { ...draft, records, isDirty: draft.items.length > 0, attachToTask };

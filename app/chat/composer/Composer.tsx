@@ -46,7 +46,7 @@ export function Composer({ onSend }: { onSend: (message: ComposedMessage) => voi
     if (canSend) {
       onSend({ text, attachment });
       textDraft.setValue('');
-      attachmentDraft.clear();
+      attachmentDraft.clearDraft();
     }
   }
 

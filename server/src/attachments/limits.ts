@@ -5,7 +5,7 @@ import { MAX_ATTACHMENT_BYTES } from './schemas.ts';
 import { attachments } from './tables.ts';
 
 export const MAX_ATTACHMENTS_PER_TASK = 10;
-export const CLOUD_QUOTA_BYTES = 1024 * 1024 * 1024;
+const CLOUD_QUOTA_BYTES = 1024 * 1024 * 1024;
 
 export function requireAllowedSize(sizeBytes: number): void {
   if (sizeBytes > MAX_ATTACHMENT_BYTES) {

@@ -3,7 +3,7 @@ import { idSchema, textSchema } from '../http/schemas.ts';
 import { syncedRecordSchema } from '../sync/collection.ts';
 
 export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
-export const MAX_FILE_NAME_LENGTH = 255;
+const MAX_FILE_NAME_LENGTH = 255;
 export const ATTACHMENT_STORAGES = ['cloud', 'nextcloud'] as const;
 
 const storageSchema = z.enum(ATTACHMENT_STORAGES);

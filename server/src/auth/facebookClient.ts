@@ -27,7 +27,7 @@ export class FacebookTokenError extends ApiError {
   }
 }
 
-export class FacebookUnavailableError extends ApiError {
+class FacebookUnavailableError extends ApiError {
   constructor() {
     super(503, 'facebook_unavailable', 'The Graph API gave no usable response');
   }

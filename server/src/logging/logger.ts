@@ -8,7 +8,7 @@ export interface ErrorSummary {
 }
 
 /** Leaves out the message: database, SMTP and HTTP errors quote query parameters, e-mail addresses and URLs. */
-export function summarizeError(error: unknown): ErrorSummary {
+function summarizeError(error: unknown): ErrorSummary {
   if (!(error instanceof Error)) {
     return { type: typeof error };
   }
