@@ -2,12 +2,8 @@ import type { ExpoConfig } from 'expo/config';
 
 const INK_COLOR = '#1A0A6B';
 
-const {
-  API_URL,
-  APP_URL,
-  FACEBOOK_APP_ID,
-  FACEBOOK_GRAPH_VERSION = 'v26.0',
-}: Record<string, string | undefined> = process.env;
+const environment: Record<string, string | undefined> = process.env;
+const { API_URL, APP_URL, FACEBOOK_APP_ID, FACEBOOK_GRAPH_VERSION = 'v26.0' } = environment;
 
 const PERMISSION_TEXTS = {
   de: {

@@ -3,7 +3,8 @@ import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 function findChromium(): string {
-  const { PATH = '', CHROMIUM_PATH }: Record<string, string | undefined> = process.env;
+  const environment: Record<string, string | undefined> = process.env;
+  const { PATH = '', CHROMIUM_PATH } = environment;
   const candidates = PATH.split(delimiter).map((directory) => join(directory, 'chromium'));
   const executablePath = CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
   if (!executablePath) {

@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoStateType } from '@react-native-community/netinfo';
 
 export interface NetworkMonitor {
   /** Reports a change of the device's connection. The returned function unsubscribes. */
@@ -10,7 +10,7 @@ export function createNetworkMonitor(): NetworkMonitor {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     subscribe(listener) {
-      let lastType: string | undefined;
+      let lastType: NetInfoStateType | undefined;
       return NetInfo.addEventListener(({ type, isConnected }) => {
         // A switch from Wi-Fi to mobile data breaks open sockets just as an outage does.
         if (lastType !== undefined && lastType !== type && isConnected) {

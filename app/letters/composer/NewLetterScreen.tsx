@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { LoadingState } from '@/components/ui/EmptyState';
 import { useActiveClass } from '@/stores/classes';
 import { useDraft } from '../../shell/useDraft';
+import { usePinnedClass } from '../../shell/usePinnedClass';
 import { EMPTY_LETTER_DRAFT } from './letterDraft';
 import { LetterForm } from './LetterForm';
 
@@ -12,5 +13,6 @@ function LetterDraftLoader({ classId }: { classId: string }): ReactElement {
 
 export function NewLetterScreen(): ReactElement {
   const { classId } = useActiveClass();
+  usePinnedClass();
   return <LetterDraftLoader key={classId} classId={classId} />;
 }

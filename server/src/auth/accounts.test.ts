@@ -9,15 +9,13 @@ const server = await startTestServer();
 
 const signIn = (email, password) => server.anonymous.post('/auth/sign-in').send({ email, password });
 const signUp = (overrides) =>
-  server.anonymous
-    .post('/auth/sign-up')
-    .send({
-      email: `${randomUUID()}@example.org`,
-      password: 'long enough',
-      displayName: 'Mia',
-      acceptedTerms: true,
-      ...overrides,
-    });
+  server.anonymous.post('/auth/sign-up').send({
+    email: `${randomUUID()}@example.org`,
+    password: 'long enough',
+    displayName: 'Mia',
+    acceptedTerms: true,
+    ...overrides,
+  });
 const selectUserRow = async (id) => (await server.dependencies.db.select().from(users).where(eq(users.id, id)))[0];
 
 describe('sign-up', () => {
