@@ -140,3 +140,14 @@ describe('unlinking a class', () => {
     expect((await unlinkSchool(testClass)).body.schoolId).toBe(testClass.schoolId);
   });
 });
+
+it('voids the school code when an admin is removed', async () => {
+  const { firstClass, secondClass, code } = await createTwoClasses();
+  const memberPath = `/classes/${firstClass.id}/members/${firstClass.member.id}`;
+  await firstClass.admin.api.patch(memberPath).send({ role: 'admin' });
+
+  await firstClass.admin.api.delete(memberPath);
+  await server.runEnqueuedJobs();
+
+  expect((await linkSchool(secondClass, code)).status).toBe(404);
+});

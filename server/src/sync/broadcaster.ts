@@ -7,6 +7,8 @@ import { CloseCode, refreshSubscribers, sendMessage, type Subscriber } from './s
 import { isChangeOf, type Change } from './trigger.ts';
 
 const REFRESH_BATCH_SIZE = 250;
+// Five devices in each of a user's 30 classes.
+const MAX_SOCKETS_PER_USER = 150;
 
 export interface Broadcaster {
   subscribers: ReadonlySet<Subscriber>;
@@ -78,6 +80,10 @@ export function createBroadcaster(dependencies: Dependencies): Broadcaster {
   return {
     subscribers,
     addSubscriber(subscriber) {
+      if ((subscribersByScope.get(subscriber.access.userId)?.size ?? 0) >= MAX_SOCKETS_PER_USER) {
+        subscriber.socket.close(CloseCode.tooManySockets);
+        return;
+      }
       subscribers.add(subscriber);
       for (const scopeId of subscriber.scopeIds) {
         subscribersByScope.set(scopeId, (subscribersByScope.get(scopeId) ?? new Set<Subscriber>()).add(subscriber));

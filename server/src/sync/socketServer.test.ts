@@ -96,3 +96,10 @@ it('disconnects a client that does not answer a heartbeat', async () => {
 
   expect((await closeEvent)[0]).toBe(1006);
 });
+
+it("closes a user's 151st socket with 4429", async () => {
+  const { id, member } = await createTestClass(server);
+  await Promise.all(Array.from({ length: 150 }, () => openTestSocket(server, member, id)));
+
+  expect(await (await openTestSocket(server, member, id)).closeCode).toBe(4429);
+});

@@ -8,7 +8,13 @@ import { scopes } from './tables.ts';
 // A client that stops reading is disconnected before its send buffer grows further.
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 
-export const CloseCode = { invalidRequest: 4400, unauthorized: 4401, notFound: 4404, accessChanged: 4409 } as const;
+export const CloseCode = {
+  invalidRequest: 4400,
+  unauthorized: 4401,
+  notFound: 4404,
+  accessChanged: 4409,
+  tooManySockets: 4429,
+} as const;
 
 export interface Subscription {
   sessionId: string;
