@@ -148,8 +148,9 @@ test('a sign-out through one process reaches a client of the other', async ({ st
 test('two processes send each of 300 reminders due in the same second once', async ({ startServer }) => {
   const [server] = [await startServer(), await startServer()];
   const users = await Promise.all(Array.from({ length: 10 }, () => createTestUser(server, 'Mia')));
+  const firstPulls = await Promise.all(users.map((user) => pullUserChanges(user)));
   const texts = Array.from({ length: 30 }, (_, index) => `Reminder ${index}`);
-  const fields = { targetType: 'free', repeat: 'none', fireAt: new Date(Date.now() + 5000).toISOString() };
+  const fields = { targetType: 'free', repeat: 'none', fireAt: new Date(Date.now() + 15_000).toISOString() };
 
   await Promise.all(
     users.flatMap(({ api }) =>
@@ -157,11 +158,16 @@ test('two processes send each of 300 reminders due in the same second once', asy
     ),
   );
 
-  for (const user of users) {
+  for (const [index, { api }] of users.entries()) {
+    // A first pull leaves out notifications.
+    const pullChanges = async () =>
+      (await api.GET('/me/changes', { params: { query: { since: firstPulls[index].cursor } } })).data;
     await expect
-      .poll(async () => (await pullUserChanges(user)).reminders.filter(({ state }) => state !== 'sent'), RECOVERY)
-      .toEqual([]);
-    expect((await pullUserChanges(user)).notifications).toHaveLength(30);
+      .poll(async () => (await pullChanges()).reminders.filter(({ state }) => state === 'sent'), RECOVERY)
+      .toHaveLength(30);
+    expect((await pullChanges()).notifications.map(({ text }) => text.match(/Reminder \d+/)[0]).sort()).toEqual(
+      texts.toSorted(),
+    );
   }
 });
 
