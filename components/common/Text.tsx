@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ThemeColors } from '@/constants/palettes';
 import { FONT_FAMILY, TEXT_VARIANTS } from '@/constants/typography';
-import { useTheme } from '@/stores/theme';
+import { createThemedStyles } from '@/stores/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_VARIANTS;
@@ -27,7 +27,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const theme = useTheme();
+  const toneStyles = useToneStyles();
   const isDisplaySize = variant === 'display' || variant === 'hero';
   return (
     <NativeText
@@ -39,7 +39,7 @@ export function Text({
         weight && styles[weight],
         align && styles[align],
         isStruck && styles.struck,
-        { color: color ?? theme[tone] },
+        color === undefined ? toneStyles[tone] : { color },
         style,
       ]}
     />
@@ -56,3 +56,15 @@ const styles = StyleSheet.create({
   right: { textAlign: 'right' },
   struck: { textDecorationLine: 'line-through' },
 });
+
+const useToneStyles = createThemedStyles((theme) => ({
+  primary: { color: theme.primary },
+  onPrimary: { color: theme.onPrimary },
+  onSummaryCard: { color: theme.onSummaryCard },
+  text: { color: theme.text },
+  textMuted: { color: theme.textMuted },
+  divider: { color: theme.divider },
+  success: { color: theme.success },
+  warning: { color: theme.warning },
+  danger: { color: theme.danger },
+}));
