@@ -1,15 +1,33 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 
-/** A notification can open another class on top of an editor. Returning restores the class that the editor saves to. */
+/**
+ * A link can open another class on top of an editor. Returning to a screen restores the class that it showed,
+ * so that an editor saves to its own class. The tabs follow the active class instead.
+ */
 export function usePinnedClass(): void {
-  const [activeClassId] = useState(usePreferences.getState().activeClassId);
-  useFocusEffect(
-    useCallback(() => {
-      if (usePreferences.getState().activeClassId !== activeClassId) {
-        setPreferences({ activeClassId });
+  const navigation = useNavigation();
+  const followsActiveClass = useRoute().name === 'Tabs';
+
+  useEffect(() => {
+    if (followsActiveClass) {
+      return;
+    }
+    let pinnedClassId = usePreferences.getState().activeClassId;
+    const unsubscribe = usePreferences.subscribe(({ activeClassId }) => {
+      if (navigation.isFocused()) {
+        pinnedClassId = activeClassId;
       }
-    }, [activeClassId]),
-  );
+    });
+    const removeFocusListener = navigation.addListener('focus', () => {
+      if (pinnedClassId !== null && pinnedClassId !== usePreferences.getState().activeClassId) {
+        setPreferences({ activeClassId: pinnedClassId });
+      }
+    });
+    return () => {
+      unsubscribe();
+      removeFocusListener();
+    };
+  }, [followsActiveClass, navigation]);
 }
