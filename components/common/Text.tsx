@@ -3,6 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import type { ThemeColors } from '@/constants/palettes';
 import { FONT_FAMILY, TEXT_VARIANTS } from '@/constants/typography';
 import { createThemedStyles } from '@/stores/theme';
+import { scaleTextStyle } from './fontScale/fontScale';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_VARIANTS;
@@ -24,24 +25,25 @@ export function Text({
   color,
   align,
   isStruck,
+  maxFontSizeMultiplier = variant === 'display' || variant === 'hero' ? MAX_DISPLAY_FONT_SCALE : undefined,
   style,
   ...props
 }: TextProps): ReactElement {
   const toneStyles = useToneStyles();
-  const isDisplaySize = variant === 'display' || variant === 'hero';
+  const textStyle = [
+    styles.base,
+    styles[variant],
+    weight && styles[weight],
+    align && styles[align],
+    isStruck && styles.struck,
+    color === undefined ? toneStyles[tone] : { color },
+    style,
+  ];
   return (
     <NativeText
-      maxFontSizeMultiplier={isDisplaySize ? MAX_DISPLAY_FONT_SCALE : undefined}
       {...props}
-      style={[
-        styles.base,
-        styles[variant],
-        weight && styles[weight],
-        align && styles[align],
-        isStruck && styles.struck,
-        color === undefined ? toneStyles[tone] : { color },
-        style,
-      ]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={props.allowFontScaling === false ? textStyle : scaleTextStyle(textStyle, maxFontSizeMultiplier)}
     />
   );
 }

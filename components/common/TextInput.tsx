@@ -3,6 +3,7 @@ import { TextInput as NativeTextInput, Platform, type TextInputProps as NativeTe
 import { RADIUS, SPACING } from '@/constants/layout';
 import { FONT_FAMILY, TEXT_VARIANTS } from '@/constants/typography';
 import { createThemedStyles, useTheme } from '@/stores/theme';
+import { scaleTextStyle } from './fontScale/fontScale';
 
 export interface TextInputProps extends NativeTextInputProps {
   label: string;
@@ -28,7 +29,10 @@ export function TextInput({ label, style, ...props }: TextInputProps): ReactElem
       textAlignVertical={props.multiline ? 'top' : 'center'}
       onContentSizeChange={needsHeight ? (event) => setContentHeight(event.nativeEvent.contentSize.height) : undefined}
       {...props}
-      style={[styles.input, needsHeight && { height: contentHeight }, style]}
+      style={scaleTextStyle(
+        [styles.input, needsHeight && { height: contentHeight }, style],
+        props.maxFontSizeMultiplier,
+      )}
     />
   );
 }

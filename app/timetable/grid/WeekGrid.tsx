@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useFontScale } from '@/components/common/fontScale/fontScale';
 import { VStack } from '@/components/common/Stack';
 import { groupItems } from '@/domain/grouping';
 import { listLessons } from '@/domain/timetable/dayLessons';
@@ -33,7 +34,7 @@ interface WeekGridProps {
 /** The lessons of one week, to be placed under a WeekHeader. It grows to fill the height of its parent. */
 export function WeekGrid({ weekStart, calendar }: WeekGridProps): ReactElement {
   const locale = useLocale();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const timetable = useTimetable();
   const tasks = useTasks();
   const tasksByDueDate = useMemo(() => groupItems(tasks, ({ dueDate }) => dueDate), [tasks]);

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Badge } from '@/components/common/Badge';
+import { useFontScale } from '@/components/common/fontScale/fontScale';
 import { Icon } from '@/components/common/Icon';
 import { RowFrame } from '@/components/common/Row';
 import { HStack, VStack } from '@/components/common/Stack';
@@ -18,7 +19,7 @@ const MIN_TEXT_WIDTH = 96;
 
 function LessonTimes({ lesson: { time, firstPeriod, lastPeriod } }: { lesson: Lesson }): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const periods = firstPeriod === lastPeriod ? firstPeriod : `${firstPeriod}–${lastPeriod}`;
   return (
     <VStack gap="none" style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
@@ -51,7 +52,7 @@ function ChangedValue({ lesson, field }: { lesson: Lesson; field: 'room' | 'teac
 export function LessonRow({ lesson, onPress }: { lesson: Lesson; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const formatDate = useDateFormat();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { dashed } = useSurfaceStyles();
   const { name, color, fillColor, icon } = useLessonSubject(lesson);
   const { change, room, teacher, planned } = lesson;
