@@ -9,6 +9,7 @@ const { count, warnings } = await generateSW({
   globIgnores: [],
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
   navigateFallback: '/index.html',
+  navigateFallbackDenylist: [/^\/\.well-known\//],
   swDest: `${outputDirectory}/service-worker.js`,
   inlineWorkboxRuntime: true,
   sourcemap: false,
