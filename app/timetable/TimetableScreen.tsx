@@ -16,6 +16,7 @@ import { useSlots } from '@/stores/timetable';
 import { ClassSwitcher } from '../classes/ClassSwitcher';
 import { getErrorMessage } from '../shell/errorMessages';
 import { useSubstitutionCaption } from '../substitutions/useSubstitutionCaption';
+import { useGridWidth } from './grid/useGridWidth';
 import { WeekGrid } from './grid/WeekGrid';
 import { WeekHeader } from './grid/WeekHeader';
 import { NoTimetableState } from './NoTimetableState';
@@ -25,6 +26,7 @@ import { WeekBar } from './WeekBar';
 function WeekContent({ weekStart, onStep }: { weekStart: string; onStep: (weekOffset: number) => void }): ReactElement {
   const { sync } = useSession();
   const today = useToday();
+  const gridWidth = useGridWidth();
   const { data: calendar, error, retry } = useSchoolCalendar();
   if (!calendar) {
     return error ? <ErrorState message={getErrorMessage(error)} onRetry={retry} /> : <LoadingState />;
@@ -35,7 +37,7 @@ function WeekContent({ weekStart, onStep }: { weekStart: string; onStep: (weekOf
       <WeekHeader weekStart={weekStart} markedDate={today} />
       <ScrollContent onRefresh={sync.synchronize}>
         <SwipeToPage onPage={onStep} style={styles.page}>
-          <WeekGrid weekStart={weekStart} calendar={calendar} />
+          <WeekGrid weekStart={weekStart} calendar={calendar} width={gridWidth} />
         </SwipeToPage>
       </ScrollContent>
     </>

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { addPlainDays } from '@/domain/plainDate';
-import { countPeriods, type Lesson, type LessonChange } from '@/domain/timetable/lesson';
+import { countPeriods, type LessonChange, type PeriodRange } from '@/domain/timetable/lesson';
 import type { PeriodTime } from '@/domain/timetable/periodTimes';
 import { formatDateRange, type DateFormatter } from '@/locales/useDateFormat';
 
@@ -15,7 +15,7 @@ export function formatTimeRange({ startTime, endTime }: PeriodTime): string {
   return `${formatTime(startTime)} – ${formatTime(endTime)}`;
 }
 
-export function formatPeriods(t: TFunction, range: Pick<Lesson, 'firstPeriod' | 'lastPeriod'>): string {
+export function formatPeriods(t: TFunction, range: PeriodRange): string {
   const { firstPeriod, lastPeriod } = range;
   const periodCount = countPeriods(range);
   if (periodCount === 1) {

@@ -79,6 +79,14 @@ describe('the week grid', () => {
     expect(await screen.findByRole('button', { name: expectedName })).toBeOnTheScreen();
   });
 
+  it('makes two parallel lessons one touch target on a phone', async () => {
+    await renderTimetable(NEXT_WEEK_PATH, { slots: [{}, { subjectId: GERMAN_ID }] });
+
+    await pressButton(/^Maths.*; German/);
+
+    expect(screen.getByRole('heading', { name: 'At the same time' })).toBeOnTheScreen();
+  });
+
   it('lists parallel courses that do not fit side by side in a sheet', async () => {
     const device = createTimetableDevice({ slots: [{}, { subjectId: GERMAN_ID }] });
     const latin = device.server.putRecord('subjects', buildSubject({ name: 'Latin' }));

@@ -35,11 +35,13 @@ export interface Lesson {
   change: LessonChange | undefined;
 }
 
+export type PeriodRange = Pick<Lesson, 'firstPeriod' | 'lastPeriod'>;
+
 export function isTakingPlace(lesson: Lesson): boolean {
   return lesson.change?.kind !== 'cancelled';
 }
 
-export function countPeriods({ firstPeriod, lastPeriod }: Pick<Lesson, 'firstPeriod' | 'lastPeriod'>): number {
+export function countPeriods({ firstPeriod, lastPeriod }: PeriodRange): number {
   return lastPeriod - firstPeriod + 1;
 }
 

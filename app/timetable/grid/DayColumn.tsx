@@ -1,108 +1,102 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Marker } from '@/components/common/Marker';
+import { View } from 'react-native';
 import { Touchable } from '@/components/common/Touchable';
-import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
 import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { groupItems } from '@/domain/grouping';
 import { getLessonPhase } from '@/domain/timetable/daySummary';
-import { countChanges, isTakingPlace, type Lesson } from '@/domain/timetable/lesson';
+import { isTakingPlace, type Lesson, type Timetable } from '@/domain/timetable/lesson';
 import { findTaskLesson } from '@/domain/timetable/lessonTasks';
 import { clusterLessons, type LessonCluster } from '@/domain/timetable/week';
-import { joinPhrases } from '@/locales/joinPhrases';
-import { useDateFormat } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
-import { useTheme } from '@/stores/theme';
-import { useNow } from '@/stores/time';
 import type { DatedPeriods } from '../lesson/ParallelLessonsSheet';
-import { formatPeriods } from '../lessonText';
-import { getCellSize } from './cellContent';
+import { buildCellContent, getCellSize, type CellContent } from './cellContent';
+import { CourseCountCell } from './CourseCountCell';
 import { getCellFrame, gridStyles } from './gridLayout';
-import { GridText } from './GridText';
 import { LessonCell } from './LessonCell';
 
-const MAX_LANES_AT_ANY_WIDTH = 2;
+const MAX_NARROW_LANE_COUNT = 2;
 
 interface DayColumnProps {
   date: string;
+  weekdayName: string;
   lessons: Lesson[];
+  subjectsById: Timetable['subjectsById'];
   dueTasks: Schemas['Task'][];
+  /** Undefined unless `date` is today, so that the other days do not render every minute. */
+  now: Date | undefined;
   periodCount: number;
   width: number;
   onOpenLesson: (lesson: Lesson) => void;
   onOpenCluster: (periods: DatedPeriods) => void;
 }
 
-/** Stands for more parallel lessons than fit side by side. */
-function ClusterCell({
-  date,
-  cluster,
-  onPress,
-}: {
-  date: string;
-  cluster: LessonCluster;
-  onPress: () => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const theme = useTheme();
-  const formatDate = useDateFormat();
-  const { surface } = useSurfaceStyles();
-  const lessons = cluster.lanes.flat();
-  const changeCount = countChanges(lessons);
-  const label = joinPhrases(
-    `${lessons.length} ${t('timetable.courses')}`,
-    `${formatDate(date, 'weekday')}, ${formatPeriods(t, cluster)}`,
-    changeCount > 0 && t('timetable.changeCount', { count: changeCount }),
-  );
-  return (
-    <Touchable label={label} onPress={onPress} style={[surface, styles.cluster]}>
-      <GridText variant="body" weight="semibold">
-        {lessons.length}
-      </GridText>
-      <GridText tone="textMuted">{t('timetable.courses')}</GridText>
-      {changeCount > 0 && <Marker shape="diamond" color={theme.warning} />}
-    </Touchable>
-  );
-}
-
 export const DayColumn = memo(function DayColumn({
   date,
+  weekdayName,
   lessons,
+  subjectsById,
   dueTasks,
+  now,
   periodCount,
   width,
   onOpenLesson,
   onOpenCluster,
 }: DayColumnProps): ReactElement {
-  const now = useNow();
+  const { t } = useTranslation();
   const tasksByLesson = groupItems(dueTasks, (task) => findTaskLesson(lessons, task));
+  const dayPeriods = { firstPeriod: 1, lastPeriod: periodCount };
+
+  function getContent(lesson: Lesson, laneCount: number): CellContent {
+    return buildCellContent(t, {
+      lesson,
+      weekdayName,
+      subject: subjectsById[lesson.subjectId ?? ''],
+      tasks: tasksByLesson.get(lesson) ?? [],
+      size: getCellSize(width / laneCount),
+      isRunning: now !== undefined && isTakingPlace(lesson) && getLessonPhase(lesson, now) === 'running',
+    });
+  }
 
   function renderCluster(cluster: LessonCluster): ReactElement | ReactElement[] {
     const laneCount = cluster.lanes.length;
-    if (laneCount > MAX_LANES_AT_ANY_WIDTH && width / laneCount < TOUCH_TARGET_SIZE) {
+    const cells = cluster.lanes.flatMap((lane, laneIndex) =>
+      lane.map((lesson) => ({ lesson, laneIndex, content: getContent(lesson, laneCount) })),
+    );
+    if (laneCount === 1 || width / laneCount >= TOUCH_TARGET_SIZE) {
+      return cells.map(({ lesson, laneIndex, content }) => (
+        <LessonCell
+          key={lesson.id}
+          content={content}
+          frame={getCellFrame(lesson, dayPeriods, laneIndex, laneCount)}
+          onPress={() => onOpenLesson(lesson)}
+        />
+      ));
+    }
+
+    // The lanes are narrower than a touch target, so the whole cluster is one.
+    const frame = getCellFrame(cluster, dayPeriods);
+    const handlePress = (): void => onOpenCluster({ ...cluster, date });
+    if (laneCount > MAX_NARROW_LANE_COUNT) {
       return (
-        <View key={cluster.firstPeriod} style={getCellFrame(cluster, periodCount)}>
-          <ClusterCell date={date} cluster={cluster} onPress={() => onOpenCluster({ ...cluster, date })} />
-        </View>
+        <CourseCountCell
+          key={cluster.firstPeriod}
+          cluster={cluster}
+          weekdayName={weekdayName}
+          frame={frame}
+          onPress={handlePress}
+        />
       );
     }
-    return cluster.lanes.flatMap((lane, laneIndex) =>
-      lane.map((lesson) => (
-        <View key={lesson.id} style={getCellFrame(lesson, periodCount, laneIndex, laneCount)}>
-          <LessonCell
-            lesson={lesson}
-            tasks={tasksByLesson.get(lesson) ?? []}
-            size={getCellSize(width / laneCount)}
-            isRunning={isTakingPlace(lesson) && getLessonPhase(lesson, now) === 'running'}
-            onPress={() => onOpenLesson(lesson)}
-          />
-        </View>
-      )),
+    const label = cells.map(({ content }) => content.label).join('; ');
+    return (
+      <Touchable key={cluster.firstPeriod} label={label} onPress={handlePress} style={{ ...frame, marginTop: 0 }}>
+        {cells.map(({ lesson, laneIndex, content }) => (
+          <LessonCell key={lesson.id} content={content} frame={getCellFrame(lesson, cluster, laneIndex, laneCount)} />
+        ))}
+      </Touchable>
     );
   }
 
   return <View style={gridStyles.column}>{clusterLessons(lessons).flatMap(renderCluster)}</View>;
 });
-
-const styles = StyleSheet.create({ cluster: { flex: 1, alignItems: 'center', justifyContent: 'center' } });

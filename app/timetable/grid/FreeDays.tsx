@@ -14,34 +14,37 @@ import { GridText } from './GridText';
 const ROTATED_LABEL_WIDTH = 300;
 const MIN_DAYS_FOR_UPRIGHT_LABEL = 3;
 
-/** Takes the place of the lessons on days without school. */
+/** Replaces the lessons on days without school. */
 export function FreeDays({ column: { name, dayCount } }: { column: FreeDayColumn }): ReactElement {
   const { t } = useTranslation();
   const { surface, dashed } = useSurfaceStyles();
   const label = name ?? t('timetable.noDates');
   const tone = name === undefined ? 'textMuted' : 'success';
   return (
-    <View style={[surface, dashed, gridStyles.column, styles.block]}>
-      {dayCount >= MIN_DAYS_FOR_UPRIGHT_LABEL ? (
-        <>
-          <Icon icon={name === undefined ? CalendarOff : TreePalm} size={36} tone={tone} />
-          <Text
-            weight="medium"
-            tone={tone}
-            align="center"
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-            style={styles.uprightLabel}
-          >
-            {label}
-          </Text>
-        </>
-      ) : (
-        <View style={styles.rotatedLabel}>
-          <GridText variant="body" weight="medium" tone={tone}>
-            {label}
-          </GridText>
-        </View>
-      )}
+    // The basis is the gaps of the columns that it spans, which keeps it aligned with their headers.
+    <View style={{ flexGrow: dayCount, flexBasis: dayCount * CELL_GAP }}>
+      <View style={[surface, dashed, gridStyles.column, styles.block]}>
+        {dayCount >= MIN_DAYS_FOR_UPRIGHT_LABEL ? (
+          <>
+            <Icon icon={name === undefined ? CalendarOff : TreePalm} size={36} tone={tone} />
+            <Text
+              weight="medium"
+              tone={tone}
+              align="center"
+              maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+              style={styles.uprightLabel}
+            >
+              {label}
+            </Text>
+          </>
+        ) : (
+          <View style={styles.rotatedLabel}>
+            <GridText variant="body" weight="medium" tone={tone}>
+              {label}
+            </GridText>
+          </View>
+        )}
+      </View>
     </View>
   );
 }

@@ -1,119 +1,105 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
-import { BORDER_WIDTH } from '@/constants/layout';
-import { countPeriods, isTakingPlace, type Lesson } from '@/domain/timetable/lesson';
-import { joinPhrases } from '@/locales/joinPhrases';
-import { useDateFormat } from '@/locales/useDateFormat';
-import type { Schemas } from '@/services/api/types';
-import { createThemedStyles, useTheme } from '@/stores/theme';
-import { formatPeriods } from '../lessonText';
-import { useLessonSubject } from '../useLessonSubject';
-import { getCellDetails, listCellBands, type CellSize } from './cellContent';
+import { getSubjectStyle } from '@/components/ui/subjectStyle';
+import { BORDER_WIDTH, RADIUS } from '@/constants/layout';
+import { useTheme } from '@/stores/theme';
+import type { CellContent } from './cellContent';
 import { gridStyles } from './gridLayout';
 import { GridText } from './GridText';
 import { HomeworkBadge } from './HomeworkBadge';
 
-const NAME_VARIANTS = { detailed: 'body', regular: 'body', narrow: 'secondary', tiny: 'caption' } as const;
+const TITLE_VARIANTS = { detailed: 'body', regular: 'body', narrow: 'secondary', tiny: 'caption' } as const;
 const MAX_FULL_SIZE_SHORT_NAME_LENGTH = 5;
 
 interface LessonCellProps {
-  lesson: Lesson;
-  tasks: Schemas['Task'][];
-  size: CellSize;
-  isRunning: boolean;
-  onPress: () => void;
+  content: CellContent;
+  frame: ViewStyle;
+  /** Omit it for a cell that is part of a larger touch target. */
+  onPress?: () => void;
 }
 
-export function LessonCell({ lesson, tasks, size, isRunning, onPress }: LessonCellProps): ReactElement {
-  const { t } = useTranslation();
-  const formatDate = useDateFormat();
+// A week mounts about 30 of these at once, so a cell reads no store but the theme, and nests no view that it can omit.
+export function LessonCell({ content, frame, onPress }: LessonCellProps): ReactElement {
   const theme = useTheme();
-  const styles = useStyles();
-  const { surface } = useSurfaceStyles();
-  const { name, shortName, color, fillColor, icon } = useLessonSubject(lesson);
-  const { change } = lesson;
-  const isCancelled = !isTakingPlace(lesson);
-  const homework = tasks.filter(({ type }) => type === 'homework');
-  const hasExam = tasks.some(({ type }) => type === 'exam');
+  const { size, title, details, bands, homework, status, isTall, isRunning } = content;
+  const { color, fillColor, icon } = getSubjectStyle(theme, content.subject);
+  const isCancelled = status === 'cancelled';
+  const titleColor = isCancelled ? theme.textMuted : color;
+  const hasLongShortName = size !== 'detailed' && title.length > MAX_FULL_SIZE_SHORT_NAME_LENGTH;
+  const wrapsTitle = (size === 'tiny' || size === 'narrow') && title.includes(' ');
 
-  const isTall = countPeriods(lesson) > 1;
-  const title = size === 'detailed' ? name : shortName;
-  const hasLongShortName = size !== 'detailed' && shortName.length > MAX_FULL_SIZE_SHORT_NAME_LENGTH;
-  const wrapsTitle = (size === 'tiny' || size === 'narrow') && shortName.includes(' ');
-  const bands = listCellBands(t, lesson, hasExam, size);
-  const details = getCellDetails(lesson, bands, size);
-  const contentColor = isCancelled ? undefined : color;
-  // Voice control needs the visible text in the label, and a screen reader needs what the abbreviations stand for.
-  const visibleTexts = [title, details, ...bands.map((band) => band.label)];
-  const changeName = change && t(`timetable.changes.${change.kind}`);
-  const label = joinPhrases(
-    name,
-    `${formatDate(lesson.date, 'weekday')}, ${formatPeriods(t, lesson)}`,
-    ...visibleTexts,
-    changeName && !visibleTexts.includes(changeName) && changeName,
-    homework.length > 0 && t('tasks.types.homework'),
-    isRunning && t('timetable.now'),
+  const summary = (
+    <>
+      {isTall && <Icon icon={icon} size={size === 'tiny' ? 16 : 20} color={titleColor} />}
+      <GridText
+        variant={hasLongShortName ? 'caption' : TITLE_VARIANTS[size]}
+        weight="semibold"
+        color={titleColor}
+        isStruck={isCancelled}
+        numberOfLines={wrapsTitle ? 2 : 1}
+        style={isTall && styles.titleBelowIcon}
+      >
+        {title}
+      </GridText>
+      {details !== '' && <GridText tone="textMuted">{details}</GridText>}
+    </>
   );
-
-  return (
-    <Touchable
-      label={label}
-      onPress={onPress}
-      style={[
-        surface,
-        styles.cell,
-        { borderColor: color, backgroundColor: fillColor },
-        change && (isCancelled ? styles.cancelled : styles.changed),
-        isRunning && styles.running,
-      ]}
-    >
-      <View style={styles.content}>
-        {isTall && <Icon icon={icon} size={size === 'tiny' ? 16 : 20} tone="textMuted" color={contentColor} />}
+  const children = (
+    <>
+      {bands.length === 0 ? summary : <View style={styles.aboveBands}>{summary}</View>}
+      {bands.map(({ tone, label }) => (
         <GridText
-          variant={hasLongShortName ? 'caption' : NAME_VARIANTS[size]}
+          key={tone}
           weight="semibold"
-          tone="textMuted"
-          color={contentColor}
-          isStruck={isCancelled}
-          numberOfLines={wrapsTitle ? 2 : 1}
-          style={isTall && styles.titleBelowIcon}
+          tone="onPrimary"
+          style={[
+            gridStyles.smallText,
+            styles.band,
+            size === 'tiny' && styles.tinyBand,
+            { backgroundColor: theme[tone] },
+          ]}
         >
-          {title}
+          {label}
         </GridText>
-        {details !== '' && <GridText tone="textMuted">{details}</GridText>}
-      </View>
-      {bands.map((band) => (
-        <View key={band.tone} style={[styles.band, { backgroundColor: theme[band.tone] }]}>
-          <GridText
-            weight="semibold"
-            tone="onPrimary"
-            style={[gridStyles.smallText, size === 'tiny' && styles.tinyBandText]}
-          >
-            {band.label}
-          </GridText>
-        </View>
       ))}
       {homework.length > 0 && <HomeworkBadge homework={homework} color={color} />}
+    </>
+  );
+  const style = [
+    styles.cell,
+    frame,
+    { borderColor: color, backgroundColor: isCancelled ? undefined : fillColor },
+    status === 'changed' && [styles.outlined, { borderColor: theme.warning }],
+    isCancelled && [styles.outlined, styles.dashed, { borderColor: theme.danger }],
+    isRunning && [styles.running, { borderColor: theme.primary }],
+  ];
+
+  if (!onPress) {
+    return <View style={style}>{children}</View>;
+  }
+  return (
+    <Touchable label={content.label} onPress={onPress} style={style}>
+      {children}
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles((theme) => ({
-  cell: { flex: 1, overflow: 'hidden' },
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  band: { paddingVertical: 1 },
-  tinyBandText: { fontSize: 10, letterSpacing: -0.3 },
-  titleBelowIcon: { marginTop: 4 },
-  changed: { borderWidth: BORDER_WIDTH, borderColor: theme.warning },
-  cancelled: {
-    borderWidth: BORDER_WIDTH,
-    borderStyle: 'dashed',
-    borderColor: theme.danger,
-    backgroundColor: 'transparent',
+const styles = StyleSheet.create({
+  cell: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderLeftWidth: BORDER_WIDTH,
+    borderRightWidth: BORDER_WIDTH,
+    borderRadius: RADIUS.control,
   },
-  running: { borderWidth: 3, borderLeftWidth: 3, borderRightWidth: 3, borderColor: theme.primary },
-}));
+  aboveBands: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  band: { alignSelf: 'stretch', paddingVertical: 1 },
+  tinyBand: { fontSize: 10, letterSpacing: -0.3 },
+  titleBelowIcon: { marginTop: 4 },
+  outlined: { borderWidth: BORDER_WIDTH },
+  dashed: { borderStyle: 'dashed' },
+  running: { borderWidth: 3, borderLeftWidth: 3, borderRightWidth: 3 },
+});

@@ -1,45 +1,56 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFontScale } from '@/components/common/fontScale/fontScale';
-import { VStack } from '@/components/common/Stack';
 import { groupItems } from '@/domain/grouping';
+import { addPlainDays } from '@/domain/plainDate';
 import { listLessons } from '@/domain/timetable/dayLessons';
 import type { Lesson } from '@/domain/timetable/lesson';
 import { listPeriods } from '@/domain/timetable/periodTimes';
-import { listWeekColumns, WEEKDAYS } from '@/domain/timetable/week';
+import { listWeekColumns } from '@/domain/timetable/week';
+import { useDateFormat } from '@/locales/useDateFormat';
 import { useLocale } from '@/locales/useLocale';
 import type { Schemas } from '@/services/api/types';
 import { useActiveClass } from '@/stores/classes';
 import { useRecords } from '@/stores/records';
 import { useTasks } from '@/stores/tasks';
+import { useNow, useToday } from '@/stores/time';
 import { useTimetable } from '@/stores/timetable';
 import { LessonSheet } from '../lesson/LessonSheet';
 import { ParallelLessonsSheet, type DatedPeriods } from '../lesson/ParallelLessonsSheet';
 import { DayColumn } from './DayColumn';
 import { FreeDays } from './FreeDays';
-import { CELL_GAP, gridStyles, MAX_GRID_FONT_SCALE } from './gridLayout';
+import { CELL_GAP, getColumnWidth, gridStyles, MAX_GRID_FONT_SCALE } from './gridLayout';
 import { PeriodLabel } from './PeriodLabel';
 
 const MIN_PERIOD_COUNT = 6;
 const MIN_PERIOD_HEIGHT = 60;
 const MAX_PERIOD_HEIGHT = 96;
-const PHONE_COLUMN_WIDTH = 62;
 const NO_TASKS: Schemas['Task'][] = [];
 
 interface WeekGridProps {
   weekStart: string;
   calendar: Schemas['SchoolCalendar'];
+  /** The grid's width in points, which decides how much a cell shows. */
+  width: number;
+}
+
+function groupWeekTasksByDueDate(tasks: Schemas['Task'][], weekStart: string): Map<string, Schemas['Task'][]> {
+  const nextWeekStart = addPlainDays(weekStart, 7);
+  const weekTasks = tasks.filter(({ dueDate }) => weekStart <= dueDate && dueDate < nextWeekStart);
+  return groupItems(weekTasks, ({ dueDate }) => dueDate);
 }
 
 /** The lessons of one week, to be placed under a WeekHeader. It grows to fill the height of its parent. */
-export function WeekGrid({ weekStart, calendar }: WeekGridProps): ReactElement {
+export function WeekGrid({ weekStart, calendar, width }: WeekGridProps): ReactElement {
   const locale = useLocale();
+  const formatDate = useDateFormat();
+  const now = useNow();
+  const today = useToday();
   const fontScale = useFontScale();
   const timetable = useTimetable();
   const tasks = useTasks();
-  const tasksByDueDate = useMemo(() => groupItems(tasks, ({ dueDate }) => dueDate), [tasks]);
+  const tasksByDueDate = useMemo(() => groupWeekTasksByDueDate(tasks, weekStart), [tasks, weekStart]);
   const schoolFreeDays = useRecords('schoolFreeDays', useActiveClass().classId);
-  const [columnWidth, setColumnWidth] = useState(PHONE_COLUMN_WIDTH);
   const [openedLesson, setOpenedLesson] = useState<Lesson>();
   const [openedPeriods, setOpenedPeriods] = useState<DatedPeriods>();
 
@@ -58,42 +69,35 @@ export function WeekGrid({ weekStart, calendar }: WeekGridProps): ReactElement {
     maxHeight: periodCount * MAX_PERIOD_HEIGHT,
   };
 
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A hidden tab reports a width of 0.
-    if (layout.width > 0) {
-      setColumnWidth(layout.width / WEEKDAYS.length - CELL_GAP);
-    }
-  }
-
   return (
     <View style={[gridStyles.row, styles.grid, heightLimits]}>
       <View style={gridStyles.gutter}>
         {listPeriods(1, periodCount).map((period) => (
-          <VStack key={period} gap="none" fills isCentered style={styles.period}>
+          <View key={period} style={styles.period}>
             <PeriodLabel period={period} time={timetable.periodTimes[period - 1]} />
-          </VStack>
-        ))}
-      </View>
-      <View onLayout={handleLayout} style={[gridStyles.row, styles.days]}>
-        {/* Keyed by position, so that another week updates the cells instead of mounting new ones. */}
-        {columns.map((column, columnIndex) => (
-          <View key={columnIndex} style={{ flex: column.type === 'free' ? column.dayCount : 1 }}>
-            {column.type === 'free' ? (
-              <FreeDays column={column} />
-            ) : (
-              <DayColumn
-                date={column.date}
-                lessons={column.lessons}
-                dueTasks={tasksByDueDate.get(column.date) ?? NO_TASKS}
-                periodCount={periodCount}
-                width={columnWidth}
-                onOpenLesson={setOpenedLesson}
-                onOpenCluster={setOpenedPeriods}
-              />
-            )}
           </View>
         ))}
       </View>
+      {/* Keyed by index, so that another week updates the cells instead of mounting new ones. */}
+      {columns.map((column, columnIndex) =>
+        column.type === 'free' ? (
+          <FreeDays key={columnIndex} column={column} />
+        ) : (
+          <DayColumn
+            key={columnIndex}
+            date={column.date}
+            weekdayName={formatDate(column.date, 'weekday')}
+            lessons={column.lessons}
+            subjectsById={timetable.subjectsById}
+            dueTasks={tasksByDueDate.get(column.date) ?? NO_TASKS}
+            now={column.date === today ? now : undefined}
+            periodCount={periodCount}
+            width={getColumnWidth(width)}
+            onOpenLesson={setOpenedLesson}
+            onOpenCluster={setOpenedPeriods}
+          />
+        ),
+      )}
       {openedPeriods && (
         <ParallelLessonsSheet
           periods={openedPeriods}
@@ -108,6 +112,5 @@ export function WeekGrid({ weekStart, calendar }: WeekGridProps): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexGrow: 1 },
-  days: { flex: 1 },
-  period: { paddingTop: CELL_GAP },
+  period: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingTop: CELL_GAP },
 });

@@ -1,15 +1,37 @@
 import type { TFunction } from 'i18next';
 import { countPeriods, isTakingPlace, type Lesson, type LessonChange } from '@/domain/timetable/lesson';
 import { joinPhrases } from '@/locales/joinPhrases';
-import { getChangeTone } from '../lessonText';
+import type { Schemas } from '@/services/api/types';
+import { formatPeriods, getChangeTone } from '../lessonText';
+import { getLessonNames } from '../useLessonSubject';
 
 /** `detailed` has room for full names, `regular` for one word, `narrow` for a short word, `tiny` for three letters. */
-export type CellSize = 'detailed' | 'regular' | 'narrow' | 'tiny';
+type CellSize = 'detailed' | 'regular' | 'narrow' | 'tiny';
 
 /** A solid strip with one word at the bottom of a cell. */
-export interface CellBand {
+interface CellBand {
   label: string;
   tone: 'primary' | 'warning' | 'danger';
+}
+
+interface CellInput {
+  lesson: Lesson;
+  weekdayName: string;
+  subject: Schemas['Subject'] | undefined;
+  tasks: Schemas['Task'][];
+  size: CellSize;
+  isRunning: boolean;
+}
+
+export interface CellContent extends Pick<CellInput, 'subject' | 'size' | 'isRunning'> {
+  /** What a screen reader announces. */
+  label: string;
+  title: string;
+  details: string;
+  bands: CellBand[];
+  homework: Schemas['Task'][];
+  status: 'planned' | 'changed' | 'cancelled';
+  isTall: boolean;
 }
 
 const MIN_CELL_WIDTHS: [CellSize, number][] = [
@@ -31,7 +53,7 @@ function getChangeLabel(t: TFunction, lesson: Lesson, { kind }: LessonChange, si
   return hasNewValue && size !== 'tiny' ? lesson[kind] : t(`timetable.bands.${size}.${kind}`);
 }
 
-export function listCellBands(t: TFunction, lesson: Lesson, hasExam: boolean, size: CellSize): CellBand[] {
+function listCellBands(t: TFunction, lesson: Lesson, hasExam: boolean, size: CellSize): CellBand[] {
   const bands: CellBand[] = [];
   if (hasExam) {
     bands.push({ tone: 'primary', label: t(size === 'tiny' ? 'timetable.bands.tiny.exam' : 'tasks.types.exam') });
@@ -43,11 +65,44 @@ export function listCellBands(t: TFunction, lesson: Lesson, hasExam: boolean, si
 }
 
 /** The line under the subject's name. Empty where the bands leave no room for it or already say it. */
-export function getCellDetails(lesson: Lesson, bands: CellBand[], size: CellSize): string {
+function getCellDetails(lesson: Lesson, bands: CellBand[], size: CellSize): string {
   const isTall = countPeriods(lesson) > 1;
   if (size === 'detailed') {
     return isTall || bands.length < 2 ? joinPhrases(lesson.room, lesson.teacher) : '';
   }
   const fitsRoom = size !== 'tiny' && (isTall || bands.length === 0);
   return fitsRoom && isTakingPlace(lesson) && lesson.change?.kind !== 'room' ? lesson.room : '';
+}
+
+function getCellStatus(lesson: Lesson): CellContent['status'] {
+  if (!lesson.change) {
+    return 'planned';
+  }
+  return isTakingPlace(lesson) ? 'changed' : 'cancelled';
+}
+
+export function buildCellContent(
+  t: TFunction,
+  { lesson, weekdayName, subject, tasks, size, isRunning }: CellInput,
+): CellContent {
+  const { name, shortName } = getLessonNames(t, lesson, subject);
+  const homework = tasks.filter(({ type }) => type === 'homework');
+  const hasExam = tasks.some(({ type }) => type === 'exam');
+  const title = size === 'detailed' ? name : shortName;
+  const bands = listCellBands(t, lesson, hasExam, size);
+  const details = getCellDetails(lesson, bands, size);
+
+  // Voice control needs the visible text in the label, and a screen reader needs what the abbreviations stand for.
+  const visibleTexts = [title, details, ...bands.map((band) => band.label)];
+  const changeName = lesson.change && t(`timetable.changes.${lesson.change.kind}`);
+  const label = joinPhrases(
+    name,
+    `${weekdayName}, ${formatPeriods(t, lesson)}`,
+    ...visibleTexts.filter((text) => text !== name),
+    changeName && !visibleTexts.includes(changeName) && changeName,
+    homework.length > 0 && t('tasks.types.homework'),
+    isRunning && t('timetable.now'),
+  );
+  const isTall = countPeriods(lesson) > 1;
+  return { label, title, details, bands, homework, status: getCellStatus(lesson), isTall, subject, size, isRunning };
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, type DimensionValue, type ViewStyle } from 'react-native';
-import { countPeriods, type Lesson } from '@/domain/timetable/lesson';
+import { countPeriods, type PeriodRange } from '@/domain/timetable/lesson';
+import { WEEKDAYS } from '@/domain/timetable/week';
 
 export const CELL_GAP = 4;
 /** Five columns leave no room for larger text. The lesson sheet and the Overview scale without a limit. */
@@ -11,21 +12,21 @@ function formatPercentage(fraction: number): DimensionValue {
   return `${fraction * 100}%`;
 }
 
-/** Positions a cell inside the column of its day. */
-export function getCellFrame(
-  range: Pick<Lesson, 'firstPeriod' | 'lastPeriod'>,
-  periodCount: number,
-  laneIndex = 0,
-  laneCount = 1,
-): ViewStyle {
+export function getColumnWidth(gridWidth: number): number {
+  return (gridWidth - GUTTER_WIDTH) / WEEKDAYS.length - CELL_GAP;
+}
+
+/** Positions the cell of `range` inside a parent view that spans `parentRange`. */
+export function getCellFrame(range: PeriodRange, parentRange: PeriodRange, laneIndex = 0, laneCount = 1): ViewStyle {
+  const periodCount = countPeriods(parentRange);
   return {
     position: 'absolute',
-    top: formatPercentage((range.firstPeriod - 1) / periodCount),
-    height: formatPercentage(countPeriods(range) / periodCount),
+    top: formatPercentage((range.firstPeriod - parentRange.firstPeriod) / periodCount),
+    bottom: formatPercentage((parentRange.lastPeriod - range.lastPeriod) / periodCount),
     left: formatPercentage(laneIndex / laneCount),
-    width: formatPercentage(1 / laneCount),
-    paddingTop: CELL_GAP,
-    paddingLeft: laneIndex === 0 ? 0 : 1,
+    right: formatPercentage((laneCount - 1 - laneIndex) / laneCount),
+    marginTop: CELL_GAP,
+    marginLeft: laneIndex === 0 ? 0 : 1,
   };
 }
 

@@ -25,6 +25,8 @@ export function ParallelLessonsSheet({ periods, onOpenLesson, onClose }: Paralle
   const lessons = useLessons(periods.date).filter(
     ({ firstPeriod }) => periods.firstPeriod <= firstPeriod && firstPeriod <= periods.lastPeriod,
   );
+  // A moved or extra lesson beside a planned one leaves no subject to choose.
+  const hasParallelCourses = lessons.filter(({ planned }) => planned).length > 1;
 
   function handleLessonPress(lesson: Lesson): void {
     onClose();
@@ -41,7 +43,7 @@ export function ParallelLessonsSheet({ periods, onOpenLesson, onClose }: Paralle
       title={t('timetable.parallelLessons')}
       description={joinPhrases(formatDate(periods.date, 'day'), formatPeriods(t, periods))}
       onClose={onClose}
-      actions={<Button label={t('subjects.choice.open')} onPress={openMySubjects} />}
+      actions={hasParallelCourses && <Button label={t('subjects.choice.open')} onPress={openMySubjects} />}
     >
       {lessons.map((lesson) => (
         <LessonRow key={lesson.id} lesson={lesson} onPress={() => handleLessonPress(lesson)} />
