@@ -12,6 +12,7 @@ interface ClassRequests {
   regenerateSchoolCode: () => Promise<void>;
   linkSchool: (code: string) => Promise<void>;
   unlinkSchool: () => Promise<void>;
+  removeLinkedClass: (linkedClassId: string) => Promise<void>;
   updateMember: (userId: string, patch: Schemas['MemberPatch']) => Promise<void>;
   readmitMember: (userId: string) => Promise<void>;
   removeMember: (userId: string) => Promise<void>;
@@ -43,6 +44,11 @@ export function useClassRequests(): ClassRequests {
     linkSchool: (code) =>
       cacheResult('classes', api.POST('/classes/{classId}/school-link', { params, body: { code } })),
     unlinkSchool: () => cacheResult('classes', api.DELETE('/classes/{classId}/school-link', { params })),
+    async removeLinkedClass(linkedClassId) {
+      const path = { classId, linkedClassId };
+      await api.DELETE('/classes/{classId}/linked-classes/{linkedClassId}', { params: { path } });
+      await sync.synchronize();
+    },
     updateMember(userId, body) {
       const path = { classId, userId };
       return cacheResult('members', api.PATCH('/classes/{classId}/members/{userId}', { params: { path }, body }));

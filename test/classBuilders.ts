@@ -31,6 +31,10 @@ export function buildClass(overrides: Partial<Schemas['SchoolClass']> = {}): Sch
   };
 }
 
+export function buildLinkedClass(overrides: Partial<Schemas['LinkedClass']> = {}): Schemas['LinkedClass'] {
+  return { ...buildSyncedFields(SCHOOL_ID, CLASS_ID), name: '7b', linkedAt: CREATED_AT, ...overrides };
+}
+
 export function buildMembership(overrides: Partial<Schemas['Membership']> = {}): Schemas['Membership'] {
   const { classId = CLASS_ID } = overrides;
   return {

@@ -104,6 +104,14 @@ export const classSettings = {
     linkMessage: 'Frag einen Admin einer anderen Klasse danach. Ihr übernehmt Namen, Ort und Bundesland ihrer Schule.',
     link: 'Klasse verbinden',
     linked: 'Eure Klasse ist verbunden',
+    linkedAt: 'seit {{date}}',
+    removalHint: 'Ihr könnt jede Klasse entfernen, die nach euch dazugekommen ist.',
+    remove: 'Klasse {{name}} entfernen',
+    removeTitle: 'Klasse {{name}} entfernen?',
+    removeMessage:
+      'Sie verliert sofort eure Schultermine und den Vertretungsplan, und ihre Schultermine verschwinden bei euch. Der Schulcode wird ersetzt, damit sie sich nicht wieder verbindet.',
+    removeConfirm: 'Entfernen',
+    removed: 'Klasse {{name}} entfernt. Der Schulcode ist neu.',
     unlink: 'Unsere Klasse trennen',
     unlinkTitle: 'Eure Klasse trennen?',
     unlinkMessage:

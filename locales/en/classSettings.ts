@@ -100,6 +100,14 @@ export const classSettings = {
     linkMessage: 'Ask an admin of another class for it. Your class takes over their school’s name, town and state.',
     link: 'Link class',
     linked: 'Your class is linked',
+    linkedAt: 'since {{date}}',
+    removalHint: 'You can remove any class that was linked after yours.',
+    remove: 'Remove class {{name}}',
+    removeTitle: 'Remove class {{name}}?',
+    removeMessage:
+      'It loses your school-wide events and the substitution plan at once, and you no longer see its school-wide events. The school code is replaced, so that it cannot link again.',
+    removeConfirm: 'Remove',
+    removed: 'Class {{name}} removed. The school code is new.',
     unlink: 'Unlink our class',
     unlinkTitle: 'Unlink your class?',
     unlinkMessage:

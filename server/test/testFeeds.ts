@@ -4,10 +4,13 @@ import { onTestFinished } from 'vitest';
 import { z } from 'zod';
 import { startLoopbackServer } from '../dev/loopbackServer.ts';
 import { substitutionSchema, type Substitution } from '../src/substitutions/schemas.ts';
-import type { TestClass } from './testClasses.ts';
+import { createTestClass, type TestClass } from './testClasses.ts';
+import type { TestServer } from './testServer.ts';
 import { pullClassChanges } from './testSync.ts';
 
 export const PLAN_FIXTURE_DIRECTORY = fileURLToPath(new URL('../src/substitutions/fixtures', import.meta.url));
+export const CANCELLED_MATHS_ROW = '11.01.2027;7b;1;M;;;Entfall';
+export const OTHER_CLASS_ROW = '11.01.2027;8a;3;E;;;Entfall';
 
 const changesSchema = z.object({ substitutions: z.array(substitutionSchema) });
 
@@ -55,4 +58,30 @@ export async function pullSubstitutions({ id, member }: TestClass): Promise<Subs
   return substitutions
     .filter(({ deleted }) => !deleted)
     .sort((first, second) => first.date.localeCompare(second.date) || first.period - second.period);
+}
+
+export interface TestClassWithFeed extends TestClass {
+  feedServer: TestFeedServer;
+  feedPath: string;
+  /** Resolves to the response body. */
+  refreshFeed: () => Promise<unknown>;
+}
+
+/** Creates class 7b and connects it to a feed server, whose request log then starts empty. */
+export async function createClassWithFeed(
+  server: TestServer,
+  { response = buildPlanCsv(CANCELLED_MATHS_ROW, OTHER_CLASS_ROW), ...inputOverrides }: { response?: string | RequestHandler } = {},
+): Promise<TestClassWithFeed> {
+  const testClass = await createTestClass(server);
+  const feedServer = await startTestFeedServer(response);
+  await connectTestFeed(testClass, feedServer.url, inputOverrides);
+  feedServer.requests.length = 0;
+  const feedPath = `/classes/${testClass.id}/substitution-feed`;
+  const refreshFeed = async (): Promise<unknown> => (await testClass.admin.api.post(`${feedPath}/refresh`).expect(200)).body;
+  return { ...testClass, feedServer, feedPath, refreshFeed };
+}
+
+export async function runFeedSchedule(server: TestServer): Promise<void> {
+  await server.runPeriodicWork('schedule-substitution-feeds');
+  await server.runEnqueuedJobs();
 }

@@ -1,10 +1,8 @@
 import Link from 'lucide-react-native/icons/link';
-import School from 'lucide-react-native/icons/school';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
-import { Row } from '@/components/common/Row';
 import { EmptyRow } from '@/components/ui/EmptyRow';
 import { Hint } from '@/components/ui/Hint';
 import { Section } from '@/components/ui/Section';
@@ -12,6 +10,7 @@ import { useClassRequests } from '@/stores/classRequests';
 import { requestConfirmation } from '@/stores/dialog';
 import { showToast } from '@/stores/toast';
 import { useAsyncAction } from '../../shell/useAsyncAction';
+import { LinkedClassRow } from './LinkedClassRow';
 import { useOtherLinkedClasses } from './useOtherLinkedClasses';
 
 export function LinkedClassesSection(): ReactElement {
@@ -36,10 +35,11 @@ export function LinkedClassesSection(): ReactElement {
   return (
     <Section title={t('classSettings.school.otherClasses')}>
       {!isLinked && <EmptyRow icon={Link} message={t('classSettings.school.noOtherClasses')} />}
-      {linkedClasses.map(({ id, name }) => (
-        <Row key={id} icon={School} title={t('classes.className', { name })} />
+      {linkedClasses.map((linkedClass) => (
+        <LinkedClassRow key={linkedClass.id} linkedClass={linkedClass} />
       ))}
       <Hint text={t('classSettings.school.hint')} />
+      {isLinked && <Hint text={t('classSettings.school.removalHint')} />}
       {isLinked && (
         <Button
           variant="outline"

@@ -1,17 +1,13 @@
 import { expect, it } from 'vitest';
 import { createTestClass } from '../../test/testClasses.ts';
 import { createTestEvent } from '../../test/testEvents.ts';
+import { linkTestClass } from '../../test/testSchools.ts';
 import { startTestServer } from '../../test/testServer.ts';
 import { openTestSocket, pullSchoolChanges } from '../../test/testSync.ts';
 
 const server = await startTestServer();
 
 const createSchoolEvent = ({ id, admin }) => createTestEvent(admin, id, { visibility: 'school' });
-
-async function linkClass({ id, admin }, hostClass) {
-  const { schools } = await pullSchoolChanges(hostClass.admin, hostClass.schoolId);
-  await admin.api.post(`/classes/${id}/school-link`).send({ code: schools[0].schoolCode }).expect(200);
-}
 
 async function unlinkClass({ id, admin }) {
   const response = await admin.api.delete(`/classes/${id}/school-link`).expect(200);
@@ -21,7 +17,7 @@ async function unlinkClass({ id, admin }) {
 async function createLinkedClasses() {
   const hostClass = await createTestClass(server);
   const linkedClass = await createTestClass(server, { name: '5a' });
-  await linkClass(linkedClass, hostClass);
+  await linkTestClass(linkedClass, hostClass);
   return { hostClass, linkedClass };
 }
 
@@ -71,7 +67,7 @@ it("brings a class's school-wide events into the school that it links to", async
   const linkedClass = await createTestClass(server);
   await createSchoolEvent(linkedClass);
 
-  await linkClass(linkedClass, hostClass);
+  await linkTestClass(linkedClass, hostClass);
 
   expect(await pullSchoolEvents(hostClass)).toMatchObject([{ title: 'Book fair', deleted: false }]);
 });

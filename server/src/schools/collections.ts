@@ -17,5 +17,5 @@ export const linkedClassCollection = defineCollection({
   scopeTypes: ['school'],
   table: linkedClasses,
   schema: linkedClassSchema,
-  toRecord: (row) => row,
+  toRecord: (row) => ({ ...row, linkedAt: row.linkedAt.toISOString() }),
 });

@@ -4,18 +4,20 @@ import { defineTrigger } from '../sync/trigger.ts';
 import type { Write } from '../sync/write.ts';
 import { linkedClassCollection } from './collections.ts';
 
-async function saveLinkedClass(write: Write, { id, schoolId, name, deleted }: ClassRow): Promise<void> {
-  await write.upsert(linkedClassCollection, { id, scopeId: schoolId, name: deleted ? '' : name, deleted });
+/** An existing row keeps its `linkedAt` unless one is given. */
+async function saveLinkedClass(write: Write, { id, schoolId, name, deleted }: ClassRow, linkedAt?: Date): Promise<void> {
+  await write.upsert(linkedClassCollection, { id, scopeId: schoolId, name: deleted ? '' : name, deleted, linkedAt });
 }
 
-/** Keeps each school's list of classes in step with the classes. */
+/** Synchronizes each school's list of classes with the classes. */
 export const linkedClassTrigger = defineTrigger(classCollection, async (write, changes) => {
   for (const { row, previousRow } of changes) {
-    const hasChangedSchool = previousRow !== undefined && previousRow.schoolId !== row.schoolId;
-    if (hasChangedSchool) {
-      await saveLinkedClass(write, { ...previousRow, deleted: true });
-    }
-    if (hasChangedSchool || row.deleted || row.name !== previousRow?.name) {
+    if (row.schoolId !== previousRow?.schoolId) {
+      if (previousRow) {
+        await saveLinkedClass(write, { ...previousRow, deleted: true });
+      }
+      await saveLinkedClass(write, row, write.now);
+    } else if (row.deleted || row.name !== previousRow.name) {
       await saveLinkedClass(write, row);
     }
   }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createTestClass } from '../../test/testClasses.ts';
+import { getSchoolCode } from '../../test/testSchools.ts';
 import { startTestServer } from '../../test/testServer.ts';
 import { openTestSocket, pullSchoolChanges } from '../../test/testSync.ts';
 import { selectRowsById } from '../sync/collection.ts';
@@ -10,7 +11,6 @@ const server = await startTestServer();
 const linkSchool = ({ id, admin }, code, caller = admin) =>
   caller.api.post(`/classes/${id}/school-link`).send({ code });
 const unlinkSchool = ({ id, admin }) => admin.api.delete(`/classes/${id}/school-link`).expect(200);
-const getSchoolCode = async ({ admin, schoolId }) => (await pullSchoolChanges(admin, schoolId)).schools[0].schoolCode;
 
 async function listLinkedClassNames({ member, schoolId }) {
   const { linkedClasses } = await pullSchoolChanges(member, schoolId);

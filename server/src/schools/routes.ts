@@ -1,8 +1,8 @@
 import { classSchema, inviteCodeSchema } from '../classes/schemas.ts';
 import { defineRoute, type Route } from '../http/route.ts';
-import { classParamsSchema } from '../http/schemas.ts';
-import { linkSchool, regenerateSchoolCode, unlinkSchool } from './linking.ts';
-import { schoolSchema } from './schemas.ts';
+import { classParamsSchema, idSchema } from '../http/schemas.ts';
+import { linkSchool, regenerateSchoolCode, removeLinkedClass, unlinkSchool } from './linking.ts';
+import { linkedClassSchema, schoolSchema } from './schemas.ts';
 
 export const schoolRoutes: Route[] = [
   defineRoute({
@@ -23,6 +23,15 @@ export const schoolRoutes: Route[] = [
     params: classParamsSchema,
     response: classSchema,
     handle: ({ context, params }) => unlinkSchool(context, params.classId),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/classes/{classId}/linked-classes/{linkedClassId}',
+    operationId: 'removeLinkedClass',
+    summary: 'Unlink a class that was linked to the school later, and replace the school code',
+    params: classParamsSchema.extend({ linkedClassId: idSchema }),
+    response: linkedClassSchema,
+    handle: ({ context, params }) => removeLinkedClass(context, params.classId, params.linkedClassId),
   }),
   defineRoute({
     method: 'post',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { textSchema } from '../http/schemas.ts';
+import { instantSchema, textSchema } from '../http/schemas.ts';
 import { syncedRecordSchema } from '../sync/collection.ts';
 import { federalStateSchema } from './federalStates.ts';
 
@@ -19,6 +19,7 @@ export const schoolSchema = syncedRecordSchema
   })
   .meta({ id: 'School' });
 
-export const linkedClassSchema = syncedRecordSchema.extend({ name: z.string() }).meta({ id: 'LinkedClass' });
+export const linkedClassSchema = syncedRecordSchema.extend({ name: z.string(), linkedAt: instantSchema.describe('A class can remove the classes that were linked after it') }).meta({ id: 'LinkedClass' });
 
+export type LinkedClass = z.infer<typeof linkedClassSchema>;
 export type School = z.infer<typeof schoolSchema>;

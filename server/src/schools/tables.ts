@@ -1,5 +1,5 @@
-import { doublePrecision, pgTable, text } from 'drizzle-orm/pg-core';
-import { defineKeyedIndexes, defineSyncedIndexes, keyedColumns, syncedColumns } from '../sync/columns.ts';
+import { doublePrecision, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
+import { defineKeyedIndexes, defineSyncedIndexes, INSTANT, keyedColumns, syncedColumns } from '../sync/columns.ts';
 import { FEDERAL_STATES } from './federalStates.ts';
 
 export const schools = pgTable(
@@ -16,7 +16,7 @@ export const schools = pgTable(
   defineSyncedIndexes,
 );
 
-/** The names of a school's classes, which is all that linked classes learn of each other. Keyed by class id. */
-export const linkedClasses = pgTable('linked_classes', { ...keyedColumns, name: text().notNull() }, defineKeyedIndexes);
+/** All that the classes of a school learn of each other. Keyed by class id. */
+export const linkedClasses = pgTable('linked_classes', { ...keyedColumns, name: text().notNull(), linkedAt: timestamp(INSTANT).notNull().defaultNow() }, defineKeyedIndexes);
 
 export type SchoolRow = typeof schools.$inferSelect;

@@ -1,7 +1,10 @@
+import { eq } from 'drizzle-orm';
 import { classCollection } from '../../../src/classes/collections.ts';
 import { schoolCollection } from '../../../src/schools/collections.ts';
+import { linkedClasses } from '../../../src/schools/tables.ts';
 import { getRow } from '../../../src/sync/collection.ts';
 import { buildClassInput, createClassAs } from '../../testClasses.ts';
+import { linkTestClass } from '../../testSchools.ts';
 import {
   ADMINS,
   ALL_ROLES,
@@ -84,5 +87,16 @@ export const classCases: OperationTable = {
     },
   },
   unlinkSchool: { statuses: allowRoles(ADMINS, 200), buildRequest: buildClassRequest },
+  removeLinkedClass: {
+    statuses: allowRoles(ADMINS, 200),
+    async buildRequest({ server, classId, testClass }) {
+      const { id } = await createClassAs(testClass.admin);
+      await linkTestClass({ id, admin: testClass.admin }, testClass);
+      // The test clock is fixed, and only a class that was linked later can be removed.
+      const linkedAt = new Date(server.dependencies.clock.now().getTime() + 1);
+      await server.dependencies.db.update(linkedClasses).set({ linkedAt }).where(eq(linkedClasses.id, id));
+      return { params: { classId, linkedClassId: id } };
+    },
+  },
   regenerateSchoolCode: { statuses: allowRoles(ADMINS, 200), buildRequest: buildClassRequest },
 };

@@ -1,0 +1,1 @@
+ALTER TABLE "linked_classes" ADD COLUMN "linked_at" timestamp (3) with time zone DEFAULT now() NOT NULL;
