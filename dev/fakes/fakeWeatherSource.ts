@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import type { Schemas } from '@/services/api/types';
 import type { Clock } from '@/services/clock';
 import type { WeatherSource } from '@/services/weather/types';
@@ -6,6 +7,7 @@ const HOURS_PER_DAY = 24;
 const MORNING_HOUR = 8;
 const CLEARING_HOUR = 11;
 const WARMEST_HOUR = 14;
+const MORNING_TEMPERATURES_BY_MONTH = [1, 1, 4, 7, 11, 15, 17, 16, 12, 9, 5, 2];
 
 /** A day with `morningCondition` that clears up towards noon. */
 function buildHours(
@@ -26,18 +28,20 @@ function buildHours(
   });
 }
 
-/** Returns the same forecast for every day: at 8:00 it is 1 °C at home, 2 °C on the route and 3 °C at school. */
+/** Returns one fixed forecast per month: in January at 8:00 it is 1 °C at home, 2 °C on the route and 3 °C at school. */
 export function createFakeWeatherSource(clock: Clock): WeatherSource {
   return {
     checkAvailability: () => Promise.resolve(true),
-    fetchForecast: (_api, { date }) =>
-      Promise.resolve({
+    fetchForecast(_api, { date }) {
+      const homeTemperature = MORNING_TEMPERATURES_BY_MONTH[parseISO(date).getMonth()] ?? 0;
+      return Promise.resolve({
         date,
         fetchedAt: clock.now().toISOString(),
         isStale: false,
-        home: buildHours(1, 'cloudy'),
-        route: buildHours(2, 'rain'),
-        school: buildHours(3, 'rain'),
-      }),
+        home: buildHours(homeTemperature, 'cloudy'),
+        route: buildHours(homeTemperature + 1, 'rain'),
+        school: buildHours(homeTemperature + 2, 'rain'),
+      });
+    },
   };
 }

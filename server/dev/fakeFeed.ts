@@ -5,10 +5,10 @@ import { de } from 'date-fns/locale/de';
 import { parseISO } from 'date-fns/parseISO';
 import express from 'express';
 import type { OutboundClient } from '../src/outbound/outboundClient.ts';
-import { buildSchoolCalendar } from '../src/schoolCalendar/schoolDays.ts';
 import type { Clock } from '../src/time/clock.ts';
-import { getSchoolDate } from '../src/time/plainDate.ts';
+import { addPlainDays, getSchoolDate } from '../src/time/plainDate.ts';
 import { startLoopbackServer } from './loopbackServer.ts';
+import { buildDemoCalendar } from './seed/demoCalendar.ts';
 
 const DEMO_FEED_ORIGIN = 'https://stadtwald.example';
 const DEMO_FEED_PATH = '/vertretung/subst_001.htm';
@@ -45,12 +45,10 @@ export function renderMonitorDay(date: string, rows: string[], header = HEADER):
 
 function createFeedListener(clock: Clock): RequestListener {
   return express().get(DEMO_FEED_PATH, (_request, response) => {
-    const today = getSchoolDate(clock.now());
-    const { schoolDays } = buildSchoolCalendar({ federalState: 'DE-NW', schoolFreeDays: [] }, today);
-    const days = schoolDays
-      .filter(({ date }) => date >= today)
-      .slice(0, PUBLISHED_DAY_COUNT)
-      .map(({ date }) => renderMonitorDay(date, ROWS_BY_WEEKDAY[getISODay(parseISO(date)) - 1] ?? []));
+    const yesterday = addPlainDays(getSchoolDate(clock.now()), -1);
+    const days = buildDemoCalendar(yesterday)
+      .upcomingDates.slice(0, PUBLISHED_DAY_COUNT)
+      .map((date) => renderMonitorDay(date, ROWS_BY_WEEKDAY[getISODay(parseISO(date)) - 1] ?? []));
     response.send(`<html><body>${days.join('\n')}</body></html>`);
   });
 }

@@ -1,4 +1,6 @@
+import { minutesInDay } from 'date-fns/constants';
 import { subMinutes } from 'date-fns/subMinutes';
+import { eq } from 'drizzle-orm';
 import { findUserByEmail, signUp } from '../../src/auth/accounts.ts';
 import { userCollection } from '../../src/auth/collections.ts';
 import { signUpSchema } from '../../src/auth/schemas.ts';
@@ -6,12 +8,13 @@ import { classCollection } from '../../src/classes/collections.ts';
 import { createClass } from '../../src/classes/createClass.ts';
 import { joinClass } from '../../src/classes/invites.ts';
 import type { Dependencies, UserContext } from '../../src/dependencies.ts';
+import { pendingNotifications } from '../../src/notifications/tables.ts';
 import { getSchoolYearStart } from '../../src/schoolCalendar/schoolDays.ts';
-import { loadSchoolCalendar } from '../../src/schoolCalendar/service.ts';
 import { selectClassSubjects } from '../../src/subjects/service.ts';
 import { getRow } from '../../src/sync/collection.ts';
 import { runWrite } from '../../src/sync/runWrite.ts';
-import { addPlainDays, getSchoolDate } from '../../src/time/plainDate.ts';
+import { getSchoolDate } from '../../src/time/plainDate.ts';
+import { buildDemoCalendar, DEMO_FEDERAL_STATE, type DemoCalendar } from './demoCalendar.ts';
 
 interface DemoLogin {
   displayName: string;
@@ -28,21 +31,19 @@ export const DEMO_LOGINS = {
 
 const OTHER_STUDENT_NAMES = ['Mia', 'Elif', 'Noah', 'Daria', 'Ben', 'Amira', 'Paul', 'Sofia'];
 const OTHER_PARENT_NAMES = ['Anja Brandt', 'Selin Demir', 'Olena Kovalenko', 'Marek Nowak', 'Julia Weber'];
-const CLASS_AGE_MINUTES = 90 * 24 * 60;
+const CLASS_AGE_MINUTES = 90 * minutesInDay;
 export const SEED_IP_ADDRESS = '127.0.0.1';
 
 /** What each feature's seed function needs in order to call its own services as a demo user. */
 export interface DemoClass {
   classId: string;
   schoolId: string;
-  today: string;
+  calendar: DemoCalendar;
   admin: UserContext;
   member: UserContext;
   parent: UserContext;
   getUser(displayName: string): UserContext;
   getSubjectId(shortName: string): string;
-  /** Offset 1 is the next school day after today, and 0 the latest one up to today. */
-  getSchoolDay(offset: number): string;
 }
 
 function getMapValue<Value>(map: Map<string, Value>, key: string): Value {
@@ -74,6 +75,11 @@ export function backdateContext(context: UserContext, minuteCount: number): User
   return { ...context, clock: { now: () => subMinutes(context.clock.now(), minuteCount) } };
 }
 
+/** Seeded exams, substitutions and letters are history, so they must cause no notification or mail. */
+export async function deletePendingNotifications({ db }: Dependencies, classId: string): Promise<void> {
+  await db.delete(pendingNotifications).where(eq(pendingNotifications.classId, classId));
+}
+
 export async function hasDemoAccounts({ db }: Dependencies): Promise<boolean> {
   const accounts = await Promise.all(Object.values(DEMO_LOGINS).map(({ email }) => findUserByEmail(db, email)));
   return accounts.some((account) => account !== undefined);
@@ -88,7 +94,7 @@ export async function createDemoClass(dependencies: Dependencies): Promise<DemoC
     name: '7b',
     schoolName: 'Gymnasium am Stadtwald',
     schoolYear: `${startYear}/${(startYear + 1) % 100}`,
-    federalState: 'DE-NW',
+    federalState: DEMO_FEDERAL_STATE,
     town: 'Köln',
     lat: 50.93,
     lon: 6.95,
@@ -111,17 +117,14 @@ export async function createDemoClass(dependencies: Dependencies): Promise<DemoC
   const subjectIdsByShortName = new Map(
     (await selectClassSubjects(db, classId)).map(({ shortName, id }) => [shortName, id]),
   );
-  const { schoolDays } = await loadSchoolCalendar(db, classId, clock.now());
-  const nextSchoolDayIndex = schoolDays.findIndex(({ date }) => date > today);
   return {
     classId,
     schoolId,
-    today,
+    calendar: buildDemoCalendar(today),
     admin,
     member: getMapValue(usersByName, DEMO_LOGINS.member.displayName),
     parent: getMapValue(usersByName, DEMO_LOGINS.parent.displayName),
     getUser: (displayName) => getMapValue(usersByName, displayName),
     getSubjectId: (shortName) => getMapValue(subjectIdsByShortName, shortName),
-    getSchoolDay: (offset) => schoolDays[nextSchoolDayIndex + offset - 1]?.date ?? addPlainDays(today, offset),
   };
 }

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { minutesInDay } from 'date-fns/constants';
 import { sendChatMessage } from '../../src/chat/messages.ts';
 import { markChatRead } from '../../src/chat/readStates.ts';
 import { backdateContext, type DemoClass } from './demoClass.ts';
 import { uploadDemoFile } from './demoFiles.ts';
 
-const MINUTES_PER_DAY = 24 * 60;
 const MINUTES_BETWEEN_MESSAGES = 2;
 const UNREAD_MESSAGE_COUNT = 4;
 
@@ -60,7 +60,7 @@ export async function seedChat(demoClass: DemoClass): Promise<void> {
   const { classId } = demoClass;
   for (const { ageInDays, messages } of DEMO_CONVERSATIONS) {
     for (const [index, [author, text, file]] of messages.entries()) {
-      const ageInMinutes = ageInDays * MINUTES_PER_DAY + (messages.length - index) * MINUTES_BETWEEN_MESSAGES;
+      const ageInMinutes = ageInDays * minutesInDay + (messages.length - index) * MINUTES_BETWEEN_MESSAGES;
       const context = backdateContext(demoClass.getUser(author), ageInMinutes);
       const upload = file && (await uploadDemoFile(context, classId, file));
       await sendChatMessage(context, { id: randomUUID(), classId, text, attachmentId: upload?.id });

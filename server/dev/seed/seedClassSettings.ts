@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import { findUserByEmail } from '../../src/auth/accounts.ts';
 import { classCollection } from '../../src/classes/collections.ts';
 import { createClass } from '../../src/classes/createClass.ts';
@@ -13,7 +14,7 @@ import { getRow } from '../../src/sync/collection.ts';
 import { backdateContext, createVerifiedUser, SEED_IP_ADDRESS, type DemoClass } from './demoClass.ts';
 
 const SIBLING_CLASS_ADMIN = { displayName: 'Frau Albers', email: 'albers@example.org' };
-const SIBLING_CLASS_AGE_MINUTES = 60 * 24 * 60;
+const SIBLING_CLASS_AGE_MINUTES = 60 * minutesInDay;
 
 const MEMBER_PATCHES: Record<string, MemberPatch> = {
   Mia: { responsibilities: ['homework'] },

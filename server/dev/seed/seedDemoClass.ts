@@ -1,8 +1,9 @@
 import type { Dependencies } from '../../src/dependencies.ts';
-import { createDemoClass } from './demoClass.ts';
+import { setHomeLocation } from '../../src/weather/homeLocation.ts';
+import { createDemoClass, deletePendingNotifications } from './demoClass.ts';
 import { seedAttachments } from './seedAttachments.ts';
 import { seedChat } from './seedChat.ts';
-import { seedClassSettings } from './seedClassSettings.ts';
+import { getSiblingClass, seedClassSettings } from './seedClassSettings.ts';
 import { seedEvents } from './seedEvents.ts';
 import { seedGrades } from './seedGrades.ts';
 import { seedLetters } from './seedLetters.ts';
@@ -26,4 +27,8 @@ export async function seedDemoClass(dependencies: Dependencies): Promise<void> {
   await seedReminders(demoClass);
   await seedGrades(demoClass);
   await seedNotes(demoClass);
+  await setHomeLocation(demoClass.admin, { town: 'Frechen', lat: 50.91, lon: 6.81 });
+  for (const { classId } of [demoClass, await getSiblingClass(demoClass)]) {
+    await deletePendingNotifications(dependencies, classId);
+  }
 }

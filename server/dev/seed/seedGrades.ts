@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createGrade } from '../../src/grades/service.ts';
 import { getSchoolYearStart } from '../../src/schoolCalendar/schoolDays.ts';
+import { getSchoolDay, type DemoCalendar } from './demoCalendar.ts';
 import type { DemoClass } from './demoClass.ts';
 
-const MAX_HISTORY_SCHOOL_DAYS = 75;
+const HISTORY_SCHOOL_DAY_COUNT = 76;
 
 /** Oldest first. */
 const DEMO_GRADES = [
@@ -21,14 +22,18 @@ const DEMO_GRADES = [
   { subject: 'Englisch', value: 1.25, weight: 2, label: 'Klassenarbeit: Simple Past' },
 ];
 
-export async function seedGrades(demoClass: DemoClass): Promise<void> {
-  const { admin, member, classId, today } = demoClass;
-  // All grades fall into the current school year, however young it is.
-  const pastSchoolDays = Array.from({ length: MAX_HISTORY_SCHOOL_DAYS }, (_, index) => demoClass.getSchoolDay(-index))
-    .filter((date) => getSchoolYearStart(date) === getSchoolYearStart(today))
-    .sort();
+/** The Grades screen shows one school year, so all grades fall into the one that holds most of the history. */
+function listGradeDates(calendar: DemoCalendar): string[] {
+  const medianDate = getSchoolDay(calendar, -HISTORY_SCHOOL_DAY_COUNT / 2);
+  return calendar.pastDates
+    .slice(-HISTORY_SCHOOL_DAY_COUNT)
+    .filter((date) => getSchoolYearStart(date) === getSchoolYearStart(medianDate));
+}
+
+export async function seedGrades({ admin, member, classId, calendar }: DemoClass): Promise<void> {
+  const dates = listGradeDates(calendar);
   for (const [index, grade] of DEMO_GRADES.entries()) {
-    const date = pastSchoolDays[Math.floor((index * pastSchoolDays.length) / DEMO_GRADES.length)] ?? today;
+    const date = dates[Math.floor((index * dates.length) / DEMO_GRADES.length)] ?? calendar.today;
     await createGrade(admin, { ...grade, id: randomUUID(), classId, date });
     await createGrade(member, { ...grade, id: randomUUID(), classId, date, value: Math.ceil(grade.value) });
   }

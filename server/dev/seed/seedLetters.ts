@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { minutesInDay } from 'date-fns/constants';
 import { sendLetter } from '../../src/letters/letters.ts';
 import { setChildNames } from '../../src/letters/parentProfiles.ts';
 import { confirmLetter, markLetterRead } from '../../src/letters/receipts.ts';
@@ -7,7 +8,6 @@ import { backdateContext, type DemoClass } from './demoClass.ts';
 import { uploadDemoFile } from './demoFiles.ts';
 import { getSiblingClass } from './seedClassSettings.ts';
 
-const MINUTES_PER_DAY = 24 * 60;
 const MINUTES_BETWEEN_RECEIPTS = 97;
 
 const CHILD_NAMES_BY_PARENT = {
@@ -56,7 +56,7 @@ const DEMO_LETTERS: DemoLetter[] = [
 async function seedLetter(demoClass: DemoClass, demoLetter: DemoLetter): Promise<void> {
   const { ageInDays, file, readBy = [], confirmedBy = [], ...content } = demoLetter;
   const { classId } = demoClass;
-  const ageInMinutes = ageInDays * MINUTES_PER_DAY;
+  const ageInMinutes = ageInDays * minutesInDay;
   const author = backdateContext(demoClass.admin, ageInMinutes);
   const upload = file && (await uploadDemoFile(author, classId, file));
   const { id } = await sendLetter(author, { ...content, id: randomUUID(), classId, attachmentId: upload?.id });
@@ -72,7 +72,7 @@ async function seedLetter(demoClass: DemoClass, demoLetter: DemoLetter): Promise
 async function seedSiblingLetter(demoClass: DemoClass): Promise<void> {
   const { classId, admin } = await getSiblingClass(demoClass);
   await setChildNames(demoClass.parent, classId, ['Tim']);
-  await sendLetter(backdateContext(admin, MINUTES_PER_DAY), {
+  await sendLetter(backdateContext(admin, minutesInDay), {
     id: randomUUID(),
     classId,
     title: 'Schwimmunterricht',

@@ -3,14 +3,15 @@ import { and, eq, gt } from 'drizzle-orm';
 import { getFirstRow } from '../../src/database/database.ts';
 import type { UserContext } from '../../src/dependencies.ts';
 import { events } from '../../src/events/tables.ts';
-import { pendingNotifications } from '../../src/notifications/tables.ts';
 import { fireRemindersSweep } from '../../src/reminders/firing.ts';
 import type { NewReminder } from '../../src/reminders/schemas.ts';
 import { createReminder } from '../../src/reminders/service.ts';
 import { tasks } from '../../src/tasks/tables.ts';
 import { addPlainDays, getSchoolDate } from '../../src/time/plainDate.ts';
 import { getSchoolInstant } from '../../src/time/schoolTime.ts';
+import { getMatchingSchoolDay, getSchoolDay } from './demoCalendar.ts';
 import type { DemoClass } from './demoClass.ts';
+import { hasWeeklyLesson } from './demoLessons.ts';
 
 type DemoReminder = Pick<NewReminder, 'text'> & Partial<NewReminder>;
 
@@ -44,11 +45,13 @@ async function addTaskReminder(user: UserContext, classId: string, title: string
   });
 }
 
-async function addEventReminder(user: UserContext, { classId, today }: DemoClass): Promise<void> {
+async function addEventReminder(user: UserContext, { classId, calendar }: DemoClass): Promise<void> {
   const upcomingEvents = await user.db
     .select()
     .from(events)
-    .where(and(eq(events.scopeId, classId), eq(events.deleted, false), gt(events.start, addPlainDays(today, 7))))
+    .where(
+      and(eq(events.scopeId, classId), eq(events.deleted, false), gt(events.start, addPlainDays(calendar.today, 7))),
+    )
     .orderBy(events.start)
     .limit(1);
   for (const { id, title, start } of upcomingEvents) {
@@ -58,13 +61,14 @@ async function addEventReminder(user: UserContext, { classId, today }: DemoClass
 }
 
 export async function seedReminders(demoClass: DemoClass): Promise<void> {
-  const { classId, today, admin, member, parent } = demoClass;
+  const { classId, calendar, admin, member, parent } = demoClass;
+  const sportsDate = getMatchingSchoolDay(calendar, 2, (date) => hasWeeklyLesson('Sp', date));
   for (const student of [admin, member]) {
-    await addReminder(student, addPlainDays(today, -2), '16:30', {
+    await addReminder(student, addPlainDays(calendar.today, -2), '16:30', {
       classId,
       text: 'Bücher zur Stadtbibliothek bringen',
     });
-    await addReminder(student, demoClass.getSchoolDay(4), '07:00', {
+    await addReminder(student, sportsDate, '07:00', {
       classId,
       text: 'Sportzeug einpacken',
       repeat: 'weekly',
@@ -76,8 +80,5 @@ export async function seedReminders(demoClass: DemoClass): Promise<void> {
     await addEventReminder(student, demoClass);
   }
   await addEventReminder(parent, demoClass);
-  await addReminder(parent, demoClass.getSchoolDay(2), '07:15', { classId, text: 'Kopiergeld mitgeben' });
-
-  // The seeded exams, substitutions and letters are history, so they cause no notification or mail.
-  await admin.db.delete(pendingNotifications).where(eq(pendingNotifications.classId, classId));
+  await addReminder(parent, getSchoolDay(calendar, 2), '07:15', { classId, text: 'Kopiergeld mitgeben' });
 }

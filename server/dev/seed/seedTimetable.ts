@@ -7,7 +7,9 @@ import { setPeriodTimes } from '../../src/timetable/periodTimes.ts';
 import { slotFieldsSchema, type SlotFields } from '../../src/timetable/schemas.ts';
 import { replaceClassSlots } from '../../src/timetable/slots.ts';
 import type { PeriodTime } from '../../src/timetable/tables.ts';
+import { getSchoolDay } from './demoCalendar.ts';
 import type { DemoClass } from './demoClass.ts';
+import { DEMO_LESSONS } from './demoLessons.ts';
 
 const PERIOD_TIMES: PeriodTime[] = [
   { startTime: '08:00', endTime: '08:45' },
@@ -34,24 +36,9 @@ const SUBJECT_DEFAULTS = {
   Mu: { teacher: 'Vogel', room: 'M 2' },
 };
 
-/** One line per weekday and one word per period. A slash separates lessons of one period; `:A` limits one to A weeks. */
-const WEEK = [
-  'Ma Ma En Bio Sp Sp',
-  'De De Fr/La Fr/La Ge Ma Ku:A/Mu:B Ku:A/Mu:B',
-  'Ph Ph Ma De En En',
-  'En Ek De De Fr/La Bio Sp',
-  'Ge Fr/La Ek Ma Ku Ku',
-];
-
 function buildSlots(getSubjectId: (shortName: string) => string): SlotFields[] {
-  return WEEK.flatMap((line, dayIndex) =>
-    line.split(' ').flatMap((cell, periodIndex) =>
-      cell.split('/').map((lesson) => {
-        const [shortName = '', weekType] = lesson.split(':');
-        const subjectId = getSubjectId(shortName);
-        return slotFieldsSchema.parse({ weekday: dayIndex + 1, period: periodIndex + 1, subjectId, weekType });
-      }),
-    ),
+  return DEMO_LESSONS.map(({ shortName, ...position }) =>
+    slotFieldsSchema.parse({ ...position, subjectId: getSubjectId(shortName) }),
   );
 }
 
@@ -64,7 +51,7 @@ export async function seedTimetable(demoClass: DemoClass): Promise<void> {
   const latin = await createSubject(admin, { ...latinFields, id: randomUUID(), classId });
 
   await setPeriodTimes(admin, classId, PERIOD_TIMES);
-  const anchorDate = demoClass.getSchoolDay(1);
+  const anchorDate = getSchoolDay(demoClass.calendar, 1);
   await setWeekRotation(admin, classId, { mode: 'everyWeek', anchorDate, anchorWeekType: 'A' });
   const slots = buildSlots((shortName) => (shortName === 'La' ? latin.id : demoClass.getSubjectId(shortName)));
   await runWrite(admin, [classId], (write) => replaceClassSlots(write, classId, slots));
