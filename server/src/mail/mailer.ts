@@ -14,10 +14,17 @@ export interface Mailer {
 
 export function createSmtpMailer(smtpUrl: string, senderEmail: string): Mailer {
   const url = new URL(smtpUrl);
-  if (!isLocalUrl(smtpUrl)) {
+  if (isLocalUrl(smtpUrl)) {
+    // The certificate of a local mail server is self-signed or names its public host.
+    url.searchParams.set('tls.rejectUnauthorized', 'false');
+  } else {
     url.searchParams.set('requireTLS', 'true');
   }
-  const transport = createTransport(url.href, { from: { name: 'Ranzen', address: senderEmail } });
+  const transport = createTransport(url.href, {
+    from: { name: 'Ranzen', address: senderEmail },
+    // Suppresses out-of-office replies (RFC 3834).
+    headers: { 'Auto-Submitted': 'auto-generated' },
+  });
   return {
     async sendMail(mail) {
       await transport.sendMail(mail);
