@@ -16,10 +16,10 @@ import { idSchema } from '../http/schemas.ts';
 import { getRow } from '../sync/collection.ts';
 import { runWrite } from '../sync/runWrite.ts';
 
-const USAGE = `Usage:
-  npm run moderate -- save-attachment <report id> <output path>
-  npm run moderate -- delete-message <message id>
-  npm run moderate -- delete-account <user id>`;
+const USAGE = `Usage: moderate <command>
+  save-attachment <report id> <output path>
+  delete-message <message id>
+  delete-account <user id>`;
 
 const OWNER_ONLY_MODE = 0o600;
 
