@@ -4,6 +4,14 @@ import { existsSync } from 'node:fs';
 
 const APP_PORT = '8081';
 
+const EXPO_VARIABLES = {
+  // These two keep Expo from calling its servers.
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Metro cannot serve a lazy bundle for a module outside its project root, dev/.
+  EXPO_NO_METRO_LAZY: '1',
+};
+
 const children: ChildProcess[] = [];
 
 function stopChildren(): void {
@@ -38,9 +46,9 @@ const server = startNodeProcess(['--import', 'tsx', 'dev/main.ts'], {
 await Promise.race([once(server, 'message'), once(server, 'exit')]);
 
 if (server.connected) {
-  // Expo inherits the terminal, which it needs for its QR code. EXPO_OFFLINE keeps it from calling Expo's servers.
+  // Expo inherits the terminal, which it needs for its QR code.
   startNodeProcess(['node_modules/expo/bin/cli', 'start', '--port', APP_PORT, ...process.argv.slice(2), 'dev'], {
     stdio: 'inherit',
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env },
+    env: { ...EXPO_VARIABLES, ...process.env },
   });
 }
