@@ -1,7 +1,9 @@
+import { groupItems } from '@/domain/grouping';
 import type { SyncedRecord } from '@/services/api/types';
 import { CACHE_PREFIX, listKeys, readJson, readJsonValues, removeKeys, type KeyValueStorage } from '@/services/storage';
 import { packRecords, unpackRecords, type PackedRecords } from './recordPacking';
-import type { ScopeData, ScopesById } from './types';
+import { memoizePerCollection } from './selectors';
+import type { RecordsById, ScopeData, ScopesById } from './types';
 
 /** Increment when a release adds a collection or a record field: devices then pull everything again. */
 const CACHE_FORMAT_VERSION = 1;
@@ -14,6 +16,7 @@ interface StoredCursor extends Omit<ScopeData, 'collections'> {
 }
 
 interface Shard {
+  name: string;
   collection: string;
   records: SyncedRecord[];
 }
@@ -23,25 +26,30 @@ interface StoredShard extends PackedRecords {
 }
 
 /** Splits a collection into 16 storage rows, which keeps each far below Android's limit of 2 MB. */
+function getShardKey(recordId: string): string {
+  return recordId.slice(-1);
+}
+
 export function getShardName(collection: string, recordId: string): string {
-  return `${collection}/${recordId.slice(-1)}`;
+  return `${collection}/${getShardKey(recordId)}`;
 }
 
 function getKey(scopeId: string, name: string): string {
   return `${SCOPES_PREFIX}${scopeId}/${name}`;
 }
 
-function splitIntoShards({ collections }: ScopeData): Map<string, Shard> {
-  const shards = new Map<string, Shard>();
-  for (const [collection, recordsById] of Object.entries(collections)) {
-    for (const record of Object.values(recordsById)) {
-      const shardName = getShardName(collection, record.id);
-      const shard = shards.get(shardName) ?? { collection, records: [] };
-      shard.records.push(record);
-      shards.set(shardName, shard);
-    }
-  }
-  return shards;
+const groupByShardKey = memoizePerCollection((recordsById: RecordsById) => [
+  ...groupItems(Object.values(recordsById), ({ id }) => getShardKey(id)),
+]);
+
+function splitIntoShards({ collections }: ScopeData): Shard[] {
+  return Object.entries(collections).flatMap(([collection, recordsById]) =>
+    groupByShardKey(recordsById).map(([key, records]) => ({
+      name: getShardName(collection, key),
+      collection,
+      records,
+    })),
+  );
 }
 
 /** Writes the cursor after its rows, so that an interrupted write repeats a pull instead of skipping one. */
@@ -52,10 +60,10 @@ export async function writeScope(
   changedShardNames: Set<string>,
 ): Promise<void> {
   const shards = splitIntoShards(scope);
-  for (const [shardName, shard] of shards) {
-    if (changedShardNames.has(shardName)) {
-      const storedShard: StoredShard = { collection: shard.collection, ...packRecords(shard.records) };
-      await storage.setItem(getKey(scopeId, shardName), JSON.stringify(storedShard));
+  for (const { name, collection, records } of shards) {
+    if (changedShardNames.has(name)) {
+      const storedShard: StoredShard = { collection, ...packRecords(records) };
+      await storage.setItem(getKey(scopeId, name), JSON.stringify(storedShard));
     }
   }
   const { cursor, revision, isComplete } = scope;
@@ -64,7 +72,7 @@ export async function writeScope(
     cursor,
     revision,
     isComplete,
-    shardNames: [...shards.keys()],
+    shardNames: shards.map(({ name }) => name),
   };
   await storage.setItem(getKey(scopeId, 'cursor'), JSON.stringify(storedCursor));
 }

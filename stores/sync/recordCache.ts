@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import type { ChangesPage, SyncedRecord } from '@/services/api/types';
 import type { KeyValueStorage } from '@/services/storage';
 import { EMPTY_SCOPE, getShardName, readScopes } from './cacheStorage';
@@ -46,7 +47,12 @@ export class RecordCache {
   }
 
   applyRecords(scopeId: string, collection: string, records: SyncedRecord[]): void {
-    this.mergeRecords(scopeId, this.getScope(scopeId), { [collection]: records });
+    const scope = this.getScope(scopeId);
+    // The device's own write arrives twice, in the response and on the socket.
+    const changedRecords = records.filter((record) => !shallow(record, scope.collections[collection]?.[record.id]));
+    if (changedRecords.length > 0) {
+      this.mergeRecords(scopeId, scope, { [collection]: changedRecords });
+    }
   }
 
   evictRecords(scopeId: string, collection: string, ids: string[]): void {

@@ -21,6 +21,18 @@ export function selectRecords<Name extends CollectionName>(
   return Object.values(selectRecordsById(scopes, collection, scopeId)).filter((record) => !record.deleted);
 }
 
+/** Returns a function that runs `derive` once for each state of a collection, however often it is called. */
+export function memoizePerCollection<Item, Result extends object>(
+  derive: (recordsById: RecordsById<Item>) => Result,
+): (recordsById: RecordsById<Item>) => Result {
+  const results = new WeakMap<RecordsById<Item>, Result>();
+  return (recordsById) => {
+    const result = results.get(recordsById) ?? derive(recordsById);
+    results.set(recordsById, result);
+    return result;
+  };
+}
+
 /** The user's scope, the scopes of their classes, and those of the classes' schools. */
 export function selectAccessibleScopes(scopes: ScopesById, userId: string): Scope[] {
   const classIds = selectRecords(scopes, 'memberships', userId).map(({ classId }) => classId);
