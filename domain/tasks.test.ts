@@ -1,5 +1,5 @@
 import { buildTask } from '@/test/builders';
-import { createOpenTaskFilter, getExamPreviewEndDate } from './tasks';
+import { createOpenTaskFilter, filterTasks, getExamPreviewEndDate } from './tasks';
 
 const VIEWER = { today: '2027-01-20', role: 'member', joinedDate: '2026-09-01', isDone: () => false };
 
@@ -13,6 +13,18 @@ it.each([
   ["yesterday's homework for a parent", { dueDate: '2027-01-19' }, { role: 'parent' }, false],
 ])('decides whether %s is open', (_description, task, viewer, expected) => {
   expect(createOpenTaskFilter({ ...VIEWER, ...viewer })(buildTask(task))).toBe(expected);
+});
+
+it.each([
+  ['a task on the first date', { startDate: '2027-01-20' }, {}, 1],
+  ['a task before the first date', { startDate: '2027-01-21' }, {}, 0],
+  ['a task on the last date', { endDate: '2027-01-20' }, {}, 1],
+  ['a task after the last date', { endDate: '2027-01-19' }, {}, 0],
+  ['a task of another type', { type: 'exam' }, {}, 0],
+  ['a tombstone', {}, { deleted: true }, 0],
+  ['a requested tombstone', { deleted: true }, { deleted: true }, 1],
+])('decides whether a query matches %s', (_description, query, task, expectedCount) => {
+  expect(filterTasks([buildTask({ dueDate: '2027-01-20', ...task })], query)).toHaveLength(expectedCount);
 });
 
 it('previews exams for 7 days from today', () => {

@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { Schemas } from '@/services/api/types';
 import { filterEventsInRange } from './events';
 import { addPlainDays, parsePlainDate } from './plainDate';
-import { listExamsBetween } from './tasks';
+import { filterTasks, sortByDueDate } from './tasks';
 
 const LOOKAHEAD_DAY_COUNT = 31;
 const MAX_ENTRY_COUNT = 4;
@@ -14,8 +14,9 @@ export function listUpcomingEntries(tasks: Schemas['Task'][], events: Schemas['E
   const startDate = addPlainDays(date, 1);
   const endDate = addPlainDays(date, LOOKAHEAD_DAY_COUNT);
   const rangeStart = parsePlainDate(startDate);
+  const exams = sortByDueDate(filterTasks(tasks, { type: 'exam', startDate, endDate }));
   return [
-    ...listExamsBetween(tasks, startDate, endDate).map((entry) => ({ entry, start: parsePlainDate(entry.dueDate) })),
+    ...exams.map((entry) => ({ entry, start: parsePlainDate(entry.dueDate) })),
     ...filterEventsInRange(events, { startDate, endDate }).map((entry) => ({ entry, start: parseISO(entry.start) })),
   ]
     .filter(({ start }) => start >= rangeStart)

@@ -1,11 +1,14 @@
 import memoizeOne from 'memoize-one';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { filterTasks, type TaskQuery } from '@/domain/tasks';
 import type { Schemas } from '@/services/api/types';
 import { useActiveClass } from './classes';
 import { useQueuedWrites, type QueuedWrites } from './queuedWrites';
-import { useRecord, useRecordsById } from './records';
+import { useRecord, useRecordsById, useSyncState } from './records';
 import { useSession } from './session';
-import type { RecordsById } from './sync/types';
+import { selectRecordsById } from './sync/selectors';
+import type { RecordsById, ScopesById } from './sync/types';
 
 type Task = Schemas['Task'];
 
@@ -21,20 +24,29 @@ const listVisibleTasks = memoizeOne(
       .concat(Object.values(privateTasks))
       .filter((task) => task.classId === classId && !hiddenSubjectIds?.includes(task.subjectId)),
 );
-const omitTombstones = memoizeOne((tasks: Task[]) => tasks.filter((task) => !task.deleted));
 
-/** The active class's shared tasks and the user's private ones, in the subjects they take. Includes tombstones. */
-export function useTasksWithTombstones(): Task[] {
-  const { classId } = useActiveClass();
-  const { userId } = useSession();
-  const sharedTasks = useRecordsById('tasks', classId);
-  const privateTasks = useRecordsById('tasks', userId);
-  const hiddenSubjectIds = useRecord('subjectSelections', userId, classId)?.hiddenSubjectIds;
-  return listVisibleTasks(classId, sharedTasks, privateTasks, hiddenSubjectIds);
+function selectVisibleTasks(scopes: ScopesById, userId: string, classId: string): Task[] {
+  return listVisibleTasks(
+    classId,
+    selectRecordsById(scopes, 'tasks', classId),
+    selectRecordsById(scopes, 'tasks', userId),
+    selectRecordsById(scopes, 'subjectSelections', userId)[classId]?.hiddenSubjectIds,
+  );
 }
 
-export function useTasks(): Task[] {
-  return omitTombstones(useTasksWithTombstones());
+/**
+ * The active class's shared tasks and the user's private ones, in the subjects they take. The order is undefined.
+ * A change to a task outside `query` causes no render.
+ */
+export function useTasks(query: TaskQuery = {}): Task[] {
+  const { classId } = useActiveClass();
+  const { userId } = useSession();
+  const { type, startDate, endDate, deleted } = query;
+  const filterByQuery = useMemo(
+    () => memoizeOne((tasks: Task[]) => filterTasks(tasks, { type, startDate, endDate, deleted })),
+    [deleted, endDate, startDate, type],
+  );
+  return useSyncState(useShallow(({ scopes }) => filterByQuery(selectVisibleTasks(scopes, userId, classId))));
 }
 
 /** Returns a task of the active class or its tombstone. */
@@ -47,6 +59,18 @@ export function useTask(taskId: string): Task | undefined {
 
 export function useIsTaskDone(taskId: string): boolean {
   return useRecord('taskStatuses', useSession().userId, taskId)?.done ?? false;
+}
+
+/** Those of `taskIds` that the user has marked done. A change to another task's status causes no render. */
+export function useDoneTaskIds(taskIds: string[]): ReadonlySet<string> {
+  const { userId } = useSession();
+  const doneIds = useSyncState(
+    useShallow(({ scopes }) => {
+      const statuses = selectRecordsById(scopes, 'taskStatuses', userId);
+      return taskIds.filter((taskId) => statuses[taskId]?.done);
+    }),
+  );
+  return useMemo(() => new Set(doneIds), [doneIds]);
 }
 
 export function useDoneLookup(): (taskId: string) => boolean {

@@ -1,11 +1,22 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/common/Row';
 import { HStack } from '@/components/common/Stack';
 import { Section } from '@/components/ui/Section';
 import type { MenuItem } from './menuItem';
 import { MenuTile } from './MenuTile';
+
+// One changed subtitle renders the whole menu, also while its tab is hidden.
+const MenuEntry = memo(function MenuEntry(item: MenuItem): ReactElement {
+  const navigation = useNavigation();
+  const handlePress = (): void => navigation.dispatch(CommonActions.navigate(item.screen));
+  return item.group === 'mine' ? (
+    <MenuTile item={item} onPress={handlePress} />
+  ) : (
+    <Row icon={item.icon} title={item.title} subtitle={item.subtitle} onPress={handlePress} />
+  );
+});
 
 export function MenuSection({
   group,
@@ -15,29 +26,18 @@ export function MenuSection({
   items: MenuItem[] | undefined;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const openScreen = ({ screen }: MenuItem): void => navigation.dispatch(CommonActions.navigate(screen));
   if (!items) {
     return null;
   }
+  const entries = items.map((item) => <MenuEntry key={item.screen} {...item} />);
   return (
     <Section title={t(`shell.menuGroups.${group}`)}>
       {group === 'mine' ? (
         <HStack gap="row" wraps>
-          {items.map((item) => (
-            <MenuTile key={item.screen} item={item} onPress={() => openScreen(item)} />
-          ))}
+          {entries}
         </HStack>
       ) : (
-        items.map((item) => (
-          <Row
-            key={item.screen}
-            icon={item.icon}
-            title={item.title}
-            subtitle={item.subtitle}
-            onPress={() => openScreen(item)}
-          />
-        ))
+        entries
       )}
     </Section>
   );

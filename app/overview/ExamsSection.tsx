@@ -1,9 +1,9 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyRow } from '@/components/ui/EmptyRow';
 import { Section } from '@/components/ui/Section';
-import { getExamPreviewEndDate, listExamsBetween } from '@/domain/tasks';
+import { getExamPreviewEndDate, sortByDueDate } from '@/domain/tasks';
 import { useDateFormat } from '@/locales/useDateFormat';
 import { useTasks } from '@/stores/tasks';
 import { useToday } from '@/stores/time';
@@ -16,8 +16,7 @@ export function ExamsSection({ date }: { date: string }): ReactElement {
   const today = useToday();
   const openTask = useOpenTask();
   const endDate = getExamPreviewEndDate(today, date);
-  const tasks = useTasks();
-  const exams = useMemo(() => listExamsBetween(tasks, today, endDate), [endDate, tasks, today]);
+  const exams = sortByDueDate(useTasks({ type: 'exam', startDate: today, endDate }));
   return (
     <Section
       title={

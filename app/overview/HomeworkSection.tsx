@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyRow } from '@/components/ui/EmptyRow';
 import { Section } from '@/components/ui/Section';
-import { listHomeworkDue } from '@/domain/tasks';
+import { sortByDueDate } from '@/domain/tasks';
 import { useDateFormat } from '@/locales/useDateFormat';
-import { useDoneLookup, useTasks } from '@/stores/tasks';
+import { useDoneTaskIds, useTasks } from '@/stores/tasks';
 import { useIsStudent } from '../navigation/conditions';
 import { HomeworkRow } from '../tasks/HomeworkRow';
 import { useOpenTask } from '../tasks/useOpenTask';
@@ -16,15 +16,11 @@ export function HomeworkSection({ date }: { date: string }): ReactElement {
   const navigation = useNavigation();
   const formatDate = useDateFormat();
   const isStudent = useIsStudent();
-  const isDone = useDoneLookup();
   const openTask = useOpenTask();
-  const tasks = useTasks();
-  const homework = useMemo(() => listHomeworkDue(tasks, date), [date, tasks]);
+  const homework = sortByDueDate(useTasks({ type: 'homework', startDate: date, endDate: date }));
+  const doneCount = useDoneTaskIds(homework.map(({ id }) => id)).size;
 
-  const progress = t('overview.doneCount', {
-    doneCount: homework.filter(({ id }) => isDone(id)).length,
-    totalCount: homework.length,
-  });
+  const progress = t('overview.doneCount', { doneCount, totalCount: homework.length });
   const addAction = {
     label: t('common.add'),
     onPress: () => navigation.navigate('NewTask', { type: 'homework', dueDate: date }),

@@ -13,6 +13,12 @@ import { DayOverview } from './DayOverview';
 import { MissingSchoolDayState } from './MissingSchoolDayState';
 import { AddHomeworkButton, OverviewActionBar } from './OverviewActionBar';
 
+/** A component of its own, so that a focus change does not render the screen. */
+function SubjectChoiceEffect(): null {
+  useSubjectChoiceOnJoin();
+  return null;
+}
+
 export function OverviewScreen(): ReactElement {
   const { t } = useTranslation();
   const formatDate = useDateFormat();
@@ -21,7 +27,6 @@ export function OverviewScreen(): ReactElement {
   const isStudent = useIsStudent();
   const { data: calendar } = useSchoolCalendar();
   const schoolDay = calendar && getNextSchoolDay(calendar, today);
-  useSubjectChoiceOnJoin();
 
   // On a phone the summary card is the heading and holds the class switcher.
   const showsHeader = isWide || !schoolDay;
@@ -37,6 +42,7 @@ export function OverviewScreen(): ReactElement {
       }
       footer={!isWide && isStudent && <OverviewActionBar />}
     >
+      <SubjectChoiceEffect />
       {schoolDay ? <DayOverview schoolDay={schoolDay} /> : <MissingSchoolDayState />}
     </Screen>
   );

@@ -3,7 +3,7 @@ import { getSubjectStyle } from '@/components/ui/subjectStyle';
 import { listRecentlyDeleted } from '@/domain/recentlyDeleted';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useSubjectsById } from '@/stores/subjects';
-import { useTasksWithTombstones, useTaskWrites } from '@/stores/tasks';
+import { useTasks, useTaskWrites } from '@/stores/tasks';
 import { useTheme } from '@/stores/theme';
 import { useNow } from '@/stores/time';
 import type { DeletedItem } from '../trash/deletedItem';
@@ -13,7 +13,7 @@ export function useDeletedTasks(): DeletedItem[] {
   const theme = useTheme();
   const subjectsById = useSubjectsById();
   const { restoreRecord } = useTaskWrites();
-  return listRecentlyDeleted(useTasksWithTombstones(), useNow()).map((task) => {
+  return listRecentlyDeleted(useTasks({ deleted: true }), useNow()).map((task) => {
     const subject = subjectsById[task.subjectId];
     const { icon, color } = getSubjectStyle(theme, subject);
     return {

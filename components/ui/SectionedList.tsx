@@ -27,6 +27,8 @@ type Entry<Item> =
 
 // A row added at the top must become visible instead of being inserted above the viewport.
 const SCROLL_ANCHORING = { disabled: true };
+// FlashList's default on phones. In a browser it would mount rows twice as far outside the viewport.
+const DRAW_DISTANCE = 250;
 
 function flattenSection<Item extends { id: string }>({ key, header, items }: ListSection<Item>): Entry<Item>[] {
   const entries = items.map((item): Entry<Item> => ({ type: 'item', key: `${key}/${item.id}`, item, sectionKey: key }));
@@ -54,6 +56,7 @@ export function SectionedList<Item extends { id: string }>({
       ref={listRef}
       CellRendererComponent={ListCell}
       data={entries}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       renderItem={({ item: entry }) => (

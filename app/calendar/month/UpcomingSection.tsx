@@ -12,9 +12,9 @@ import { EventRow } from '../EventRow';
 export function UpcomingSection({ date }: { date: string }): ReactElement | null {
   const { t } = useTranslation();
   const openTask = useOpenTask();
-  const tasks = useTasks();
+  const exams = useTasks({ type: 'exam', startDate: date });
   const events = useEvents();
-  const entries = useMemo(() => listUpcomingEntries(tasks, events, date), [date, events, tasks]);
+  const entries = useMemo(() => listUpcomingEntries(exams, events, date), [date, events, exams]);
   if (entries.length === 0) {
     return null;
   }

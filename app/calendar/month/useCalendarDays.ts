@@ -2,7 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { includesDate, type DateRange } from '@/domain/dateRange';
 import { filterEventsInRange, listEventsOnDate } from '@/domain/events';
 import type { HolidayEntry } from '@/domain/holidays';
-import { listExamsBetween } from '@/domain/tasks';
+import { sortByDueDate } from '@/domain/tasks';
 import type { Schemas } from '@/services/api/types';
 import { useEvents } from '@/stores/events';
 import { useHolidayEntries } from '@/stores/holidays';
@@ -18,15 +18,14 @@ export interface CalendarDay {
 /** Returns a function that collects the entries of a date from `startDate` to `endDate`. */
 export function useCalendarDays({ startDate, endDate }: DateRange): (date: string) => CalendarDay {
   const allEvents = useEvents();
-  const tasks = useTasks();
+  const exams = useTasks({ type: 'exam', startDate, endDate });
   const holidays = useHolidayEntries();
   const events = useMemo(() => filterEventsInRange(allEvents, { startDate, endDate }), [allEvents, endDate, startDate]);
-  const exams = useMemo(() => listExamsBetween(tasks, startDate, endDate), [endDate, startDate, tasks]);
   return useCallback(
     (date) => ({
       date,
       holidays: holidays.filter((holiday) => includesDate(holiday, date)),
-      exams: exams.filter(({ dueDate }) => dueDate === date),
+      exams: sortByDueDate(exams.filter(({ dueDate }) => dueDate === date)),
       events: listEventsOnDate(events, date),
     }),
     [events, exams, holidays],

@@ -22,8 +22,8 @@ export function ExistingTasksNotice({
   const { t } = useTranslation();
   const theme = useTheme();
   const getMemberName = useMemberName();
-  const tasks = useTasks().filter(
-    (task) => task.subjectId === subjectId && task.dueDate === dueDate && task.id !== editedTaskId,
+  const tasks = useTasks({ startDate: dueDate, endDate: dueDate }).filter(
+    (task) => task.subjectId === subjectId && task.id !== editedTaskId,
   );
   if (tasks.length === 0) {
     return null;

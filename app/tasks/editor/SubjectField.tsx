@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/common/Chip';
@@ -25,7 +25,11 @@ function useRecentLessonNote(subjectId: string): string | undefined {
   return t(getLessonPhase(lesson, now) === 'running' ? 'timetable.runningLesson' : 'timetable.lastLesson');
 }
 
-export function SubjectField({ control }: { control: Control<TaskFormValues> }): ReactElement {
+export const SubjectField = memo(function SubjectField({
+  control,
+}: {
+  control: Control<TaskFormValues>;
+}): ReactElement {
   const { t } = useTranslation();
   const [isAddingSubject, setIsAddingSubject] = useState(false);
   const {
@@ -55,4 +59,4 @@ export function SubjectField({ control }: { control: Control<TaskFormValues> }):
       {isAddingSubject && <NewSubjectSheet onCreated={onChange} onClose={() => setIsAddingSubject(false)} />}
     </Section>
   );
-}
+});

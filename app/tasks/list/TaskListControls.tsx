@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/common/Button';
@@ -55,7 +55,10 @@ function SubjectFilterChip({ filter, onFilterChange }: TaskFilterProps): ReactEl
   );
 }
 
-export function TaskListControls({ filter, onFilterChange }: TaskFilterProps): ReactElement {
+export const TaskListControls = memo(function TaskListControls({
+  filter,
+  onFilterChange,
+}: TaskFilterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isStudent = useIsStudent();
@@ -108,6 +111,6 @@ export function TaskListControls({ filter, onFilterChange }: TaskFilterProps): R
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ chips: { paddingVertical: SPACING.sm } });

@@ -5,27 +5,30 @@ import type { Schemas } from '@/services/api/types';
 import { useSubjectsById } from '@/stores/subjects';
 import { useTasks } from '@/stores/tasks';
 import { getSearchQuery, type TaskFilter } from './taskFilter';
-import { useOpenTaskFilter } from './useOpenTaskFilter';
+import { useOpenTasks } from './useOpenTasks';
+
+type Task = Schemas['Task'];
 
 /** The open list runs from the earliest due date; closed tasks and search results from the latest. */
-export function useFilteredTasks(filter: TaskFilter): Schemas['Task'][] {
-  const allTasks = useTasks();
+export function useFilteredTasks(filter: TaskFilter): Task[] {
+  const { type, status, subjectId } = filter;
+  const query = getSearchQuery(filter);
+  const allTasks = useTasks({ type });
+  const openTasks = useOpenTasks(type);
   const subjectsById = useSubjectsById();
-  const isOpen = useOpenTaskFilter();
   return useMemo(() => {
-    const query = getSearchQuery(filter);
-    const tasks = allTasks.filter(
-      ({ type, subjectId }) => type === filter.type && (filter.subjectId === null || subjectId === filter.subjectId),
-    );
+    const hasSubject = (task: Task): boolean => subjectId === null || task.subjectId === subjectId;
     if (query !== '') {
-      const matches = searchItems(tasks, query, ({ title, details, subjectId }) => ({
-        title,
-        body: `${subjectsById[subjectId]?.name} ${details}`,
+      const matches = searchItems(allTasks.filter(hasSubject), query, (task) => ({
+        title: task.title,
+        body: `${subjectsById[task.subjectId]?.name} ${task.details}`,
       }));
       return sortByDueDate(matches).reverse();
     }
-    return filter.status === 'open'
-      ? sortByDueDate(tasks.filter(isOpen))
-      : sortByDueDate(tasks.filter((task) => !isOpen(task))).reverse();
-  }, [allTasks, filter, isOpen, subjectsById]);
+    if (status === 'open') {
+      return sortByDueDate(openTasks.filter(hasSubject));
+    }
+    const openTaskSet = new Set(openTasks);
+    return sortByDueDate(allTasks.filter((task) => hasSubject(task) && !openTaskSet.has(task))).reverse();
+  }, [allTasks, openTasks, query, status, subjectId, subjectsById]);
 }

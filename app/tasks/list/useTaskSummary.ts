@@ -1,14 +1,12 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findNextSchoolHolidays, getHolidayName } from '@/domain/schoolCalendar';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useLocale } from '@/locales/useLocale';
 import type { Schemas } from '@/services/api/types';
 import { useSchoolCalendar } from '@/stores/schoolCalendar';
-import { useTasks } from '@/stores/tasks';
 import { useToday } from '@/stores/time';
 import { useIsStudent } from '../../navigation/conditions';
-import { useOpenTaskFilter } from './useOpenTaskFilter';
+import { useOpenTasks } from './useOpenTasks';
 
 /** The counts above the title of the Tasks tab. */
 export function useTaskSummary(segment: Schemas['Task']['type']): string {
@@ -17,15 +15,13 @@ export function useTaskSummary(segment: Schemas['Task']['type']): string {
   const today = useToday();
   const isStudent = useIsStudent();
   const { data: calendar } = useSchoolCalendar();
-  const tasks = useTasks();
-  const isOpen = useOpenTaskFilter();
-  const openTasks = useMemo(() => tasks.filter(isOpen), [isOpen, tasks]);
-  const exams = openTasks.filter(({ type }) => type === 'exam');
+  const homework = useOpenTasks('homework');
+  const exams = useOpenTasks('exam');
   const examSummary = t('tasks.examCount', { count: exams.length });
 
   if (segment === 'homework') {
     return joinPhrases(
-      t(isStudent ? 'tasks.openCount' : 'tasks.upcomingCount', { count: openTasks.length - exams.length }),
+      t(isStudent ? 'tasks.openCount' : 'tasks.upcomingCount', { count: homework.length }),
       exams.length > 0 && examSummary,
     );
   }
