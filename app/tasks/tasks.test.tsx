@@ -100,6 +100,25 @@ describe('the editor', () => {
     expect(server.listRecords('tasks')).toMatchObject([{ title: 'Worksheet', dueDate: '2027-01-11' }]);
   });
 
+  it('waits for a school calendar that is not cached yet', async () => {
+    const device = createTestDevice();
+    device.server.stubRoute('GET', '/classes/{classId}/school-days', () => new Promise(() => {}));
+
+    await renderApp(device, '/tasks/new');
+
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+  });
+
+  it('defaults to tomorrow when the school calendar fails to load', async () => {
+    const device = createTestDevice();
+    device.server.stubRoute('GET', '/classes/{classId}/school-days', () => buildErrorResponse(500, 'internal_error'));
+
+    await renderApp(device, '/tasks/new');
+
+    expect(await screen.findByRole('radio', { name: /^Tomorrow/ })).toBeChecked();
+  });
+
   it("takes a date from the platform's picker", async () => {
     await renderFilledEditor();
 
