@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
-import { fillField, pressButton, signIn } from './support/pageActions';
+import { fillField, getVisibleText, pressButton, signIn } from './support/pageActions';
 import { createTestClass, createTestUser } from './support/testData';
 
 async function signUp(page) {
@@ -26,7 +26,7 @@ async function waitForMailText(server, email, pattern) {
 test('acceptance check 1: a new user creates class 7b', async ({ openApp }) => {
   const page = await openApp(null);
   await signUp(page);
-  await expect(page.getByText('Create or join a class')).toBeVisible();
+  await expect(getVisibleText(page, 'Create or join a class')).toBeVisible();
 
   await pressButton(page, 'Create class');
   await fillField(page, 'Class', '7b');
@@ -36,15 +36,15 @@ test('acceptance check 1: a new user creates class 7b', async ({ openApp }) => {
   await pressButton(page, 'Köln, North Rhine-Westphalia');
   await pressButton(page, 'Create class');
 
-  await expect(page.getByText('No exams coming up')).toBeVisible();
-  await expect(page.getByText(/^[A-Z2-9]{4} [A-Z2-9]{4}$/)).toBeVisible();
+  await expect(getVisibleText(page, 'No exams coming up')).toBeVisible();
+  await expect(getVisibleText(page, /^[A-Z2-9]{4} [A-Z2-9]{4}$/)).toBeVisible();
   await page.getByRole('tab', { name: 'More' }).click();
-  await expect(page.getByText('Mia · admin')).toBeVisible();
+  await expect(getVisibleText(page, 'Mia · admin')).toBeVisible();
 });
 
 test('an invite link survives sign-up', async ({ server, openApp }) => {
   const page = await openApp(null, `/join/${(await createTestClass(server)).inviteCode}`);
-  await expect(page.getByText('You are invited to 7b')).toBeVisible();
+  await expect(getVisibleText(page, 'You are invited to 7b')).toBeVisible();
 
   await signUp(page);
   await pressButton(page, 'Join class');
@@ -60,7 +60,7 @@ test('an invite link survives a reload during sign-up', async ({ server, openApp
 
   await submitSignUpForm(page);
 
-  await expect(page.getByText('You are invited to 7b')).toBeVisible();
+  await expect(getVisibleText(page, 'You are invited to 7b')).toBeVisible();
 });
 
 test('a code in lower case joins the class', async ({ server, openApp }) => {
@@ -79,7 +79,7 @@ test('the mailed link confirms the e-mail address', async ({ server, openApp }) 
 
   const page = await openApp(null, await waitForMailText(server, email, /\/verify-email\/\S+/));
 
-  await expect(page.getByText('E-mail confirmed')).toBeVisible();
+  await expect(getVisibleText(page, 'E-mail confirmed')).toBeVisible();
 });
 
 test('the mailed code resets the password', async ({ server, openApp }) => {
@@ -93,7 +93,7 @@ test('the mailed code resets the password', async ({ server, openApp }) => {
   await fillField(page, 'New password', 'another password');
   await pressButton(page, 'Save password');
 
-  await expect(page.getByText('Hello, Mia')).toBeVisible();
+  await expect(getVisibleText(page, 'Hello, Mia')).toBeVisible();
 });
 
 test('sign-in leads to the class picker', async ({ server, openApp }) => {
@@ -122,6 +122,6 @@ test('a removed member loses the cached class', async ({ server, openApp }) => {
     params: { path: { classId, userId: member.userId } },
   });
 
-  await expect(page.getByText('Create or join a class')).toBeVisible();
+  await expect(getVisibleText(page, 'Create or join a class')).toBeVisible();
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).not.toContain(classId);
 });

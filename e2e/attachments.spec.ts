@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { startFakeNextcloud } from '../server/dev/nextcloud/fakeNextcloud';
 import { choosePdf } from './support/fileActions';
 import { test as base, expect } from './support/fixtures';
-import { chooseOption, fillField, pressButton } from './support/pageActions';
+import { chooseOption, fillField, getVisibleText, pressButton } from './support/pageActions';
 import { createTestClass } from './support/testData';
 
 const test = base.extend({
@@ -37,7 +37,7 @@ test('acceptance check 10: a 25 MB file is rejected before any upload', async ({
   });
 
   await choosePdf(page, 'File', 'large.pdf', 25 * 1024 * 1024);
-  await expect(page.getByText('“large.pdf” is 25 MB. A file can be at most 20 MB.')).toBeVisible();
+  await expect(getVisibleText(page, '“large.pdf” is 25 MB. A file can be at most 20 MB.')).toBeVisible();
   // The second file proves that the listener sees uploads.
   await choosePdf(page, 'File', 'small.pdf');
   await expect(page.getByRole('button', { name: 'Remove small.pdf' })).toBeVisible();
@@ -82,7 +82,7 @@ test('a classmate downloads a file from a Nextcloud linked by its login page', a
   const loginPage = page.context().waitForEvent('page');
   await pressButton(page, 'Connect');
   await pressButton(await loginPage, 'Grant access');
-  await expect(page.getByText('Connected', { exact: true })).toBeVisible();
+  await expect(getVisibleText(page, 'Connected', { exact: true })).toBeVisible();
   await pressButton(page, 'Back');
   await pressButton(page, 'Nextcloud');
   await pressButton(page, 'School');

@@ -1,6 +1,6 @@
 import { chooseCalendarFile } from './support/calendarFiles';
 import { expect, test } from './support/fixtures';
-import { pressButton } from './support/pageActions';
+import { getVisibleText, pressButton } from './support/pageActions';
 import { createTestClass, pullClassChanges } from './support/testData';
 
 async function openImport(server, openApp) {
@@ -20,12 +20,12 @@ test('acceptance check 9: importing a file with 3 events twice leaves 3 events',
   const { page, chooseFile, listTitles } = await openImport(server, openApp);
   await chooseFile('nextcloud-three-events.ics');
   await pressButton(page, 'Import 3 events');
-  await expect(page.getByText('3 events imported')).toBeVisible();
+  await expect(getVisibleText(page, '3 events imported')).toBeVisible();
 
   await page.goto('/calendar/import');
   await chooseFile('nextcloud-three-events.ics');
 
-  await expect(page.getByText('3 already there')).toBeVisible();
+  await expect(getVisibleText(page, '3 already there')).toBeVisible();
   expect(await listTitles()).toEqual(['Klassenfahrt', 'Lesenacht', 'Zeugnisausgabe']);
 });
 
@@ -36,7 +36,7 @@ test('Undo removes the imported events', async ({ server, openApp }) => {
 
   await pressButton(page, 'Undo');
 
-  await expect(page.getByText('Import undone')).toBeVisible();
+  await expect(getVisibleText(page, 'Import undone')).toBeVisible();
   expect(await listTitles()).toEqual([]);
 });
 

@@ -1,12 +1,12 @@
 import { unwrapData } from '@/services/api/apiClient';
 import { expect, test } from './support/fixtures';
-import { fillField, pressButton } from './support/pageActions';
+import { fillField, getVisibleText, pressButton } from './support/pageActions';
 import { createTestClass } from './support/testData';
 import { sendTestMessage } from './support/testMessages';
 
 const FIELD_LABEL = 'Message to 7b';
 
-const getMessage = (page, number) => page.getByText(`Message ${number}`, { exact: true });
+const getMessage = (page, number) => getVisibleText(page, `Message ${number}`, { exact: true });
 
 async function sendNumberedMessages({ admin, classId }, firstNumber, lastNumber) {
   for (let number = firstNumber; number <= lastNumber; number++) {
@@ -34,7 +34,7 @@ async function collectNumbersToTop(page) {
   await page.mouse.move(200, 400);
   await expect(async () => {
     await page.mouse.wheel(0, -300);
-    for (const text of await page.getByText(/^Message \d+$/).allTextContents()) {
+    for (const text of await getVisibleText(page, /^Message \d+$/).allTextContents()) {
       numbers.add(Number(text.replace('Message ', '')));
     }
     expect(numbers).toContain(1);
@@ -49,11 +49,11 @@ test('two browsers chat live', async ({ server, openApp }) => {
 
   await fillField(adminPage, FIELD_LABEL, 'Who has the sheet?');
   await pressButton(adminPage, 'Send');
-  await expect(memberPage.getByText('Who has the sheet?')).toBeVisible();
+  await expect(getVisibleText(memberPage, 'Who has the sheet?')).toBeVisible();
   await fillField(memberPage, FIELD_LABEL, 'I do');
   await pressButton(memberPage, 'Send');
 
-  await expect(adminPage.getByText('I do')).toBeVisible();
+  await expect(getVisibleText(adminPage, 'I do')).toBeVisible();
 });
 
 test('two browsers exchange a picture', async ({ server, openApp }) => {
@@ -143,7 +143,7 @@ test('the chat opens at the first unread message', async ({ server, openApp }) =
 
   const page = await openApp(member, '/chat');
 
-  await expect(page.getByText('35 new', { exact: true })).toBeInViewport();
+  await expect(getVisibleText(page, '35 new', { exact: true })).toBeInViewport();
   await expect(getMessage(page, 11)).toBeInViewport();
 });
 
@@ -166,7 +166,7 @@ test('after a reconnect no message is missing', async ({ server, openApp }) => {
   const page = await openApp(testClass.member, '/chat');
   await expect(getMessage(page, 1)).toBeVisible();
   await page.context().setOffline(true);
-  await expect(page.getByText('You can send again when you are back online.')).toBeVisible();
+  await expect(getVisibleText(page, 'You can send again when you are back online.')).toBeVisible();
   await sendNumberedMessages(testClass, 2, 70);
 
   await page.context().setOffline(false);
@@ -179,14 +179,14 @@ test('after a reconnect a deleted message is gone', async ({ server, openApp }) 
   const { classId, admin, member } = await createTestClass(server);
   const { id } = await sendTestMessage(admin, classId, 'Oops');
   const page = await openApp(member, '/chat');
-  await expect(page.getByText('Oops')).toBeVisible();
+  await expect(getVisibleText(page, 'Oops')).toBeVisible();
   await page.context().setOffline(true);
-  await expect(page.getByText('You can send again when you are back online.')).toBeVisible();
+  await expect(getVisibleText(page, 'You can send again when you are back online.')).toBeVisible();
   await admin.api.DELETE('/chat/{id}', { params: { path: { id } } });
 
   await page.context().setOffline(false);
 
-  await expect(page.getByText('Nothing here yet')).toBeVisible();
+  await expect(getVisibleText(page, 'Nothing here yet')).toBeVisible();
 });
 
 test('the Tab key follows the order of the messages after scrolling back', async ({ server, openApp }) => {
@@ -213,7 +213,7 @@ test('the list survives shrinking before a resize is reported', async ({ server,
   await sendNumberedMessages(testClass, 1, 3);
   const page = await openApp(admin, '/chat');
   await expect(page.getByRole('button', { name: 'Attach' })).toBeEnabled();
-  await expect(page.getByText('Oops')).toBeVisible();
+  await expect(getVisibleText(page, 'Oops')).toBeVisible();
 
   // React Native Web reports a resize after a timeout, which the paused clock holds back. A screenshot forces a frame.
   await page.clock.pauseAt(server.getTime().getTime() + 10_000);
@@ -223,7 +223,7 @@ test('the list survives shrinking before a resize is reported', async ({ server,
   await page.clock.runFor(1);
   await page.screenshot();
   await admin.api.DELETE('/chat/{id}', { params: { path: { id } } });
-  await expect(page.getByText('Oops')).toBeHidden();
+  await expect(getVisibleText(page, 'Oops')).toBeHidden();
   await page.clock.runFor(100);
 
   await expect(getMessage(page, 3)).toBeVisible();

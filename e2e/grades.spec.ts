@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildStorageState, expect, test } from './support/fixtures';
-import { chooseOption, fillField, pressButton } from './support/pageActions';
+import { chooseOption, fillField, getVisibleText, pressButton } from './support/pageActions';
 import { createTestClass } from './support/testData';
 
 async function addMathsGrade(page, grade, weight) {
@@ -50,7 +50,7 @@ test.describe('the trend', () => {
 
     await pressButton(page, /^Grades/);
 
-    await expect(page.getByText(SUMMARY)).toBeVisible();
+    await expect(getVisibleText(page, SUMMARY)).toBeVisible();
     await page.close();
   });
 });

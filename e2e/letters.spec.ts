@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { pressButton, signIn } from './support/pageActions';
+import { getVisibleText, pressButton, signIn } from './support/pageActions';
 import { createTestClass } from './support/testData';
 import { sendTestLetter } from './support/testMessages';
 
@@ -12,5 +12,5 @@ test('a signed-out parent confirms a letter from its link', async ({ server, ope
   await signIn(page, parent);
   await pressButton(page, 'Confirm');
 
-  await expect(page.getByText(/^Confirmed 8 Jan/)).toBeVisible();
+  await expect(getVisibleText(page, /^Confirmed 8 Jan/)).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { blockApi, signIn } from './support/pageActions';
+import { blockApi, getVisibleText, signIn } from './support/pageActions';
 import { createTestApi, createTestClass, createTestTask, pullUserChanges } from './support/testData';
 
 async function openClassWithHomework(server, openApp) {
@@ -20,7 +20,7 @@ const getCheckbox = (page) => page.getByRole('checkbox', { name: 'Done: p. 42' }
 
 async function setDoneWhileOffline(page) {
   await getCheckbox(page).click();
-  await expect(page.getByText('Offline. 1 change will be sent later.')).toBeVisible();
+  await expect(getVisibleText(page, 'Offline. 1 change will be sent later.')).toBeVisible();
 }
 
 test('acceptance check 6: a done status set offline is synced on reconnect', async ({ server, openApp }) => {
@@ -31,7 +31,7 @@ test('acceptance check 6: a done status set offline is synced on reconnect', asy
   await page.context().setOffline(false);
 
   await expect.poll(pullStatuses).toMatchObject([{ done: true }]);
-  await expect(page.getByText(/^Offline/)).toBeHidden();
+  await expect(getVisibleText(page, /^Offline/)).toBeHidden();
   await expect(getCheckbox(page)).toBeChecked();
 });
 
@@ -41,7 +41,7 @@ test('a cold start with the API unreachable shows the cached class', async ({ se
 
   await page.reload();
 
-  await expect(page.getByText('Offline. You see the last saved state.')).toBeVisible();
+  await expect(getVisibleText(page, 'Offline. You see the last saved state.')).toBeVisible();
   await expect(getCheckbox(page)).toBeVisible();
 });
 

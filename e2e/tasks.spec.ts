@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { chooseOption, fillField, pressButton } from './support/pageActions';
+import { chooseOption, fillField, getVisibleText, pressButton } from './support/pageActions';
 import { createTestClass, createTestTask, pullClassChanges, pullUserChanges } from './support/testData';
 
 /** Takes three taps plus the title. */
@@ -32,7 +32,7 @@ test('acceptance check 2: new homework reaches a classmate within 3 s', async ({
 
   await addHomework(adminPage, 'p. 42');
 
-  await expect(memberPage.getByText('p. 42')).toBeVisible({ timeout: 3000 });
+  await expect(getVisibleText(memberPage, 'p. 42')).toBeVisible({ timeout: 3000 });
 });
 
 test('acceptance check 3: the second save gets the conflict message', async ({ server, openApp }) => {
@@ -73,7 +73,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Australia/Sydney']) {
     await addHomework(page, 'p. 42');
     await pressButton(page, /^p\. 42/);
 
-    await expect(page.getByText('Monday, 11 January')).toBeVisible();
+    await expect(getVisibleText(page, 'Monday, 11 January')).toBeVisible();
     await expect
       .poll(async () => (await pullClassChanges(member, classId)).tasks)
       .toMatchObject([{ dueDate: '2027-01-11' }]);
@@ -84,14 +84,14 @@ test('a swipe marks homework done', async ({ server, openApp }) => {
   const testClass = await createTestClass(server);
   await createTestTask(testClass.admin, testClass);
   const page = await openApp(testClass.member, '/tasks');
-  const { x, y } = await page.getByText('p. 42').boundingBox();
+  const { x, y } = await getVisibleText(page, 'p. 42').boundingBox();
 
   await page.mouse.move(x + 10, y + 10);
   await page.mouse.down();
   await page.mouse.move(x + 160, y + 10, { steps: 10 });
   await page.mouse.up();
 
-  await expect(page.getByText('Your bag is packed')).toBeVisible();
+  await expect(getVisibleText(page, 'Your bag is packed')).toBeVisible();
   await expect.poll(async () => (await pullUserChanges(testClass.member)).taskStatuses).toMatchObject([{ done: true }]);
 });
 
@@ -118,5 +118,5 @@ test('the task beside the wide list survives a reload', async ({ server, openApp
 
   await page.reload();
 
-  await expect(page.getByText('Show your working')).toBeVisible();
+  await expect(getVisibleText(page, 'Show your working')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { chooseOption, pressButton } from './support/pageActions';
+import { chooseOption, getVisibleText, pressButton } from './support/pageActions';
 import { createTestClass, createTestUser, pullClassChanges } from './support/testData';
 import { createTestSlots } from './support/testTimetable';
 
@@ -24,7 +24,7 @@ test('entering 30 lessons in 12 subjects takes at most 45 taps', async ({ server
   }
   await pressButton(page, 'Done');
 
-  await expect(page.getByText('8:00 – 13:20')).toBeVisible();
+  await expect(getVisibleText(page, '8:00 – 13:20')).toBeVisible();
   const { timetableSlots } = await pullClassChanges(admin, classId);
   expect(timetableSlots).toHaveLength(30);
   expect(new Set(timetableSlots.map(({ subjectId }) => subjectId)).size).toBe(12);
@@ -77,7 +77,7 @@ test('an admin cancels half a double lesson for the class in two taps', async ({
   await findLessonCells(adminPage).click();
   await pressButton(adminPage, 'Cancel period 2');
 
-  await expect(memberPage.getByText('ends early')).toBeVisible();
+  await expect(getVisibleText(memberPage, 'ends early')).toBeVisible();
 });
 
 test('the week reached by a swipe survives a reload', async ({ server, openApp }) => {
@@ -93,5 +93,5 @@ test('the week reached by a swipe survives a reload', async ({ server, openApp }
   await page.waitForURL(/date=/);
   await page.reload();
 
-  await expect(page.getByText('11 – 15 Jan')).toBeVisible();
+  await expect(getVisibleText(page, '11 – 15 Jan')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { pressButton } from './support/pageActions';
+import { getVisibleText, pressButton } from './support/pageActions';
 import { createTestClass } from './support/testData';
 
 const WEATHER_STRIP_NAME = /Quelle: Deutscher Wetterdienst/;
@@ -12,7 +12,7 @@ test("acceptance check 11: with location permission denied, the Overview shows t
   const page = await openApp((await createTestClass(server)).member, '/', { permissions: [] });
   await pressButton(page, WEATHER_STRIP_NAME);
   await pressButton(page, 'Use my current location');
-  await page.getByText(/^Ranzen may not read your location/).waitFor();
+  await getVisibleText(page, /^Ranzen may not read your location/).waitFor();
 
   await pressButton(page, 'Back');
 

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import { attachmentsScreens } from '../attachments/screens';
 import { authScreens, verifyEmailScreens } from '../auth/screens';
 import { calendarScreens } from '../calendar/screens';
@@ -30,7 +31,8 @@ import { Tabs } from './Tabs';
 
 // The first screen whose `if` holds is the start screen: Sign-in, then the tabs, then the class picker.
 export const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  // In a browser, `card` collapses the covered screen, and its lists then measure and mount all their rows.
+  screenOptions: { headerShown: false, presentation: Platform.OS === 'web' ? 'transparentModal' : 'card' },
   layout: ({ state, children }) => <RootLayout routes={state.routes}>{children}</RootLayout>,
   screenLayout: ({ children }) => <ScreenFrame>{children}</ScreenFrame>,
   screens: {

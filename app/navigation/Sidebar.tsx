@@ -1,10 +1,4 @@
-import {
-  CommonActions,
-  getFocusedRouteNameFromRoute,
-  StackActions,
-  useNavigation,
-  type Route,
-} from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation, type Route } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactElement } from 'react';
@@ -23,6 +17,7 @@ import { SectionHeader } from '@/components/ui/Section';
 import { BORDER_WIDTH, SIDEBAR_WIDTH, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { createThemedStyles } from '@/stores/theme';
 import { useMenuItems } from '../more/useMenuItems';
+import { getSelectedLinkName } from './sidebarSelection';
 import { useTabItems } from './useTabItems';
 
 interface SidebarLinkProps {
@@ -63,8 +58,7 @@ export function Sidebar({ routes }: { routes: Route<string>[] }): ReactElement {
   const menuItems = useMenuItems().filter(({ sidebarLabel }) => sidebarLabel !== undefined);
 
   const tabsRoute = routes.find(({ name }) => name === 'Tabs');
-  const menuRoute = routes.find(({ name }) => menuItems.some(({ screen }) => screen === name));
-  const selectedName = menuRoute?.name ?? (tabsRoute && getFocusedRouteNameFromRoute(tabsRoute)) ?? 'Overview';
+  const selectedName = getSelectedLinkName(routes);
 
   const openTab = (screen: string): void => navigation.dispatch(StackActions.popTo('Tabs', { screen }));
   const openMenuScreen = (name: string): void =>

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CountBadge } from '@/components/common/Badge';
@@ -11,18 +11,20 @@ import { BORDER_WIDTH, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/la
 import { createThemedStyles } from '@/stores/theme';
 import { useTabItems, type TabItem } from './useTabItems';
 
-function TabButton({
-  item,
-  isSelected,
-  onPress,
-}: {
-  item: TabItem;
+interface TabButtonProps extends TabItem {
   isSelected: boolean;
-  onPress: () => void;
-}): ReactElement {
+  navigation: BottomTabBarProps['navigation'];
+}
+
+const TabButton = memo(function TabButton({
+  name,
+  icon,
+  badgeCount = 0,
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { name, icon, badgeCount = 0 } = item;
   const label = t(`shell.tabs.${name}`);
   const tone = isSelected ? 'primary' : 'textMuted';
   return (
@@ -30,7 +32,7 @@ function TabButton({
       role="tab"
       label={badgeCount > 0 ? t('shell.tabWithBadge', { label, count: badgeCount }) : label}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => navigation.navigate(name)}
       style={styles.tab}
     >
       <Icon icon={icon} tone={tone} />
@@ -53,7 +55,7 @@ function TabButton({
       )}
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
@@ -71,9 +73,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       {items.map((item) => (
         <TabButton
           key={item.name}
-          item={item}
+          {...item}
           isSelected={state.routes[state.index]?.name === item.name}
-          onPress={() => navigation.navigate(item.name)}
+          navigation={navigation}
         />
       ))}
     </View>

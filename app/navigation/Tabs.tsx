@@ -9,7 +9,8 @@ import { TabBar } from './TabBar';
 import { TabFrame } from './TabFrame';
 
 export const Tabs = createBottomTabNavigator({
-  screenOptions: { headerShown: false, sceneStyle: { backgroundColor: 'transparent' } },
+  // TabFrame decides when a tab's content mounts.
+  screenOptions: { lazy: false, headerShown: false, sceneStyle: { backgroundColor: 'transparent' } },
   tabBar: (props) => <TabBar {...props} />,
   screenLayout: ({ children }) => <TabFrame>{children}</TabFrame>,
   screens: {

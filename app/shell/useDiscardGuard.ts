@@ -3,7 +3,6 @@ import { useRef } from 'react';
 import { i18n } from '@/locales/i18n';
 import { requestConfirmation } from '@/stores/dialog';
 import { useUnloadWarning } from './browserPage';
-import { usePinnedClass } from './usePinnedClass';
 
 export function confirmDiscard(): Promise<boolean> {
   return requestConfirmation({
@@ -28,7 +27,6 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => void handleRemoval(data.action));
   useUnloadWarning(hasUnsavedChanges);
-  usePinnedClass();
 
   return function markSaved() {
     isSavedRef.current = true;

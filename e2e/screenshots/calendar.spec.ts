@@ -1,11 +1,11 @@
-import { chooseOption, fillField, pressButton } from '../support/pageActions';
+import { chooseOption, fillField, getVisibleText, pressButton } from '../support/pageActions';
 import { expect, test } from '../support/screenshotFixtures';
 import { createTestClass } from '../support/testData';
 import { createTestEvent } from '../support/testEvents';
 
 test('month view', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'), '/calendar');
-  await expect(page.getByText(t('calendar.emptyDay'))).toBeVisible();
+  await expect(getVisibleText(page, t('calendar.emptyDay'))).toBeVisible();
   await captureScreen(page, 'calendar-empty-day');
   await chooseOption(page, /Elternabend/);
   await captureScreen(page, 'calendar');
@@ -35,7 +35,7 @@ test('event detail and editor', async ({ openApp, getDemoUser, captureScreen, t 
   await captureScreen(page, 'event-editor');
   await page.getByLabel(t('calendar.fields.endTime')).fill('14:00');
   await page.context().setOffline(true);
-  await expect(page.getByText(t('calendar.needsConnection'))).toBeVisible();
+  await expect(getVisibleText(page, t('calendar.needsConnection'))).toBeVisible();
   await captureScreen(page, 'event-editor-errors');
 });
 
@@ -44,22 +44,22 @@ test('event conflict and deletion', async ({ server, openApp, captureScreen, t }
   const title = 'Informationsveranstaltung zur Wahlpflichtfachentscheidung für die Jahrgangsstufen sieben und acht';
   const { id } = await createTestEvent(admin, classId, { title, end: '2027-01-13T14:00:00Z' });
   const page = await openApp(admin, `/events/${id}`);
-  await expect(page.getByText(title).last()).toBeVisible();
+  await expect(getVisibleText(page, title).last()).toBeVisible();
   await captureScreen(page, 'event-long-title');
   await pressButton(page, t('common.edit'));
   await page.getByLabel(t('calendar.fields.startTime')).fill('10:00');
   await member.api.DELETE('/events/{id}', { params: { path: { id }, query: { version: 1 } } });
   await pressButton(page, t('common.save'));
-  await expect(page.getByText(t('sync.applyMine'))).toBeVisible();
+  await expect(getVisibleText(page, t('sync.applyMine'))).toBeVisible();
   await captureScreen(page, 'event-conflict');
   await pressButton(page, t('sync.keepTheirs'));
-  await expect(page.getByText(t('calendar.deletedTitle'))).toBeVisible();
+  await expect(getVisibleText(page, t('calendar.deletedTitle'))).toBeVisible();
   await captureScreen(page, 'event-deleted');
 });
 
 test('holidays', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'), '/holidays');
-  await expect(page.getByText(t('holidays.next'))).toBeVisible();
+  await expect(getVisibleText(page, t('holidays.next'))).toBeVisible();
   await captureScreen(page, 'holidays');
   await pressButton(page, t('holidays.add'));
   await captureScreen(page, 'school-free-day-editor');
@@ -71,9 +71,9 @@ for (const [role, name] of [
 ]) {
   test(`weather of the ${name}`, async ({ openApp, getDemoUser, captureScreen, t }) => {
     const page = await openApp(await getDemoUser(role));
-    await expect(page.getByText(t('weather.attribution'))).toBeVisible();
+    await expect(getVisibleText(page, t('weather.attribution'))).toBeVisible();
     await captureScreen(page, `weather-strip-${name}`);
-    await page.getByText(t('weather.attribution')).click();
+    await getVisibleText(page, t('weather.attribution')).click();
     await captureScreen(page, `weather-${name}`);
   });
 }

@@ -1,13 +1,13 @@
-import { chooseOption, fillField, pressButton } from '../support/pageActions';
+import { chooseOption, fillField, getVisibleText, pressButton } from '../support/pageActions';
 import { expect, test } from '../support/screenshotFixtures';
 import { createTestClass } from '../support/testData';
 import { sendTestMessage } from '../support/testMessages';
 
 test('chat', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'), '/chat');
-  await expect(page.getByText(/die Ballade üben/)).toBeInViewport();
+  await expect(getVisibleText(page, /die Ballade üben/)).toBeInViewport();
   await captureScreen(page, 'chat');
-  await page.getByText('Oh nein').click();
+  await getVisibleText(page, 'Oh nein').click();
   await captureScreen(page, 'chat-message-options');
   await pressButton(page, t('chat.report'));
   await chooseOption(page, t('chat.reasons.bullying'));
@@ -15,14 +15,14 @@ test('chat', async ({ openApp, getDemoUser, captureScreen, t }) => {
   await pressButton(page, t('common.close'));
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, -550);
-  await expect(page.getByText(t('chat.jumpToLatest'))).toBeVisible();
+  await expect(getVisibleText(page, t('chat.jumpToLatest'))).toBeVisible();
   await captureScreen(page, 'chat-history');
 });
 
 test('chat states', async ({ server, openApp, captureScreen, t }) => {
   const { classId, admin, member } = await createTestClass(server);
   const page = await openApp(member, '/chat');
-  await expect(page.getByText(t('chat.emptyTitle'))).toBeVisible();
+  await expect(getVisibleText(page, t('chat.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'chat-empty');
 
   await sendTestMessage(admin, classId, `https://example.org/${'sehr-lange-adresse'.repeat(6)}`);
@@ -31,13 +31,13 @@ test('chat states', async ({ server, openApp, captureScreen, t }) => {
   await pressButton(page, t('chat.send'));
   await page.context().setOffline(true);
   await fillField(page, t('chat.messageTo', { name: '7b' }), 'Der Bus steht im Stau, fangt ruhig schon ohne mich an.');
-  await expect(page.getByText(t('chat.offline'))).toBeVisible();
+  await expect(getVisibleText(page, t('chat.offline'))).toBeVisible();
   await captureScreen(page, 'chat-offline');
 
   const path = { classId, userId: member.userId };
   await admin.api.PUT('/classes/{classId}/chat/mutes/{userId}', { params: { path }, body: { muted: true } });
   await page.context().setOffline(false);
-  await expect(page.getByText(t('chat.mutedNotice'))).toBeVisible();
+  await expect(getVisibleText(page, t('chat.mutedNotice'))).toBeVisible();
   await captureScreen(page, 'chat-muted');
 
   await pressButton(page, t('chat.safetyTitle'));
@@ -45,6 +45,6 @@ test('chat states', async ({ server, openApp, captureScreen, t }) => {
     params: { path: { classId, userId: admin.userId } },
     body: { hidden: true },
   });
-  await expect(page.getByText(t('chat.unhide'))).toBeVisible();
+  await expect(getVisibleText(page, t('chat.unhide'))).toBeVisible();
   await captureScreen(page, 'chat-safety');
 });

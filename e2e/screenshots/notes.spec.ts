@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fillField, pressButton } from '../support/pageActions';
+import { fillField, getVisibleText, pressButton } from '../support/pageActions';
 import { expect, test } from '../support/screenshotFixtures';
 import { createTestClass, pullUserChanges } from '../support/testData';
 
@@ -7,7 +7,7 @@ test('notes', async ({ openApp, getDemoUser, captureScreen }) => {
   const user = await getDemoUser('admin');
   const note = (await pullUserChanges(user)).notes.find(({ title }) => title.startsWith('Referat'));
   const page = await openApp(user, `/notes?noteId=${note.id}`);
-  await expect(page.getByText('Brüche addieren')).toBeVisible();
+  await expect(getVisibleText(page, 'Brüche addieren')).toBeVisible();
   await captureScreen(page, 'notes');
   await pressButton(page, /^Referat/);
   await captureScreen(page, 'note-editor');
@@ -16,7 +16,7 @@ test('notes', async ({ openApp, getDemoUser, captureScreen }) => {
 test('note conflict', async ({ server, openApp, captureScreen, t }) => {
   const { member } = await createTestClass(server);
   const page = await openApp(member, '/notes');
-  await expect(page.getByText(t('notes.emptyMessage'))).toBeVisible();
+  await expect(getVisibleText(page, t('notes.emptyMessage'))).toBeVisible();
   await captureScreen(page, 'notes-empty');
 
   const id = randomUUID();
@@ -24,7 +24,7 @@ test('note conflict', async ({ server, openApp, captureScreen, t }) => {
   await pressButton(page, /^Packliste/);
   await page.context().setOffline(true);
   await fillField(page, t('notes.fields.body'), 'Hausschuhe\nTaschenlampe');
-  await expect(page.getByText(t('sync.offline', { count: 1 }))).toBeVisible();
+  await expect(getVisibleText(page, t('sync.offline', { count: 1 }))).toBeVisible();
   await captureScreen(page, 'note-offline');
 
   await member.api.PATCH('/notes/{id}', {
@@ -32,6 +32,6 @@ test('note conflict', async ({ server, openApp, captureScreen, t }) => {
     body: { version: 1, body: 'Hausschuhe\nRegenjacke' },
   });
   await page.context().setOffline(false);
-  await expect(page.getByText(t('notes.conflictHint'))).toBeVisible();
+  await expect(getVisibleText(page, t('notes.conflictHint'))).toBeVisible();
   await captureScreen(page, 'note-conflict');
 });

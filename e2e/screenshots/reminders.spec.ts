@@ -1,4 +1,4 @@
-import { chooseOption, fillField, pressButton } from '../support/pageActions';
+import { chooseOption, fillField, getVisibleText, pressButton } from '../support/pageActions';
 import { expect, test } from '../support/screenshotFixtures';
 import { createTestClass } from '../support/testData';
 
@@ -6,7 +6,7 @@ const WITH_PERMISSION = { permissions: ['notifications'] };
 
 test('reminder list', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'), '/reminders', WITH_PERMISSION);
-  await expect(page.getByText(t('reminders.later'))).toBeVisible();
+  await expect(getVisibleText(page, t('reminders.later'))).toBeVisible();
   await captureScreen(page, 'reminders');
   await pressButton(page, /Klassenarbeit: Brüche/);
   await captureScreen(page, 'reminder-editor-task');
@@ -27,22 +27,22 @@ test('reminder editor', async ({ openApp, getDemoUser, captureScreen, t }) => {
 test('empty reminder list', async ({ server, openApp, captureScreen, t }) => {
   const { member } = await createTestClass(server);
   const page = await openApp(member, '/reminders');
-  await expect(page.getByText(t('reminders.emptyTitle'))).toBeVisible();
+  await expect(getVisibleText(page, t('reminders.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'reminders-empty');
 });
 
 test('reminders without the permission', async ({ openApp, getDemoUser, captureScreen, t }) => {
   // Granting an empty list denies every permission.
   const page = await openApp(await getDemoUser('member'), '/', { permissions: [] });
-  await page.getByText(t('notifications.permission.deniedTitle')).scrollIntoViewIfNeeded();
+  await getVisibleText(page, t('notifications.permission.deniedTitle')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'overview-permission-denied');
   await page.goto('/notifications');
-  await expect(page.getByText(t('notifications.quietHours'))).toBeVisible();
+  await expect(getVisibleText(page, t('notifications.quietHours'))).toBeVisible();
   await captureScreen(page, 'notification-settings-denied');
 });
 
 test('notification settings', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('parent'), '/notifications', WITH_PERMISSION);
-  await expect(page.getByText(t('notifications.quietHours'))).toBeVisible();
+  await expect(getVisibleText(page, t('notifications.quietHours'))).toBeVisible();
   await captureScreen(page, 'notification-settings');
 });

@@ -1,18 +1,18 @@
-import { chooseOption, fillField, pressButton } from '../support/pageActions';
+import { chooseOption, fillField, getVisibleText, pressButton } from '../support/pageActions';
 import { expect, test } from '../support/screenshotFixtures';
 import { createTestClass, createTestTask } from '../support/testData';
 
 for (const role of ['admin', 'parent']) {
   test(`Overview of the ${role}`, async ({ openApp, getDemoUser, captureScreen }) => {
     const page = await openApp(await getDemoUser(role));
-    await expect(page.getByText('Vokabeln Unit 3')).toBeVisible();
+    await expect(getVisibleText(page, 'Vokabeln Unit 3')).toBeVisible();
     await captureScreen(page, `overview-${role}`);
   });
 }
 
 test('task lists', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'), '/tasks');
-  await expect(page.getByText(t('tasks.overdue'))).toBeVisible();
+  await expect(getVisibleText(page, t('tasks.overdue'))).toBeVisible();
   await captureScreen(page, 'tasks');
   await chooseOption(page, t('tasks.segments.exam'));
   await captureScreen(page, 'exams');
@@ -20,7 +20,7 @@ test('task lists', async ({ openApp, getDemoUser, captureScreen, t }) => {
   await page.getByRole('searchbox').fill('Xylofon');
   await captureScreen(page, 'tasks-no-results');
   await page.goto('/recently-deleted');
-  await expect(page.getByText('Seite 42 (doppelt eingetragen)')).toBeVisible();
+  await expect(getVisibleText(page, 'Seite 42 (doppelt eingetragen)')).toBeVisible();
   await captureScreen(page, 'recently-deleted');
 });
 
@@ -38,7 +38,7 @@ test('task editor', async ({ openApp, getDemoUser, captureScreen, t }) => {
   await captureScreen(page, 'task-editor');
   await page.context().setOffline(true);
   await pressButton(page, t('common.save'));
-  await expect(page.getByText(t('sync.offline', { count: 1 }))).toBeVisible();
+  await expect(getVisibleText(page, t('sync.offline', { count: 1 }))).toBeVisible();
   await captureScreen(page, 'tasks-offline');
 });
 
@@ -52,7 +52,7 @@ test('conflict', async ({ server, openApp, captureScreen, t }) => {
     body: { version: 1, title: 'p. 42, no. 3 and 4' },
   });
   await pressButton(page, t('common.save'));
-  await expect(page.getByText(t('sync.applyMine'))).toBeVisible();
+  await expect(getVisibleText(page, t('sync.applyMine'))).toBeVisible();
   await captureScreen(page, 'task-conflict');
 });
 
@@ -62,7 +62,7 @@ test('a title of 120 characters', async ({ server, openApp, captureScreen }) => 
   await createTestTask(testClass.admin, testClass, { title });
   await createTestTask(testClass.admin, testClass, { title, type: 'exam' });
   const page = await openApp(testClass.member);
-  await expect(page.getByText(title)).toHaveCount(2);
+  await expect(getVisibleText(page, title)).toHaveCount(2);
   await captureScreen(page, 'task-long-title');
 });
 
@@ -71,7 +71,7 @@ test('a deleted task', async ({ server, openApp, captureScreen, t }) => {
   const { id } = await createTestTask(testClass.admin, testClass);
   await testClass.admin.api.DELETE('/tasks/{id}', { params: { path: { id }, query: { version: 1 } } });
   const page = await openApp(testClass.member, `/tasks/${id}`);
-  await expect(page.getByText(t('tasks.deletedTitle'))).toBeVisible();
+  await expect(getVisibleText(page, t('tasks.deletedTitle'))).toBeVisible();
   await captureScreen(page, 'task-deleted');
 });
 
@@ -86,7 +86,7 @@ test('an edit that is rejected after removal from the class', async ({ server, o
     params: { path: { classId, userId: member.userId } },
   });
   await page.context().setOffline(false);
-  await expect(page.getByText(t('sync.discardChange'))).toBeVisible();
+  await expect(getVisibleText(page, t('sync.discardChange'))).toBeVisible();
   await captureScreen(page, 'task-rejected');
 });
 
