@@ -1,20 +1,27 @@
 import { useNavigationState } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/Button';
 import { Screen } from '@/components/ui/Screen';
+import { useUnreadChatCount } from '@/stores/chat';
 import { useActiveClass } from '@/stores/classes';
 import { useRecords } from '@/stores/records';
 import { ClassSwitcher } from '../classes/ClassSwitcher';
 import { Composer } from './composer/Composer';
 import { Conversation } from './Conversation';
 import { SafetySheet } from './safety/SafetySheet';
-import { useOutbox } from './useOutbox';
+import { useOutbox, type Outbox } from './useOutbox';
+
+/** With unread messages the conversation mounts anew for the next visit, so that it opens at the first of them. */
+function ConversationHost({ outbox }: { outbox: Outbox }): ReactElement | null {
+  const isSelectedTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Chat');
+  const hasUnreadMessages = useUnreadChatCount() > 0;
+  return useDeferredValue(isSelectedTab || !hasUnreadMessages) ? <Conversation outbox={outbox} /> : null;
+}
 
 export function ChatScreen(): ReactElement {
   const { t } = useTranslation();
-  const isSelectedTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Chat');
   const outbox = useOutbox();
   const [showsSafetySheet, setShowsSafetySheet] = useState(false);
   const members = useRecords('members', useActiveClass().classId);
@@ -39,8 +46,7 @@ export function ChatScreen(): ReactElement {
       headerAccessory={headerAccessory}
       footer={<Composer onSend={outbox.sendMessage} />}
     >
-      {/* Mounted per visit to the tab, so that it opens at the first unread message. */}
-      {isSelectedTab && <Conversation outbox={outbox} />}
+      <ConversationHost outbox={outbox} />
       {showsSafetySheet && <SafetySheet onClose={() => setShowsSafetySheet(false)} />}
     </Screen>
   );

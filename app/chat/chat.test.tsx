@@ -1,53 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
-import { useToastStore } from '@/stores/toast';
-import { buildSyncedFields, CLASS_ID, CLASSMATE_ID, USER_ID } from '@/test/builders';
+import { buildSyncedFields, CLASS_ID, USER_ID } from '@/test/builders';
+import { createChatDevice, FIELD_LABEL, renderChat, sendFailingMessage, sendMessage } from '@/test/chatActions';
 import { buildChatMessage } from '@/test/chatBuilders';
 import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
-import { createTestDevice } from '@/test/testDevice';
-
-const FIELD_LABEL = 'Message to 7b';
-
-function createChatDevice(messageOverrides = [], role = 'member') {
-  const device = createTestDevice({ role });
-  const { server } = device;
-  const putMessage = (overrides) =>
-    server.putRecord(
-      'chatMessages',
-      buildChatMessage({ sequence: server.listRecords('chatMessages').length + 1, ...overrides }),
-    );
-  messageOverrides.forEach(putMessage);
-  server.stubRoute('POST', '/chat', ({ body }) => putMessage({ ...body, authorId: USER_ID }));
-  server.stubRoute('PUT', '/classes/{classId}/chat/read-state', ({ body }) =>
-    server.putRecord('chatReadStates', { ...buildSyncedFields(USER_ID, CLASS_ID), ...body }),
-  );
-  server.stubRoute('PUT', '/classes/{classId}/chat/hidden-users/{userId}', ({ body }, _classId, userId) =>
-    server.putRecord('chatHiddenUsers', { ...buildSyncedFields(USER_ID, userId), deleted: !body.hidden }),
-  );
-  return device;
-}
-
-async function renderChat(messageOverrides, role) {
-  const device = createChatDevice(messageOverrides, role);
-  await renderApp(device, '/chat');
-  return device;
-}
 
 async function restartApp(device, path = '/chat') {
   await screen.unmount();
   await renderApp(device, path);
-}
-
-async function sendMessage(text) {
-  await fillField(FIELD_LABEL, text);
-  await pressButton('Send');
-}
-
-async function sendFailingMessage({ server }, text) {
-  const restoreRoute = server.stubRoute('POST', '/chat', () => buildErrorResponse(500, 'internal_error'));
-  await sendMessage(text);
-  restoreRoute();
 }
 
 describe('the history', () => {
@@ -225,107 +186,28 @@ describe('the unread count', () => {
     expect(screen.getByRole('tab', { name: 'Chat, 1 unread' })).toBeOnTheScreen();
   });
 
+  it('counts a message that arrives after the user has left the tab', async () => {
+    const { server } = await renderChat([{}]);
+    await pressControl('tab', 'More');
+
+    await actAndSettle(() => server.putRecord('chatMessages', buildChatMessage({ sequence: 2 })));
+
+    expect(await screen.findByRole('tab', { name: 'Chat, 1 unread' })).toBeOnTheScreen();
+  });
+
+  it('marks only the messages since the last visit as new', async () => {
+    const { server } = await renderChat([{}, {}]);
+    await pressControl('tab', 'More');
+    await actAndSettle(() => server.putRecord('chatMessages', buildChatMessage({ sequence: 3 })));
+
+    await pressControl('tab', /^Chat/);
+
+    expect(await screen.findByText('1 new')).toBeOnTheScreen();
+  });
+
   it('uploads the marker for messages on the screen', async () => {
     const { server } = await renderChat([{}, {}]);
 
     await waitFor(() => expect(server.listRecords('chatReadStates')).toMatchObject([{ lastReadSequence: 2 }]));
-  });
-});
-
-describe('safety', () => {
-  it("deletes the user's own message after asking", async () => {
-    const { server } = await renderChat([{ authorId: USER_ID, text: 'Oops' }]);
-    server.stubRoute('DELETE', '/chat/{id}', () =>
-      server.putRecord('chatMessages', buildChatMessage({ deleted: true })),
-    );
-
-    await pressButton(/options for your message/);
-    await pressButton('Delete for everyone');
-    await pressButton('Delete');
-
-    expect(screen.queryByText('Oops')).toBeNull();
-  });
-
-  it("offers a member no moderation of another's message", async () => {
-    await renderChat([{}]);
-
-    await pressButton(/message options/);
-
-    expect(screen.queryByText(/Delete for everyone|Mute/)).toBeNull();
-  });
-
-  it("hides a member's messages", async () => {
-    await renderChat([{ text: 'Annoying' }]);
-
-    await pressButton(/message options/);
-    await pressButton(/^Hide Jonas/);
-
-    expect(screen.queryByText('Annoying')).toBeNull();
-  });
-
-  it('shows a hidden member again', async () => {
-    const device = createChatDevice([{ text: 'Annoying' }]);
-    device.server.putRecord('chatHiddenUsers', buildSyncedFields(USER_ID, CLASSMATE_ID));
-    await renderApp(device, '/chat');
-
-    await pressButton('Safety in the chat');
-    await pressButton('Show');
-
-    expect(await screen.findByText('Annoying')).toBeOnTheScreen();
-  });
-
-  it('reports a message with its reason', async () => {
-    const { server } = await renderChat([{}]);
-    server.stubRoute('POST', '/chat/{id}/reports', () => undefined);
-
-    await pressButton(/message options/);
-    await pressButton('Report message');
-    await pressControl('radio', 'Insults or bullying');
-    await pressButton('Send report');
-
-    expect(server.requests.find(({ path }) => path === '/chat/message-1/reports').body).toEqual({ reason: 'bullying' });
-  });
-
-  it('lets an admin mute the author', async () => {
-    const { server } = await renderChat([{}], 'admin');
-    server.stubRoute('PUT', '/classes/{classId}/chat/mutes/{userId}', ({ body }, classId, userId) =>
-      server.putRecord('chatMutes', { ...buildSyncedFields(classId, userId), deleted: !body.muted }),
-    );
-
-    await pressButton(/message options/);
-    await pressControl('switch', 'Mute Jonas');
-
-    expect(screen.getByRole('switch', { name: 'Mute Jonas' })).toBeChecked();
-  });
-
-  it('explains a rejected mute inside the sheet, which would cover a toast', async () => {
-    const { server } = await renderChat([{ text: 'Spam' }], 'admin');
-    server.stubRoute('PUT', '/classes/{classId}/chat/mutes/{userId}', () =>
-      buildErrorResponse(409, 'chat_mute_invalid_role'),
-    );
-
-    await pressButton(/^Jonas/);
-    await pressControl('switch', /^Mute Jonas/);
-
-    expect(screen.getByText(/cannot be muted/)).toBeOnTheScreen();
-    expect(useToastStore.getState().toast).toBeUndefined();
-  });
-
-  it("disables the retry of a muted member's failed message", async () => {
-    const device = await renderChat();
-    await sendFailingMessage(device, 'Hello');
-
-    await actAndSettle(() => device.server.putRecord('chatMutes', buildSyncedFields(CLASS_ID, USER_ID)));
-
-    expect(screen.getByRole('button', { name: 'Try again' })).toBeDisabled();
-  });
-
-  it("replaces a muted member's composer with the reason", async () => {
-    const { server } = await renderChat();
-
-    await actAndSettle(() => server.putRecord('chatMutes', buildSyncedFields(CLASS_ID, USER_ID)));
-
-    expect(screen.queryByLabelText(FIELD_LABEL)).toBeNull();
-    expect(screen.getByText(/An admin has muted you/)).toBeOnTheScreen();
   });
 });

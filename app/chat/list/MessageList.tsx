@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
@@ -16,6 +16,7 @@ import { useAsyncAction } from '../../shell/useAsyncAction';
 import { FailureNotice } from './FailureNotice';
 import { HistoryHeader } from './HistoryHeader';
 import { MessageBubble } from './MessageBubble';
+import { ReadMarkerEffect } from './ReadMarkerEffect';
 import { Separator } from './Separator';
 import { useReadingPosition } from './useReadingPosition';
 
@@ -40,13 +41,13 @@ interface MessageListProps {
   onRetry: (message: MessageContent) => void;
 }
 
-export function MessageList({
+export const MessageList = memo(function MessageList({
   entries,
   previousPageCursor,
   isSending,
   onSelect,
   onRetry,
-}: MessageListProps): ReactElement | null {
+}: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   const { classId } = useActiveClass();
@@ -81,11 +82,9 @@ export function MessageList({
     );
   }
 
-  if (!position.isListMounted) {
-    return null;
-  }
   return (
     <>
+      <ReadMarkerEffect sequence={position.lastVisibleSequence} />
       <FlashList
         ref={listRef}
         data={entries}
@@ -117,6 +116,6 @@ export function MessageList({
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ entry: { paddingBottom: ROW_GAP }, jumpButton: { paddingVertical: ROW_GAP } });
