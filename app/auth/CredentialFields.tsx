@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextField, type TextFieldProps } from '@/components/common/TextField';
 import { MAX_DISPLAY_NAME_LENGTH, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@/constants/limits';
 
-// Catches typing slips before a request. The server's validation decides.
+// Catches typos before a request. The server's validation decides.
 const EMAIL_PATTERN = /^[\w.'+-]+@[a-z\d.-]+\.[a-z]{2,}$/i;
 
 type FieldProps<Values extends FieldValues> = Omit<TextFieldProps<Values>, 'label'> & { label?: string };

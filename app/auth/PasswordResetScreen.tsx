@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/common/TextField';
@@ -9,20 +9,30 @@ import { getDeviceName } from '@/services/deviceName';
 import { usePublicApi } from '@/stores/services';
 import { showToast } from '@/stores/toast';
 import { useAsyncAction } from '../shell/useAsyncAction';
+import { useStepBack } from '../shell/useDiscardGuard';
 import { useFormSubmission } from '../shell/useFormSubmission';
 import { EmailField, NewPasswordField } from './CredentialFields';
 import { useStartSession } from './useStartSession';
 
-function CodeRequestForm({ onRequested }: { onRequested: (email: string) => void }): ReactElement {
+interface CodeRequestFormProps {
+  form: UseFormReturn<{ email: string }>;
+  onRequested: (email: string) => void;
+}
+
+function CodeRequestForm({ form, onRequested }: CodeRequestFormProps): ReactElement {
   const { t } = useTranslation();
   const api = usePublicApi();
-  const form = useForm({ defaultValues: { email: '' } });
   const submission = useFormSubmission(form, async (body) => {
     await api.POST('/auth/password-reset-requests', { body });
     onRequested(body.email.trim());
   });
   return (
-    <FormScreen title={t('auth.resetTitle')} submitLabel={t('auth.sendCode')} {...submission}>
+    <FormScreen
+      title={t('auth.resetTitle')}
+      caption={t('auth.resetEmailStep')}
+      submitLabel={t('auth.sendCode')}
+      {...submission}
+    >
       <Hint text={t('auth.resetIntro')} />
       <EmailField
         control={form.control}
@@ -35,11 +45,12 @@ function CodeRequestForm({ onRequested }: { onRequested: (email: string) => void
   );
 }
 
-function NewPasswordForm({ email }: { email: string }): ReactElement {
+function NewPasswordForm({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
   const { t } = useTranslation();
   const startSession = useStartSession();
   const api = usePublicApi();
   const form = useForm({ defaultValues: { code: '', password: '' } });
+  useStepBack(onBack);
   const submission = useFormSubmission(
     form,
     (values) =>
@@ -51,7 +62,12 @@ function NewPasswordForm({ email }: { email: string }): ReactElement {
     showToast({ message: t('auth.mailSent') });
   });
   return (
-    <FormScreen title={t('auth.resetTitle')} submitLabel={t('auth.savePassword')} {...submission}>
+    <FormScreen
+      title={t('auth.resetTitle')}
+      caption={t('auth.resetCodeStep')}
+      submitLabel={t('auth.savePassword')}
+      {...submission}
+    >
       <Hint text={t('auth.codeSent', { email })} />
       <TextField
         control={form.control}
@@ -83,6 +99,10 @@ function NewPasswordForm({ email }: { email: string }): ReactElement {
 }
 
 export function PasswordResetScreen(): ReactElement {
+  const emailForm = useForm({ defaultValues: { email: '' } });
   const [email, setEmail] = useState<string>();
-  return email === undefined ? <CodeRequestForm onRequested={setEmail} /> : <NewPasswordForm email={email} />;
+  if (email === undefined) {
+    return <CodeRequestForm form={emailForm} onRequested={setEmail} />;
+  }
+  return <NewPasswordForm email={email} onBack={() => setEmail(undefined)} />;
 }

@@ -71,6 +71,18 @@ it('requires the terms on sign-up', async () => {
   expect(screen.getByText('Please confirm this to create an account.')).toBeOnTheScreen();
 });
 
+it('returns from the reset code to the typed e-mail address', async () => {
+  const { server } = await renderSignedOut();
+  server.stubRoute('POST', '/auth/password-reset-requests', () => undefined);
+  await pressButton('Forgot password?');
+  await fillField('E-mail', 'lena@exampel.org');
+  await pressButton('Send code');
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('lena@exampel.org');
+});
+
 describe('Facebook', () => {
   it('is hidden until it is configured', async () => {
     await renderSignedOut();

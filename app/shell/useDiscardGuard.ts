@@ -14,21 +14,32 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
-/** Asks before the screen closes with unsaved changes. Call the returned function after saving, before leaving. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+/**
+ * Asks before the screen closes with unsaved changes. Call the returned function after saving, before leaving.
+ * While `onBack` is set, going back calls it instead of closing the screen.
+ */
+export function useDiscardGuard(hasUnsavedChanges: boolean, onBack?: () => void): () => void {
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
 
   async function handleRemoval(action: NavigationAction): Promise<void> {
-    if (isSavedRef.current || (await confirmDiscard())) {
+    const isBackAction = action.type === 'GO_BACK' || action.type === 'POP';
+    if (onBack && isBackAction && !isSavedRef.current) {
+      onBack();
+    } else if (!hasUnsavedChanges || isSavedRef.current || (await confirmDiscard())) {
       navigation.dispatch(action);
     }
   }
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => void handleRemoval(data.action));
+  usePreventRemove(hasUnsavedChanges || onBack !== undefined, ({ data }) => void handleRemoval(data.action));
   useUnloadWarning(hasUnsavedChanges);
 
   return function markSaved() {
     isSavedRef.current = true;
   };
+}
+
+/** For a later step of a screen: the Back button and the system's and browser's back actions call `onBack`. */
+export function useStepBack(onBack: () => void): void {
+  useDiscardGuard(false, onBack);
 }

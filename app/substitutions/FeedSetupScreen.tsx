@@ -1,9 +1,8 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '@/components/common/Button';
+import { Button } from '@/components/common/Button';
 import { useGoBack } from '@/components/ui/BackButton';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Hint } from '@/components/ui/Hint';
@@ -43,7 +42,7 @@ export function FeedSetupScreen(): ReactElement {
   const form = useForm<FeedFormValues>({
     defaultValues: { url: feed?.url ?? '', className, username: storedUsername, password: '' },
   });
-  const markSaved = useDiscardGuard(form.formState.isDirty);
+  const markSaved = useDiscardGuard(form.formState.isDirty, preview && (() => setPreview(undefined)));
   const options = { params: { path: { classId } }, ...useFileTransfers().slowRequestOptions };
 
   function closeWithMessage(message: string): void {
@@ -88,11 +87,6 @@ export function FeedSetupScreen(): ReactElement {
       caption={t(preview ? 'substitutions.previewStep' : 'substitutions.urlStep')}
       submitLabel={t(preview ? 'common.save' : 'substitutions.check')}
       isSubmitting={submission.isSubmitting || classNameAction.isPending}
-      secondaryAction={
-        preview && (
-          <IconButton icon={Pencil} label={t('substitutions.editConnection')} onPress={() => setPreview(undefined)} />
-        )
-      }
     >
       {preview ? (
         <>

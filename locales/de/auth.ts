@@ -21,6 +21,8 @@ export const auth = {
   sessionExpired: 'Bitte melde dich erneut an. Ungesendete Änderungen bleiben erhalten.',
   forgotPassword: 'Passwort vergessen?',
   resetTitle: 'Neues Passwort',
+  resetEmailStep: 'Schritt 1 von 2 · E-Mail',
+  resetCodeStep: 'Schritt 2 von 2 · Code',
   resetIntro: 'Gib deine E-Mail-Adresse ein. Wir schicken dir einen Code, mit dem du ein neues Passwort wählst.',
   sendCode: 'Code senden',
   codeSent: 'Wenn es zu {{email}} ein Konto gibt, ist ein Code unterwegs. Er gilt 30 Minuten.',

@@ -20,6 +20,8 @@ export const auth = {
   sessionExpired: 'Please sign in again. Unsent changes are kept.',
   forgotPassword: 'Forgot password?',
   resetTitle: 'Reset password',
+  resetEmailStep: 'Step 1 of 2 · E-mail',
+  resetCodeStep: 'Step 2 of 2 · Code',
   resetIntro: 'Enter your e-mail address. We will send you a code to choose a new password.',
   sendCode: 'Send code',
   codeSent: 'If {{email}} has an account, a code is on its way. It works for 30 minutes.',

@@ -1,18 +1,20 @@
-import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '@/components/common/Button';
+import { Button } from '@/components/common/Button';
 import { ActionBar } from '@/components/ui/ActionBar';
+import { BackButton } from '@/components/ui/BackButton';
 import { LoadingState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { joinPhrases } from '@/locales/joinPhrases';
 import type { Schemas } from '@/services/api/types';
 import { useCalendarImports, type ImportSource } from '@/stores/calendarImports';
 import { useActiveClass } from '@/stores/classes';
 import { VisibilityField } from '../../calendar/editor/VisibilityField';
 import { showUndoToast } from '../../shell/undoToast';
 import { useAsyncAction } from '../../shell/useAsyncAction';
+import { useStepBack } from '../../shell/useDiscardGuard';
 import { useRequest } from '../../shell/useRequest';
 import { PreviewEvents } from './PreviewEvents';
 import { PreviewFailure } from './PreviewFailure';
@@ -49,10 +51,7 @@ export function ImportPreview({ source, onCancel }: { source: ImportSource; onCa
     }
   });
 
-  // Android's back button and the iOS back swipe return to the first step, which shares this route.
-  usePreventRemove(true, ({ data: { action } }) =>
-    action.type === 'GO_BACK' || action.type === 'POP' ? onCancel() : navigation.dispatch(action),
-  );
+  useStepBack(onCancel);
 
   function renderContent(): ReactElement {
     if (error !== undefined) {
@@ -77,7 +76,7 @@ export function ImportPreview({ source, onCancel }: { source: ImportSource; onCa
 
   const footer = (
     <ActionBar>
-      <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onCancel} />
+      <BackButton />
       {preview && (
         <Button
           label={t('calendarExchange.import.confirm', { count: countChanges(preview) })}
@@ -89,7 +88,8 @@ export function ImportPreview({ source, onCancel }: { source: ImportSource; onCa
       )}
     </ActionBar>
   );
-  const caption = 'file' in source ? source.file.name : t('calendarExchange.import.fromUrl');
+  const sourceName = 'file' in source ? source.file.name : t('calendarExchange.import.fromUrl');
+  const caption = joinPhrases(sourceName, preview?.calendarName);
   return (
     <Screen title={t('calendarExchange.import.preview')} caption={caption} footer={footer} isNarrow>
       <ScrollContent>{renderContent()}</ScrollContent>
