@@ -20,7 +20,7 @@ export function LeaveClassButton(): ReactElement {
   const adminCount = useRoleCount('admin');
   const { name } = schoolClass;
 
-  async function offerMemberList(): Promise<void> {
+  async function promptForSuccessor(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('classSettings.leave.lastAdminTitle'),
       message: t('classSettings.leave.lastAdminMessage'),
@@ -44,7 +44,7 @@ export function LeaveClassButton(): ReactElement {
     }
   }
 
-  const { run, isPending } = useAsyncAction(role === 'admin' && adminCount === 1 ? offerMemberList : leaveClass);
+  const { run, isPending } = useAsyncAction(role === 'admin' && adminCount === 1 ? promptForSuccessor : leaveClass);
   return (
     <Button
       variant="outline"

@@ -1,5 +1,5 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/common/Icon';
@@ -10,7 +10,7 @@ import type { Schemas } from '@/services/api/types';
 import { useResponsibleNames } from '@/stores/members';
 
 /** Names the members who have `responsibility` in the active class. Renders nothing if there are none. */
-export function ResponsibilityNote({
+export const ResponsibilityNote = memo(function ResponsibilityNote({
   responsibility,
 }: {
   responsibility: Schemas['Responsibility'];
@@ -28,6 +28,6 @@ export function ResponsibilityNote({
       </Text>
     </HStack>
   );
-}
+});
 
 const styles = StyleSheet.create({ note: { paddingBottom: ROW_GAP } });

@@ -12,7 +12,6 @@ async function renderScreen(path, { role = 'admin', classmate = {} } = {}) {
   return device.server;
 }
 
-
 function stubMembershipEnd(server, path) {
   server.stubRoute('DELETE', path, () => void server.putRecord('memberships', buildMembership({ deleted: true })));
 }
@@ -170,4 +169,3 @@ it.each([
     expect(screen.queryAllByRole('button', { name: /^New school year/ })).toHaveLength(count);
   },
 );
-

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FEDERAL_STATES } from '@/constants/federalStates';
+import { isFederalState } from '../classes/federalStates';
 import type { RecordDescriber } from '../sync/recordDescriber';
 
 /** Describes the fields of the class editor. */
@@ -15,9 +15,8 @@ export function useClassDescriber(): RecordDescriber {
     titleField: 'name',
     describeField(name, fields) {
       const value = fields[name];
-      if (name === 'federalState') {
-        const federalState = FEDERAL_STATES.find((candidate) => candidate === value);
-        return federalState && { label: t('classes.federalState'), text: t(`classes.federalStates.${federalState}`) };
+      if (name === 'federalState' && isFederalState(value)) {
+        return { label: t('classes.federalState'), text: t(`classes.federalStates.${value}`) };
       }
       const label = textFieldLabels[name];
       return label === undefined ? undefined : { label, text: typeof value === 'string' ? value : '' };

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/common/TextField';
 import { Hint } from '@/components/ui/Hint';
 import { SelectField } from '@/components/ui/SelectField';
-import { FEDERAL_STATES } from '@/constants/federalStates';
 import { MAX_CLASS_NAME_LENGTH, MAX_SCHOOL_NAME_LENGTH } from '@/constants/limits';
 import { getSchoolYear } from '@/domain/schoolCalendar';
 import type { Schemas } from '@/services/api/types';
 import { useToday } from '@/stores/time';
+import { FEDERAL_STATES } from './federalStates';
 import { TownField } from './TownField';
 
 export interface ClassFormValues {

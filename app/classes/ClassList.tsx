@@ -27,7 +27,8 @@ function ClassRow({ classId, selectedClassId, onSelect }: ClassListProps & { cla
   }
   const { schoolClass, role } = userClass;
   const title = joinPhrases(childLabel, schoolClass.name);
-  const subtitle = joinPhrases(school?.name, schoolClass.schoolYear, t(`classes.roles.${role}`));
+  const membershipSummary = joinPhrases(schoolClass.schoolYear, t(`classes.roles.${role}`));
+  const subtitle = joinPhrases(school?.name, membershipSummary);
   const letterSummary = openLetterCount > 0 && t('classes.openLetterCount', { count: openLetterCount });
   return (
     <RowFrame label={joinPhrases(`${title}, ${subtitle}`, letterSummary)} onPress={() => onSelect(classId)}>
@@ -35,7 +36,7 @@ function ClassRow({ classId, selectedClassId, onSelect }: ClassListProps & { cla
       <VStack gap="none" fills>
         <Text weight="medium">{title}</Text>
         <Text variant="secondary" tone="textMuted">
-          {subtitle}
+          {school ? `${school.name}\n${membershipSummary}` : membershipSummary}
         </Text>
         {letterSummary && (
           <Text variant="secondary" weight="medium" tone="warning">

@@ -1,13 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
+import { useIsSmallPhone } from '@/components/common/useLayout';
 import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
-import { ROW_GAP, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { LARGE_FONT_SCALE, ROW_GAP, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useActiveClass } from '@/stores/classes';
 import { useParentSummary } from '@/stores/letters';
@@ -18,9 +19,15 @@ import { ClassList } from './ClassList';
 
 const MAX_WIDTH = 132;
 
-export function ClassSwitcher({ tone = 'text' }: { tone?: 'text' | 'onSummaryCard' }): ReactElement {
+export const ClassSwitcher = memo(function ClassSwitcher({
+  tone = 'text',
+}: {
+  tone?: 'text' | 'onSummaryCard';
+}): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
+  // A wider switcher would break the words of the title beside it.
+  const maxFontScale = useIsSmallPhone() ? 1 : LARGE_FONT_SCALE;
   const { outline } = useSurfaceStyles();
   const { classId, schoolClass } = useActiveClass();
   const name = joinPhrases(useParentSummary(classId).childLabel, schoolClass.name);
@@ -39,7 +46,7 @@ export function ClassSwitcher({ tone = 'text' }: { tone?: 'text' | 'onSummaryCar
         onPress={() => setIsOpen(true)}
         style={[outline, styles.trigger, { borderColor: theme[tone] }]}
       >
-        <Text weight="medium" tone={tone} numberOfLines={1} ellipsizeMode="middle">
+        <Text weight="medium" tone={tone} numberOfLines={1} ellipsizeMode="middle" maxFontSizeMultiplier={maxFontScale}>
           {name}
         </Text>
         <Icon icon={ChevronDown} size={16} tone={tone} />
@@ -55,7 +62,7 @@ export function ClassSwitcher({ tone = 'text' }: { tone?: 'text' | 'onSummaryCar
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   trigger: {

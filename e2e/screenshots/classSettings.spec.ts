@@ -1,10 +1,10 @@
-import { pressButton } from '../support/pageActions';
+import { getVisibleText, pressButton } from '../support/pageActions';
 import { expect, test } from '../support/screenshotFixtures';
 
 for (const role of ['admin', 'member', 'parent']) {
   test(`class settings of the ${role}`, async ({ openApp, getDemoUser, captureScreen }) => {
     const page = await openApp(await getDemoUser(role), '/class');
-    await expect(page.getByText('Gymnasium am Stadtwald', { exact: true })).toBeVisible();
+    await expect(getVisibleText(page, 'Gymnasium am Stadtwald', { exact: true })).toBeVisible();
     await captureScreen(page, `class-settings-${role}`);
   });
 }
@@ -16,7 +16,7 @@ test('class settings sheets', async ({ openApp, getDemoUser, captureScreen, t })
   await pressButton(page, t('common.done'));
   await pressButton(page, t('classSettings.deletion.label'));
   await pressButton(page, t('classSettings.deletion.confirm'));
-  await expect(page.getByText(t('classSettings.deletion.nameMismatch', { name: '7b' }))).toBeVisible();
+  await expect(getVisibleText(page, t('classSettings.deletion.nameMismatch', { name: '7b' }))).toBeVisible();
   await captureScreen(page, 'class-delete');
 });
 
@@ -26,6 +26,12 @@ test('members', async ({ openApp, getDemoUser, captureScreen }) => {
   await captureScreen(page, 'class-members');
   await pressButton(page, 'Amira');
   await captureScreen(page, 'class-member');
+});
+
+test('removing a linked class', async ({ openApp, getDemoUser, captureScreen, t }) => {
+  const page = await openApp(await getDemoUser('admin'), '/class/school');
+  await pressButton(page, t('classSettings.school.remove', { name: '5a' }));
+  await captureScreen(page, 'class-school-removal');
 });
 
 for (const [path, name, buttonKey] of [

@@ -1,25 +1,25 @@
-import { fillField, pressButton } from '../support/pageActions';
+import { fillField, getVisibleText, pressButton } from '../support/pageActions';
 import { expect, test } from '../support/screenshotFixtures';
 import { createTestClass, createTestUser } from '../support/testData';
 
 test('a new class', async ({ server, openApp, captureScreen, t }) => {
   const page = await openApp(await createTestUser(server, 'Lena'));
-  await expect(page.getByText(t('classes.emptyTitle'))).toBeVisible();
+  await expect(getVisibleText(page, t('classes.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'class-picker-empty');
   await pressButton(page, t('classes.create'));
   await fillField(page, t('classes.name'), '7b');
   await fillField(page, t('classes.school'), 'Gymnasium am Stadtwald');
   await pressButton(page, `${t('classes.town')}: ${t('common.search')}`);
   await page.getByRole('searchbox').fill('Frankf');
-  await expect(page.getByText('Frankfurt (Oder)')).toBeVisible();
+  await expect(getVisibleText(page, 'Frankfurt (Oder)')).toBeVisible();
   await captureScreen(page, 'town-search');
   await pressButton(page, /^Frankfurt am Main/);
   await captureScreen(page, 'class-create');
   await pressButton(page, t('classes.create'));
-  await expect(page.getByText(t('overview.noExams'))).toBeVisible();
+  await expect(getVisibleText(page, t('overview.noExams'))).toBeVisible();
   await captureScreen(page, 'overview-empty');
   await page.goto('/tasks');
-  await expect(page.getByText(t('tasks.emptyOpenTitle.homework'))).toBeVisible();
+  await expect(getVisibleText(page, t('tasks.emptyOpenTitle.homework'))).toBeVisible();
   await captureScreen(page, 'tasks-empty');
 });
 
@@ -27,22 +27,28 @@ test('joining with an unknown code', async ({ server, openApp, captureScreen, t 
   const page = await openApp(await createTestUser(server, 'Mia'), '/join');
   await fillField(page, t('classes.inviteCode'), 'K7MP 4XRD');
   await pressButton(page, t('classes.join'));
-  await expect(page.getByText(t('classes.errors.code_not_found'))).toBeVisible();
+  await expect(getVisibleText(page, t('classes.errors.code_not_found'))).toBeVisible();
   await captureScreen(page, 'class-join');
 });
 
 test('an invite link', async ({ server, openApp, captureScreen, t }) => {
   const page = await openApp(null, `/join/${(await createTestClass(server)).inviteCode}`);
-  await expect(page.getByText(t('classes.openInApp'))).toBeVisible();
+  await expect(getVisibleText(page, t('classes.openInApp'))).toBeVisible();
   await captureScreen(page, 'invite');
+});
+
+test('a replaced invite link', async ({ openApp, captureScreen, t }) => {
+  const page = await openApp(null, '/join/K7MP4XRD');
+  await expect(getVisibleText(page, t('classes.inviteNotFoundMessage'))).toBeVisible();
+  await captureScreen(page, 'invite-not-found');
 });
 
 test('More', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'), '/more');
-  await expect(page.getByText(t('shell.language'))).toBeVisible();
+  await expect(getVisibleText(page, t('shell.language'))).toBeVisible();
   await captureScreen(page, 'more');
   await page.goto('/invite');
-  await expect(page.getByText(t('classes.qrCodeHint'))).toBeVisible();
+  await expect(getVisibleText(page, t('classes.qrCodeHint'))).toBeVisible();
   await captureScreen(page, 'share-invite');
 });
 

@@ -1,3 +1,5 @@
+import type { Schemas } from '@/services/api/types';
+
 export const classes = {
   className: 'Klasse {{name}}',
   roles: { admin: 'Admin', member: 'Mitglied', parent: 'Elternteil' },
@@ -65,8 +67,8 @@ export const classes = {
   },
   regenerated: 'Der neue Code ist bereit',
   invitedTitle: 'Einladung in die {{name}}',
-  invitedAsMember: '{{schoolName}}. Führe Hausaufgaben, Arbeiten und Termine gemeinsam mit deiner Klasse.',
-  invitedAsParent: '{{schoolName}}. Als Elternteil sehen Sie Hausaufgaben, Termine und Elternbriefe.',
+  invitedAsMember: '{{schoolName}}\nFühre Hausaufgaben, Arbeiten und Termine gemeinsam mit deiner Klasse.',
+  invitedAsParent: '{{schoolName}}\nAls Elternteil sehen Sie Hausaufgaben, Termine und Elternbriefe.',
   inviteNotFoundMessage: 'Vielleicht wurde die Einladung ersetzt. Frag nach einem neuen Link oder Code.',
   openInApp: 'In der App öffnen',
   notNow: 'Jetzt nicht',
@@ -87,7 +89,7 @@ export const classes = {
     'DE-ST': 'Sachsen-Anhalt',
     'DE-SH': 'Schleswig-Holstein',
     'DE-TH': 'Thüringen',
-  },
+  } satisfies Record<Schemas['FederalState'], string>,
   errors: {
     code_not_found: 'Code nicht gefunden',
     removed_from_class: 'Du wurdest aus dieser Klasse entfernt. Ein Admin kann dich wieder zulassen.',

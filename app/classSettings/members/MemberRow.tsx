@@ -6,6 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { RowFrame } from '@/components/common/Row';
 import { VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { useHasLargeText } from '@/components/common/useLayout';
 import { Avatar } from '@/components/ui/Avatar';
 import { formatChildNames } from '@/domain/letters';
 import { joinPhrases } from '@/locales/joinPhrases';
@@ -15,6 +16,7 @@ import { useSession } from '@/stores/session';
 
 export function MemberRow({ member, onPress }: { member: Schemas['Member']; onPress?: () => void }): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const isSelf = useSession().userId === member.id;
   const childLabel = formatChildNames(useRecord('parentProfiles', member.scopeId, member.id)?.childNames ?? []);
   const subtitle = joinPhrases(
@@ -23,7 +25,7 @@ export function MemberRow({ member, onPress }: { member: Schemas['Member']; onPr
   );
   return (
     <RowFrame label={null} onPress={onPress}>
-      <Avatar userId={member.id} name={member.displayName} />
+      {!hasLargeText && <Avatar userId={member.id} name={member.displayName} />}
       <VStack gap="none" fills>
         <Text weight="medium">{member.displayName}</Text>
         {subtitle !== '' && (

@@ -74,4 +74,3 @@ describe('the member list', () => {
     expect(await screen.findByText(/^(Lena|Jonas)$/)).toHaveTextContent('Jonas');
   });
 });
-

@@ -64,7 +64,9 @@ describe('removing a linked class', () => {
     await pressButton('Remove class 5a');
     await pressButton('Remove');
 
-    expect(listClassWrites(server)).toMatchObject([{ method: 'DELETE', path: '/classes/class-7b/linked-classes/class-5a' }]);
+    expect(listClassWrites(server)).toMatchObject([
+      { method: 'DELETE', path: '/classes/class-7b/linked-classes/class-5a' },
+    ]);
   });
 
   it('is not offered for a class that was linked earlier', async () => {
