@@ -9,14 +9,14 @@ import { Hint } from '@/components/ui/Hint';
 import { SearchField } from '@/components/ui/SearchField';
 import { useDateFormat } from '@/locales/useDateFormat';
 import { requestConfirmation } from '@/stores/dialog';
-import { useSaveHiddenSubjects, useSubjectsById, useSubjectSelection } from '@/stores/subjects';
-import { useParallelGroups } from '@/stores/timetable';
+import { useSaveHiddenSubjects, useSubjectSelection } from '@/stores/subjects';
 import { useDiscardGuard } from '../shell/useDiscardGuard';
 import { useFormSubmission } from '../shell/useFormSubmission';
 import { formatWeekday } from '../timetable/lessonText';
 import { searchSubjects } from './searchSubjects';
 import { SubjectChoiceSection } from './SubjectChoiceSection';
 import { useChoiceAudience } from './useChoiceAudience';
+import { useSubjectChoice } from './useSubjectChoice';
 
 const MIN_SEARCHABLE_SUBJECT_COUNT = 20;
 
@@ -27,14 +27,10 @@ export function MySubjectsScreen(): ReactElement {
   const audience = useChoiceAudience();
   const saveHiddenSubjects = useSaveHiddenSubjects();
   const [query, setQuery] = useState('');
-  const groups = useParallelGroups();
-  const parallelSubjectIds = [...new Set(groups.flatMap(({ subjectIds }) => subjectIds))];
-  const subjects = Object.values(useSubjectsById())
-    .filter(({ id, archived }) => !archived || parallelSubjectIds.includes(id))
-    .sort((first, second) => first.sortIndex - second.sortIndex);
+  const { subjects, groups, parallelSubjectIds, formatChosenCount } = useSubjectChoice();
   const matchingSubjects = searchSubjects(subjects, query);
 
-  // The first choice starts with no parallel subject, because selecting 10 courses beats deselecting 30.
+  // The first choice starts with no parallel subject, because selecting 10 courses is faster than deselecting 30.
   const initialIds = useSubjectSelection()?.hiddenSubjectIds ?? parallelSubjectIds;
   const form = useForm({ defaultValues: { hiddenSubjectIds: [...initialIds].sort() } });
   const {
@@ -65,11 +61,10 @@ export function MySubjectsScreen(): ReactElement {
     goBack();
   });
 
-  const counts = { chosenCount: subjects.filter(({ id }) => !isHidden(id)).length, totalCount: subjects.length };
   return (
     <FormScreen
       title={t(`subjects.choice.${audience}.title`)}
-      caption={t('subjects.choice.chosenCount', counts)}
+      caption={formatChosenCount(hiddenSubjectIds)}
       submitLabel={t('common.save')}
       {...submission}
     >

@@ -37,6 +37,25 @@ describe('My subjects', () => {
     expect(device.server.listRecords('subjectSelections')).toMatchObject([{ hiddenSubjectIds: [MATHS_ID] }]);
   });
 
+  it('has no count under More before the first choice', async () => {
+    await renderApp(createParallelDevice(), '/more');
+
+    expect(await screen.findByRole('button', { name: 'My subjects, Not chosen yet' })).toBeOnTheScreen();
+  });
+
+  it.each(['/more', '/my-subjects'])('counts an archived parallel subject on %s', async (path) => {
+    const device = createParallelDevice();
+    device.server.putRecord('subjects', buildSubject({ id: MATHS_ID, archived: true }));
+    device.server.putRecord('subjectSelections', {
+      ...buildSyncedFields(USER_ID, CLASS_ID),
+      hiddenSubjectIds: [GERMAN_ID],
+    });
+
+    await renderApp(device, path);
+
+    expect(await screen.findByText('1 of 2 chosen')).toBeOnTheScreen();
+  });
+
   it('asks before hiding every parallel subject', async () => {
     await renderApp(createParallelDevice(), '/my-subjects');
 

@@ -1,21 +1,25 @@
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
-import { useClassSubjects, useOwnSubjects } from '@/stores/subjects';
+import { useSubjectSelection } from '@/stores/subjects';
+import { useNeedsSubjectChoice } from '@/stores/timetable';
 import type { MenuItem } from '../more/menuItem';
 import { useChoiceAudience } from './useChoiceAudience';
+import { useSubjectChoice } from './useSubjectChoice';
 
 export function useSubjectsMenuItems(): MenuItem[] {
   const { t } = useTranslation();
   const audience = useChoiceAudience();
-  const counts = { chosenCount: useOwnSubjects().length, totalCount: useClassSubjects().length };
+  const { formatChosenCount } = useSubjectChoice();
+  const hiddenSubjectIds = useSubjectSelection()?.hiddenSubjectIds ?? [];
+  const choiceSummary = useNeedsSubjectChoice() ? t('subjects.choice.pending') : formatChosenCount(hiddenSubjectIds);
   return [
     {
       group: 'class',
       screen: 'MySubjects',
       icon: ListChecks,
       title: t(`subjects.choice.${audience}.title`),
-      subtitle: t('subjects.choice.chosenCount', counts),
+      subtitle: choiceSummary,
     },
     {
       group: 'class',

@@ -41,6 +41,7 @@ export const subjects = {
     },
     open: 'Fächer wählen',
     reason: 'Manche Stunden laufen parallel',
+    pending: 'Noch nicht gewählt',
     chosenCount: '{{chosenCount}} von {{totalCount}} gewählt',
     group: 'Parallel: {{weekday}}, {{period}}. Stunde',
     others: 'Weitere Fächer',

@@ -41,6 +41,7 @@ export const subjects = {
     },
     open: 'Choose subjects',
     reason: 'Some lessons run in parallel',
+    pending: 'Not chosen yet',
     chosenCount: '{{chosenCount}} of {{totalCount}} chosen',
     group: 'Parallel: {{weekday}}, period {{period}}',
     others: 'Other subjects',
