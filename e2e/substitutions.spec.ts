@@ -1,6 +1,6 @@
 import { startLoopbackServer } from '../server/dev/loopbackServer';
 import { expect, test } from './support/fixtures';
-import { chooseOption, fillField, pressButton } from './support/pageActions';
+import { chooseOption, fillField, getVisibleText, pressButton } from './support/pageActions';
 import { chooseCsvFile } from './support/planFiles';
 import { createTestClass } from './support/testData';
 
@@ -17,16 +17,33 @@ test("a change in the school's feed reaches a member's open Overview", async ({ 
     await fillField(adminPage, 'Address', school.url);
     await pressButton(adminPage, 'Check plan');
     await pressButton(adminPage, 'Save');
-    await expect(memberPage.getByText('Teacher at a conference')).toBeVisible();
+    await expect(getVisibleText(memberPage, 'Teacher at a conference')).toBeVisible();
 
     feedRow = '11.01.2027;07B;1;M;Vertretung;Bring your workbook';
     await pressButton(adminPage, 'Refresh');
 
-    await expect(memberPage.getByText('Bring your workbook')).toBeVisible();
-    await expect(memberPage.getByText('Teacher at a conference')).toBeHidden();
+    await expect(getVisibleText(memberPage, 'Bring your workbook')).toBeVisible();
+    await expect(getVisibleText(memberPage, 'Teacher at a conference')).toBeHidden();
   } finally {
     await admin.api.DELETE('/classes/{classId}/substitution-feed', { params: { path: { classId } } });
     await school.stop();
+  }
+});
+
+test("the browser's back button returns from the feed's preview to its form", async ({ server, openApp }) => {
+  const feedServer = await startLoopbackServer((_request, response) => response.end(HEADER));
+  try {
+    const page = await openApp((await createTestClass(server)).admin, '/substitutions');
+    await pressButton(page, 'Connect plan');
+    await fillField(page, 'Address', feedServer.url);
+    await pressButton(page, 'Check plan');
+    await getVisibleText(page, 'Step 2 of 2').waitFor();
+
+    await page.goBack();
+
+    await expect(page.getByRole('textbox', { name: 'Address' })).toHaveValue(feedServer.url);
+  } finally {
+    await feedServer.stop();
   }
 });
 
@@ -36,11 +53,11 @@ test('an uploaded entry follows the assignment of its abbreviation', async ({ se
   await chooseCsvFile(page, 'Choose file', 'plan.csv', [HEADER, '11.01.2027;7b;1;NWT;Entfall;']);
   await pressButton(page, 'Import');
 
-  await pressButton(page, /^NWT/);
+  await pressButton(page, /^NWT,/);
   await chooseOption(page, 'Physics');
 
-  await expect(page.getByText('NWT', { exact: true })).toHaveCount(0);
-  await expect(page.getByText('Physics', { exact: true }).filter({ visible: true })).toBeVisible();
+  await expect(getVisibleText(page, 'NWT', { exact: true })).toHaveCount(0);
+  await expect(getVisibleText(page, 'Physics', { exact: true })).toBeVisible();
 });
 
 test("an imported grid appears in a member's timetable", async ({ server, openApp }) => {

@@ -7,6 +7,7 @@ import { useSession } from './session';
 import type { RecordsById } from './sync/types';
 
 type Subject = Schemas['Subject'];
+type SubjectPatch = Partial<Subject> & Pick<Subject, 'version'>;
 
 /** Every subject of the active class, including archived ones. */
 export function useSubjectsById(): RecordsById<Subject> {
@@ -57,4 +58,11 @@ export function useSaveHiddenSubjects(): (hiddenSubjectIds: string[]) => Promise
       'subjectSelections',
       unwrapData(api.PUT('/classes/{classId}/subject-selection', { params, body: { hiddenSubjectIds } })),
     );
+}
+
+/** Needs a connection and the admin role. */
+export function useUpdateSubject(): (id: string, patch: SubjectPatch) => Promise<Subject> {
+  const { api, sync } = useSession();
+  return (id, body) =>
+    sync.cacheResponse('subjects', unwrapData(api.PATCH('/subjects/{id}', { params: { path: { id } }, body })));
 }

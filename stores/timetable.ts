@@ -22,6 +22,11 @@ export function useSlots(): Schemas['TimetableSlot'][] {
   return useRecords('timetableSlots', useActiveClass().classId);
 }
 
+/** True if a slot is limited to A or B weeks. */
+export function useHasFortnightlySlots(): boolean {
+  return useSlots().some(({ weekType }) => weekType !== 'all');
+}
+
 /** Starts with period 1, and is empty until an admin has entered the times. */
 export function usePeriodTimes(): PeriodTime[] {
   const { classId } = useActiveClass();

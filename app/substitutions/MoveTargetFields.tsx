@@ -8,6 +8,8 @@ import type { Schemas } from '@/services/api/types';
 import { formatPeriods } from '../timetable/lessonText';
 
 export interface LessonChangeValues extends Pick<Schemas['Substitution'], 'kind' | 'room' | 'teacher' | 'note'> {
+  /** Null if the change applies to every period of the lesson. */
+  singlePeriod: number | null;
   targetDate: string;
   targetPeriod: number | null;
 }

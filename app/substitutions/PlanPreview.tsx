@@ -5,15 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { EmptyRow } from '@/components/ui/EmptyRow';
 import { Hint } from '@/components/ui/Hint';
+import { StatusCard } from '@/components/ui/StatusCard';
 import { mergePlanEntries } from '@/domain/substitutions';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { formatDateRange, useDateFormat, type DateFormatter } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
 import { useToday } from '@/stores/time';
+import { ChangeList } from './ChangeList';
 import { PlanClassField } from './PlanClassField';
-import { PlanEntryList } from './PlanEntryList';
+import { PlanEntryRow } from './PlanEntryRow';
 import { SkippedRowsNotice } from './SkippedRowsNotice';
-import { StatusCard } from './StatusCard';
 
 interface PlanPreviewProps {
   preview: Schemas['PlanPreview'];
@@ -51,7 +52,7 @@ export function PlanPreview({ preview, onChangeClassName }: PlanPreviewProps): R
       {entries.length === 0 && (
         <EmptyRow icon={SearchX} message={t('substitutions.nothingForClass', { name: preview.className })} />
       )}
-      <PlanEntryList entries={upcomingEntries} />
+      <ChangeList changes={upcomingEntries} renderChange={(entry) => <PlanEntryRow entry={entry} />} />
       {pastCount > 0 && <Hint text={t('substitutions.pastChanges', { count: pastCount })} />}
     </>
   );

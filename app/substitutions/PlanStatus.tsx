@@ -5,12 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { ErrorText } from '@/components/common/ErrorText';
+import { StatusCard } from '@/components/ui/StatusCard';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useActiveClass } from '@/stores/classes';
 import { usePlanSettings, useSubstitutionFeed } from '@/stores/substitutions';
 import { translateErrorCode } from '../shell/errorMessages';
 import { SkippedRowsNotice } from './SkippedRowsNotice';
-import { StatusCard } from './StatusCard';
 import { usePlanTime } from './useSubstitutionCaption';
 
 /** Says where the plan comes from and how old it is. Admins also see why a fetch failed. */

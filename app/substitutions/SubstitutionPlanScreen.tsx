@@ -1,44 +1,29 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import CalendarSync from 'lucide-react-native/icons/calendar-sync';
-import type { ReactElement } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/common/Row';
 import { BackBar } from '@/components/ui/ActionBar';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { mergePlanEntries } from '@/domain/substitutions';
+import type { Lesson } from '@/domain/timetable/lesson';
 import { useActiveClass, useSchool } from '@/stores/classes';
 import { useSession } from '@/stores/session';
-import { useHiddenSubjectIds } from '@/stores/subjects';
-import { useUpcomingSubstitutions } from '@/stores/substitutions';
+import { useSlots } from '@/stores/timetable';
+import { LessonSheet } from '../timetable/lesson/LessonSheet';
+import { LessonPickerSheet } from './LessonPickerSheet';
 import { PlanActionBar } from './PlanActionBar';
-import { PlanEntryList } from './PlanEntryList';
 import { PlanStatus } from './PlanStatus';
 import { UnmatchedNames } from './UnmatchedNames';
-import { usePlanTime } from './useSubstitutionCaption';
-
-function NoChangesState({ isAdmin }: { isAdmin: boolean }): ReactElement {
-  const { t } = useTranslation();
-  if (usePlanTime() !== undefined) {
-    return (
-      <EmptyState
-        icon={CalendarCheck}
-        title={t('substitutions.noChangesTitle')}
-        message={t('substitutions.noChangesMessage')}
-      />
-    );
-  }
-  const message = t(isAdmin ? 'substitutions.noPlanAdminMessage' : 'substitutions.noPlanMessage');
-  return <EmptyState icon={CalendarSync} title={t('substitutions.noPlanTitle')} message={message} />;
-}
+import { UpcomingChanges } from './UpcomingChanges';
 
 export function SubstitutionPlanScreen(): ReactElement {
   const { t } = useTranslation();
   const { sync } = useSession();
   const { role, schoolClass } = useActiveClass();
   const school = useSchool(schoolClass.schoolId);
-  const hiddenSubjectIds = useHiddenSubjectIds();
-  const substitutions = useUpcomingSubstitutions().filter(({ subjectId }) => !hiddenSubjectIds.has(subjectId ?? ''));
+  const hasTimetable = useSlots().length > 0;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [openedLesson, setOpenedLesson] = useState<Lesson>();
   const isAdmin = role === 'admin';
   return (
     <Screen
@@ -49,13 +34,19 @@ export function SubstitutionPlanScreen(): ReactElement {
     >
       <ScrollContent onRefresh={sync.synchronize}>
         <PlanStatus />
-        {isAdmin && <UnmatchedNames />}
-        {substitutions.length > 0 ? (
-          <PlanEntryList entries={mergePlanEntries(substitutions)} />
-        ) : (
-          <NoChangesState isAdmin={isAdmin} />
+        {isAdmin && hasTimetable && (
+          <Row
+            icon={Plus}
+            title={t('substitutions.changeLesson')}
+            subtitle={t('substitutions.changeKinds')}
+            onPress={() => setIsPickerOpen(true)}
+          />
         )}
+        {isAdmin && <UnmatchedNames />}
+        <UpcomingChanges onOpenLesson={setOpenedLesson} />
       </ScrollContent>
+      {isPickerOpen && <LessonPickerSheet onSelect={setOpenedLesson} onClose={() => setIsPickerOpen(false)} />}
+      {openedLesson && <LessonSheet openedLesson={openedLesson} onClose={() => setOpenedLesson(undefined)} />}
     </Screen>
   );
 }

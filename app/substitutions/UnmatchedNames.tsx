@@ -6,10 +6,8 @@ import { OptionSheet } from '@/components/ui/OptionList';
 import { Section } from '@/components/ui/Section';
 import { MAX_FEED_NAME_COUNT } from '@/constants/subjectLimits';
 import { listUnmatchedNames } from '@/domain/substitutions';
-import { unwrapData } from '@/services/api/apiClient';
 import type { Schemas } from '@/services/api/types';
-import { useSession } from '@/stores/session';
-import { useClassSubjects } from '@/stores/subjects';
+import { useClassSubjects, useUpdateSubject } from '@/stores/subjects';
 import { useUpcomingSubstitutions } from '@/stores/substitutions';
 import { showUndoToast } from '../shell/undoToast';
 import { useAsyncAction } from '../shell/useAsyncAction';
@@ -18,7 +16,7 @@ import { useSubjectOptions } from '../subjects/useSubjectOptions';
 /** Lets an admin assign the plan's abbreviations that match no subject. */
 export function UnmatchedNames(): ReactElement | null {
   const { t } = useTranslation();
-  const { api, sync } = useSession();
+  const updateSubject = useUpdateSubject();
   const subjects = useClassSubjects();
   const subjectOptions = useSubjectOptions();
   const [selectedName, setSelectedName] = useState<string>();
@@ -28,8 +26,7 @@ export function UnmatchedNames(): ReactElement | null {
   );
 
   function saveFeedNames({ id, version }: Schemas['Subject'], feedNames: string[]): Promise<Schemas['Subject']> {
-    const request = api.PATCH('/subjects/{id}', { params: { path: { id } }, body: { version, feedNames } });
-    return sync.cacheResponse('subjects', unwrapData(request));
+    return updateSubject(id, { version, feedNames });
   }
 
   const assignAction = useAsyncAction(async (name: string, subjectId: string) => {

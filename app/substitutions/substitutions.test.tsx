@@ -71,6 +71,39 @@ describe('the substitution plan', () => {
     expect(await screen.findByText('All as usual')).toBeOnTheScreen();
   });
 
+  it('opens the sheet of a changed lesson', async () => {
+    await renderPlan('/substitutions', { substitutions: [{ kind: 'room', room: 'B 12' }] });
+
+    await pressButton(/Maths/);
+
+    expect(screen.getByText('B 12 instead of A 104')).toBeOnTheScreen();
+  });
+
+  it('lets an admin change a hidden course that runs beside none of their own', async () => {
+    const device = createTimetableDevice();
+    device.server.putRecord('subjectSelections', {
+      ...buildSyncedFields(USER_ID, CLASS_ID),
+      hiddenSubjectIds: [MATHS_ID],
+    });
+    await renderApp(device, '/substitutions');
+
+    await pressButton(/^Enter a change/);
+    await pressButton(/Maths/);
+
+    expect(screen.getByRole('button', { name: 'Cancel lesson' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['08:30', 'Monday, 11 Jan'],
+    ['08:45', 'Tuesday, 12 Jan'],
+  ])('at %s on Monday offers the lessons of %s for a change', async (time, expectedDay) => {
+    await renderPlan('/substitutions', { now: `${MONDAY}T${time}:00` });
+
+    await pressButton(/^Enter a change/);
+
+    expect(screen.getByText(expectedDay)).toBeOnTheScreen();
+  });
+
   it('reports a failed refresh', async () => {
     const { server } = await renderPlan('/substitutions', { feed: {} });
     server.stubRoute('POST', `${FEED_ROUTE}/refresh`, () => buildFeed({ failure: 'feed_server_error' }));
@@ -84,7 +117,7 @@ describe('the substitution plan', () => {
     const { server } = await renderPlan('/substitutions', { substitutions: [{ subjectId: null, subject: 'M-LK1' }] });
     server.stubRoute('PATCH', '/subjects/{id}', ({ body }, id) => buildSubject({ ...body, id }));
 
-    await pressButton(/^M-LK1/);
+    await pressButton(/^M-LK1,/);
     await pressControl('radio', 'Maths');
 
     expect(listWrites(server)).toMatchObject([{ path: `/subjects/${MATHS_ID}`, body: { feedNames: ['M-LK1'] } }]);
@@ -101,10 +134,31 @@ describe('connecting a feed', () => {
     return server;
   }
 
-  it('shows what was found before saving', async () => {
-    const server = await checkFeed(() => buildPlanPreview());
+  it('shows what was found', async () => {
+    await checkFeed(() => buildPlanPreview());
 
     expect(await screen.findByText('1 change found')).toBeOnTheScreen();
+  });
+
+  it('returns from the preview to the typed URL', async () => {
+    await checkFeed(() => buildPlanPreview());
+
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue(FEED_URL);
+  });
+
+  it('closes after saving', async () => {
+    await checkFeed(() => buildPlanPreview());
+
+    await pressButton('Save');
+
+    expect(screen.queryByText(/^Step/)).not.toBeOnTheScreen();
+  });
+
+  it('saves nothing for the preview', async () => {
+    const server = await checkFeed(() => buildPlanPreview());
+
     expect(listWrites(server)).toMatchObject([{ method: 'POST' }]);
   });
 
@@ -124,7 +178,7 @@ describe('connecting a feed', () => {
     expect(listWrites(server)[0].body).toEqual({ url: FEED_URL, className: '7b' });
   });
 
-  it('keeps the typed address after a failure', async () => {
+  it('keeps the typed URL after a failure', async () => {
     await checkFeed(() => buildErrorResponse(422, 'plan_login_page'));
     await screen.findByText(/This is a sign-in page/);
 
@@ -210,7 +264,7 @@ describe('changing a double lesson from its sheet', () => {
     expect(listWrites(server).at(-1)).toMatchObject({ method: 'DELETE', path: '/substitutions/change-1' });
   });
 
-  it('takes back the change of both periods', async () => {
+  it('withdraws the change of both periods', async () => {
     const server = await openLesson({ substitutions: [{ source: 'manual' }, { source: 'manual', period: 2 }] });
 
     await pressButton('Take back change');
@@ -253,6 +307,18 @@ describe('changing a double lesson from its sheet', () => {
     await pressButton('Save');
 
     expect(listWrites(server)).toMatchObject([{ body: { kind: 'teacher', teacher: 'Roth', room: '' } }]);
+  });
+
+  it('changes the room of one period', async () => {
+    const server = await openLesson();
+    await pressButton('Room');
+
+    await pressButton(/^Applies to/);
+    await pressControl('radio', 'period 2');
+    await fillField('New room', 'B 12');
+    await pressButton('Save');
+
+    expect(listWrites(server)).toMatchObject([{ body: { kind: 'room', periods: [2], room: 'B 12' } }]);
   });
 
   it('moves both periods', async () => {

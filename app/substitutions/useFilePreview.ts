@@ -12,7 +12,7 @@ export interface FilePreviewState {
 }
 
 interface FilePreview<Preview> extends FilePreviewState {
-  /** The last file that could be read. A later failure leaves it in place. */
+  /** The last file that could be read. A later failure does not clear it. */
   result: { file: PickedFile; preview: Preview } | undefined;
   changeClassName: (className: string) => void;
   editPreview: (preview: Preview) => void;

@@ -9,7 +9,7 @@ import { Row } from '@/components/common/Row';
 import { VStack } from '@/components/common/Stack';
 import { SPACING } from '@/constants/layout';
 import { useSubstitutionFeed } from '@/stores/substitutions';
-import { useNeedsSubjectChoice, usePeriodTimes, useSlots, useWeekRotation } from '@/stores/timetable';
+import { useHasFortnightlySlots, useNeedsSubjectChoice, usePeriodTimes, useWeekRotation } from '@/stores/timetable';
 import { useIsAdmin } from '../navigation/conditions';
 import { SubjectChoiceRow } from '../subjects/SubjectChoiceRow';
 import { WeekRotationSheet } from './settings/WeekRotationSheet';
@@ -19,7 +19,7 @@ export function SetupRows(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
-  const hasFortnightlySlots = useSlots().some(({ weekType }) => weekType !== 'all');
+  const hasFortnightlySlots = useHasFortnightlySlots();
   const needsRotation = useWeekRotation() === undefined && hasFortnightlySlots && isAdmin;
   const needsTimes = usePeriodTimes().length === 0 && isAdmin;
   const needsSubjectChoice = useNeedsSubjectChoice();

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
 import {
   buildSchoolCalendar,
@@ -15,6 +16,9 @@ import { createTimetableDevice } from '@/test/timetableDevice';
 
 const NEXT_WEEK_PATH = `/timetable?date=${MONDAY}`;
 const TWO_LESSONS = [{}, { period: 2, subjectId: GERMAN_ID }];
+
+// What a cell shows depends on the window's width, which is 750 points in the Jest preset.
+Dimensions.set({ window: { ...Dimensions.get('window'), width: 390 } });
 
 async function renderTimetable(path, options) {
   const device = createTimetableDevice(options);
@@ -52,6 +56,14 @@ describe('the week grid', () => {
     await renderTimetable('/timetable?date=2027-03-22');
 
     expect(await screen.findByText('Easter holidays')).toBeOnTheScreen();
+  });
+
+  it('skips from a holiday week to the next school day', async () => {
+    await renderTimetable('/timetable?date=2027-03-22');
+
+    await pressButton('Skip to 5 Apr');
+
+    expect(screen.getByText('5 – 9 Apr')).toBeOnTheScreen();
   });
 
   it('marks the running lesson', async () => {

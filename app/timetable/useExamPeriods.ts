@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isTakingPlace } from '@/domain/timetable/lesson';
+import { isLessonCancelled } from '@/domain/timetable/lesson';
 import { findTaskLesson } from '@/domain/timetable/lessonTasks';
 import type { Schemas } from '@/services/api/types';
 import { useLessons } from '@/stores/timetable';
@@ -9,5 +9,5 @@ import { formatPeriods } from './lessonText';
 export function useExamPeriods(task: Schemas['Task']): string | undefined {
   const { t } = useTranslation();
   const lesson = findTaskLesson(useLessons(task.dueDate), task);
-  return task.type === 'exam' && lesson && isTakingPlace(lesson) ? formatPeriods(t, lesson) : undefined;
+  return task.type === 'exam' && lesson && !isLessonCancelled(lesson) ? formatPeriods(t, lesson) : undefined;
 }

@@ -1,6 +1,6 @@
 import { GERMAN_ID, MATHS_ID } from '@/test/builders';
 import { buildTimetable, MONDAY } from '@/test/timetableBuilders';
-import { listLessons } from './dayLessons';
+import { listChangedLessons, listLessons } from './dayLessons';
 
 const listMondayLessons = (...args) => listLessons(buildTimetable(...args), { date: MONDAY, weekType: 'A' });
 const DOUBLE_LESSON = [{ period: 1 }, { period: 2 }];
@@ -130,5 +130,22 @@ describe('substitutions', () => {
     const lessons = listMondayLessons([{}], [{ kind: 'room', room: 'B 12' }, { kind: 'cancelled' }]);
 
     expect(lessons).toMatchObject([{ change: { kind: 'room' } }]);
+  });
+});
+
+describe('listChangedLessons', () => {
+  const schoolDays = [MONDAY, '2027-01-18'].map((date) => ({ date, weekType: null }));
+
+  it('omits unchanged lessons', () => {
+    const timetable = buildTimetable(DOUBLE_LESSON, [{ period: 2 }]);
+
+    expect(listChangedLessons(timetable, schoolDays, MONDAY)).toMatchObject([{ date: MONDAY, firstPeriod: 2 }]);
+  });
+
+  it.each([
+    ['before startDate', MONDAY],
+    ['on a day without school', '2027-01-25'],
+  ])('omits a change %s', (_description, date) => {
+    expect(listChangedLessons(buildTimetable([{}], [{ date }]), schoolDays, '2027-01-12')).toEqual([]);
   });
 });

@@ -66,3 +66,16 @@ export function listLessons(timetable: Timetable, { date, weekType }: Schemas['S
   );
   return mergeEqualNeighbors(lessons);
 }
+
+/** The user's lessons that a substitution changes or adds, from `startDate` on. */
+export function listChangedLessons(
+  timetable: Timetable,
+  schoolDays: Schemas['SchoolDay'][],
+  startDate: string,
+): Lesson[] {
+  const changedDates = new Set(timetable.substitutions.map(({ date }) => date));
+  return schoolDays
+    .filter(({ date }) => date >= startDate && changedDates.has(date))
+    .flatMap((schoolDay) => listLessons(timetable, schoolDay))
+    .filter(({ change }) => change);
+}

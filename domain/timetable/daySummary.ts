@@ -1,5 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { isTakingPlace, type Lesson } from './lesson';
+import { isLessonCancelled, type Lesson } from './lesson';
 import type { PeriodTime } from './periodTimes';
 
 export type DayDeviation = 'allCancelled' | 'startsLater' | 'startsEarlier' | 'endsEarly' | 'endsLater';
@@ -24,7 +24,7 @@ export function summarizeDay(lessons: Lesson[]): DaySummary | undefined {
   if (!firstPlanned || !lastPlanned) {
     return undefined;
   }
-  const actualLessons = lessons.filter(isTakingPlace);
+  const actualLessons = lessons.filter((lesson) => !isLessonCancelled(lesson));
   const firstActual = actualLessons[0];
   const lastActual = findLastLesson(actualLessons);
   if (!firstActual || !lastActual) {
@@ -57,6 +57,6 @@ export function getLessonPhase({ date, time }: Lesson, now: Date): LessonPhase |
 /** Skips cancelled lessons, unless the whole day is cancelled. */
 export function findCurrentOrNextLesson(lessons: Lesson[], now: Date): Lesson | undefined {
   const isDayCancelled = summarizeDay(lessons)?.deviations.includes('allCancelled');
-  const candidates = isDayCancelled ? lessons : lessons.filter(isTakingPlace);
+  const candidates = isDayCancelled ? lessons : lessons.filter((lesson) => !isLessonCancelled(lesson));
   return candidates.find((lesson) => lesson.time && getLessonPhase(lesson, now) !== 'finished');
 }

@@ -37,8 +37,8 @@ export interface Lesson {
 
 export type PeriodRange = Pick<Lesson, 'firstPeriod' | 'lastPeriod'>;
 
-export function isTakingPlace(lesson: Lesson): boolean {
-  return lesson.change?.kind !== 'cancelled';
+export function isLessonCancelled(lesson: Lesson): boolean {
+  return lesson.change?.kind === 'cancelled';
 }
 
 export function countPeriods({ firstPeriod, lastPeriod }: PeriodRange): number {

@@ -2,7 +2,7 @@ import type { Schemas } from '@/services/api/types';
 import { formatPlainDate } from '../plainDate';
 import { listLessons } from './dayLessons';
 import { getLessonPhase } from './daySummary';
-import { countPeriods, isTakingPlace, type Lesson, type Timetable } from './lesson';
+import { countPeriods, isLessonCancelled, type Lesson, type Timetable } from './lesson';
 
 type SchoolDay = Schemas['SchoolDay'];
 type Task = Schemas['Task'];
@@ -19,7 +19,9 @@ export function listNextLessonDates(
 ): string[] {
   const dates: string[] = [];
   for (const schoolDay of schoolDays.filter(({ date }) => date > today).slice(0, LOOKAHEAD_SCHOOL_DAYS)) {
-    if (listLessons(timetable, schoolDay).some((lesson) => lesson.subjectId === subjectId && isTakingPlace(lesson))) {
+    if (
+      listLessons(timetable, schoolDay).some((lesson) => lesson.subjectId === subjectId && !isLessonCancelled(lesson))
+    ) {
       dates.push(schoolDay.date);
     }
     if (dates.length === count) {
@@ -36,7 +38,7 @@ export function findCurrentOrLastLesson(timetable: Timetable, schoolDays: School
     .filter(({ date }) => date <= today)
     .slice(-LOOKBACK_SCHOOL_DAYS)
     .flatMap((schoolDay) => listLessons(timetable, schoolDay))
-    .filter((lesson) => lesson.subjectId !== null && isTakingPlace(lesson))
+    .filter((lesson) => lesson.subjectId !== null && !isLessonCancelled(lesson))
     .filter((lesson) => lesson.time && getLessonPhase(lesson, now) !== 'upcoming')
     .at(-1);
 }
@@ -44,7 +46,8 @@ export function findCurrentOrLastLesson(timetable: Timetable, schoolDays: School
 /** Homework belongs to its subject's first lesson of the day, and an exam to the longest. */
 export function findTaskLesson(dayLessons: Lesson[], task: Pick<Task, 'type' | 'subjectId'>): Lesson | undefined {
   const subjectLessons = dayLessons.filter(({ subjectId }) => subjectId === task.subjectId);
-  const candidates = subjectLessons.some(isTakingPlace) ? subjectLessons.filter(isTakingPlace) : subjectLessons;
+  const activeLessons = subjectLessons.filter((lesson) => !isLessonCancelled(lesson));
+  const candidates = activeLessons.length > 0 ? activeLessons : subjectLessons;
   if (task.type === 'exam') {
     candidates.sort((first, second) => countPeriods(second) - countPeriods(first));
   }

@@ -2,7 +2,7 @@ import { PERIOD_TIMES } from '@/test/timetableBuilders';
 import {
   buildPresetIntervals,
   DEFAULT_PERIOD_PRESET,
-  findIntervalProblem,
+  findIntervalError,
   formatPeriodTime,
   parsePeriodTime,
   shiftPeriodsFrom,
@@ -30,8 +30,8 @@ it.each([
   [524, 570, 'overlapsPrevious'],
   [1400, 1440, 'passesMidnight'],
 ])(
-  'finds for minutes %i to %i after a period that ends at 525 the problem %s',
+  'finds for minutes %i to %i after a period that ends at 525 the intervalError %s',
   (startMinutes, endMinutes, expected) => {
-    expect(findIntervalProblem({ startMinutes, endMinutes }, { startMinutes: 480, endMinutes: 525 })).toBe(expected);
+    expect(findIntervalError({ startMinutes, endMinutes }, { startMinutes: 480, endMinutes: 525 })).toBe(expected);
   },
 );

@@ -15,7 +15,7 @@ export interface PeriodPreset {
   breakMinutes: number[];
 }
 
-export type IntervalProblem = 'endsBeforeStart' | 'overlapsPrevious' | 'passesMidnight';
+export type IntervalError = 'endsBeforeStart' | 'overlapsPrevious' | 'passesMidnight';
 
 export const MAX_PERIOD = 12;
 const MINUTES_PER_DAY = 24 * 60;
@@ -91,10 +91,10 @@ export function shiftPeriodsFrom(intervals: PeriodInterval[], index: number, off
   return [...intervals.slice(0, index), ...shiftedIntervals];
 }
 
-export function findIntervalProblem(
+export function findIntervalError(
   { startMinutes, endMinutes }: PeriodInterval,
   previousInterval: PeriodInterval | undefined,
-): IntervalProblem | undefined {
+): IntervalError | undefined {
   if (endMinutes <= startMinutes) {
     return 'endsBeforeStart';
   }

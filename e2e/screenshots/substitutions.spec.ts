@@ -1,5 +1,5 @@
 import { startLoopbackServer } from '../../server/dev/loopbackServer';
-import { chooseOption, fillField, pressButton } from '../support/pageActions';
+import { chooseOption, fillField, getVisibleText, pressButton } from '../support/pageActions';
 import { chooseCsvFile } from '../support/planFiles';
 import { expect, test } from '../support/screenshotFixtures';
 import { createTestClass } from '../support/testData';
@@ -24,22 +24,26 @@ const GRID_LINES = [
 
 test('substitution plan and feed set-up', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'), '/substitutions');
-  await expect(page.getByText(t('substitutions.unmatchedNames'))).toBeVisible();
+  await expect(getVisibleText(page, t('substitutions.unmatchedNames'))).toBeVisible();
   await captureScreen(page, 'substitutions');
+  await page.getByRole('button', { name: t('substitutions.changeKinds') }).click();
+  await pressButton(page, t('substitutions.nextDay'));
+  await captureScreen(page, 'substitutions-lesson-picker');
+  await pressButton(page, t('common.close'));
   await pressButton(page, /^M-FÖ,/);
   await captureScreen(page, 'substitutions-assign');
   await pressButton(page, t('common.close'));
   await pressButton(page, t('substitutions.editConnection'));
   await captureScreen(page, 'substitutions-feed');
   await pressButton(page, t('substitutions.check'));
-  await expect(page.getByText(t('substitutions.previewStep'))).toBeVisible();
+  await expect(getVisibleText(page, t('substitutions.previewStep'))).toBeVisible();
   await captureScreen(page, 'substitutions-feed-preview');
 });
 
 test('no plan and a failing feed', async ({ server, openApp, captureScreen, t }) => {
   const { classId, admin } = await createTestClass(server);
   const page = await openApp(admin, '/substitutions');
-  await expect(page.getByText(t('substitutions.noPlanTitle'))).toBeVisible();
+  await expect(getVisibleText(page, t('substitutions.noPlanTitle'))).toBeVisible();
   await captureScreen(page, 'substitutions-empty');
   let status = 401;
   const school = await startLoopbackServer((_request, response) =>
@@ -49,7 +53,7 @@ test('no plan and a failing feed', async ({ server, openApp, captureScreen, t })
     await pressButton(page, t('substitutions.connect'));
     await fillField(page, t('substitutions.url'), school.url);
     await pressButton(page, t('substitutions.check'));
-    await expect(page.getByText(t('substitutions.errors.feed_login_rejected'))).toBeVisible();
+    await expect(getVisibleText(page, t('substitutions.errors.feed_login_rejected'))).toBeVisible();
     await captureScreen(page, 'substitutions-feed-error');
     status = 200;
     await pressButton(page, t('substitutions.check'));
@@ -57,7 +61,7 @@ test('no plan and a failing feed', async ({ server, openApp, captureScreen, t })
     await expect(page.getByRole('button', { name: t('substitutions.refresh') })).toBeVisible();
     status = 500;
     await pressButton(page, t('substitutions.refresh'));
-    await expect(page.getByText(t('substitutions.outdated'))).toBeVisible();
+    await expect(getVisibleText(page, t('substitutions.outdated'))).toBeVisible();
     await captureScreen(page, 'substitutions-outdated');
   } finally {
     await admin.api.DELETE('/classes/{classId}/substitution-feed', { params: { path: { classId } } });
@@ -67,10 +71,10 @@ test('no plan and a failing feed', async ({ server, openApp, captureScreen, t })
 
 test('plan upload', async ({ server, openApp, captureScreen, t }) => {
   const page = await openApp((await createTestClass(server)).admin, '/substitutions/upload');
-  await expect(page.getByText(t('substitutions.uploadIntroTitle'))).toBeVisible();
+  await expect(getVisibleText(page, t('substitutions.uploadIntroTitle'))).toBeVisible();
   await captureScreen(page, 'substitutions-upload');
   await chooseCsvFile(page, t('substitutions.chooseFile'), 'Vertretungen.csv', PLAN_LINES);
-  await expect(page.getByText(t('substitutions.foundCount', { count: 3 }))).toBeVisible();
+  await expect(getVisibleText(page, t('substitutions.foundCount', { count: 3 }))).toBeVisible();
   await captureScreen(page, 'substitutions-upload-preview');
 });
 
@@ -87,9 +91,9 @@ test('manual change', async ({ openApp, getDemoUser, captureScreen, t }) => {
 test('timetable import', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'), '/timetable/import');
   await chooseCsvFile(page, t('substitutions.chooseFile'), 'Namen.csv', ['Name;Klasse']);
-  await expect(page.getByText(t('timetableImport.errors.timetable_unrecognized'))).toBeVisible();
+  await expect(getVisibleText(page, t('timetableImport.errors.timetable_unrecognized'))).toBeVisible();
   await captureScreen(page, 'timetable-import-error');
   await chooseCsvFile(page, t('substitutions.chooseFile'), 'Stundenplan 7b.csv', GRID_LINES);
-  await expect(page.getByText(t('timetableImport.withTimes'))).toBeVisible();
+  await expect(getVisibleText(page, t('timetableImport.withTimes'))).toBeVisible();
   await captureScreen(page, 'timetable-import-preview');
 });

@@ -1,19 +1,22 @@
-import { chooseOption, pressButton } from '../support/pageActions';
+import { chooseOption, getVisibleText, pressButton } from '../support/pageActions';
 import { expect, test } from '../support/screenshotFixtures';
 import { createTestClass, createTestTask } from '../support/testData';
 import { createChangedTimetable, createCourseTimetable } from '../support/testTimetable';
 
 test('week grid', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'), '/timetable');
-  await expect(page.getByText(/Weihnachtsferien|Christmas/)).toBeVisible();
+  await expect(getVisibleText(page, /Weihnachtsferien|Christmas/)).toBeVisible();
   await captureScreen(page, 'timetable-today');
   await pressButton(page, t('timetable.nextWeek'));
   await captureScreen(page, 'timetable');
   await pressButton(page, /^Englisch · Mon/);
   await captureScreen(page, 'lesson-sheet');
   await page.goto('/timetable?date=2027-05-06');
-  await expect(page.getByText(/Himmelfahrt|Ascension/)).toBeVisible();
+  await expect(getVisibleText(page, /Himmelfahrt|Ascension/)).toBeVisible();
   await captureScreen(page, 'timetable-public-holiday');
+  await page.goto('/timetable?date=2027-03-22');
+  await expect(getVisibleText(page, /Osterferien|Easter/)).toBeVisible();
+  await captureScreen(page, 'timetable-holiday-week');
 });
 
 test('every kind of change', async ({ server, openApp, captureScreen, t }) => {
@@ -22,13 +25,16 @@ test('every kind of change', async ({ server, openApp, captureScreen, t }) => {
   await createTestTask(testClass.admin, testClass);
   await createTestTask(testClass.admin, testClass, { type: 'exam' });
   const page = await openApp(testClass.admin);
-  await expect(page.getByText(t('timetable.deviations.endsEarly'))).toBeVisible();
+  await expect(getVisibleText(page, t('timetable.deviations.endsEarly'))).toBeVisible();
   await captureScreen(page, 'overview-changes');
   await page.goto('/timetable?date=2027-01-11');
   await page.getByRole('button', { name: 'Maths' }).first().waitFor();
   await captureScreen(page, 'timetable-changes');
   await pressButton(page, /^Maths · Mon/);
   await captureScreen(page, 'lesson-sheet-changed');
+  const parentPage = await openApp(testClass.parent, '/substitutions');
+  await expect(getVisibleText(parentPage, 'Geodreieck mitbringen')).toBeVisible();
+  await captureScreen(parentPage, 'substitutions-read-only');
 });
 
 test('timetable editor', async ({ openApp, getDemoUser, captureScreen, t }) => {
@@ -40,7 +46,7 @@ test('timetable editor', async ({ openApp, getDemoUser, captureScreen, t }) => {
     .getByRole('button', { name: /: Physik/ })
     .first()
     .click();
-  await page.getByRole('switch').click();
+  await page.getByRole('switch', { name: t('timetable.slot.customTime') }).click();
   await captureScreen(page, 'slot-form');
   await pressButton(page, t('timetable.slot.apply'));
   await pressButton(page, t('timetable.editor.settings'));
@@ -77,7 +83,7 @@ test('class with 40 courses', async ({ server, openApp, captureScreen, t }) => {
 
 test('subjects', async ({ openApp, getDemoUser, captureScreen }) => {
   const page = await openApp(await getDemoUser('admin'), '/subjects');
-  await expect(page.getByText('Biologie')).toBeVisible();
+  await expect(getVisibleText(page, 'Biologie')).toBeVisible();
   await captureScreen(page, 'subjects');
   await pressButton(page, /^Biologie/);
   await captureScreen(page, 'subject-editor');

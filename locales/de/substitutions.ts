@@ -10,7 +10,7 @@ export const substitutions = {
   refreshedToast: 'Der Plan ist aktuell',
   noPlanTitle: 'Noch kein Plan verbunden',
   noPlanAdminMessage:
-    'Verbinde den Plan deiner Schule, dann stehen Ausfälle und Raumwechsel von selbst im Stundenplan. Du kannst auch eine Datei hochladen oder im Stundenplan eine Stunde antippen.',
+    'Verbinde den Plan deiner Schule, dann stehen Ausfälle und Raumwechsel von selbst im Stundenplan. Du kannst auch eine Datei hochladen.',
   noPlanMessage:
     'Sobald ein Admin den Plan der Schule verbindet oder eine Änderung einträgt, steht sie hier und im Stundenplan.',
   noChangesTitle: 'Alles wie immer',
@@ -27,8 +27,6 @@ export const substitutions = {
 
   insteadOf: 'statt {{subject}}',
   unnamedLesson: 'Unterricht',
-  changeCount_one: '{{count}} Änderung',
-  changeCount_other: '{{count}} Änderungen',
   moreChanges_one: 'Eine spätere Änderung steht nicht in dieser Liste.',
   moreChanges_other: '{{count}} spätere Änderungen stehen nicht in dieser Liste.',
   pastChanges_one: 'Eine Änderung liegt in der Vergangenheit.',
@@ -89,6 +87,10 @@ export const substitutions = {
   import: 'Übernehmen',
 
   changeLesson: 'Änderung eintragen',
+  changeKinds: 'Ausfall, Raum, Vertretung, Verlegung',
+  previousDay: 'Voriger Schultag',
+  nextDay: 'Nächster Schultag',
+  affectedPeriods: 'Gilt für',
   forWholeClass: 'für die ganze Klasse',
   cancelLesson: 'Stunde entfällt',
   cancelPeriod: 'Nur die {{period}}. entfällt',

@@ -17,7 +17,6 @@ export const timetableImport = {
     'csv-grid': 'Die Tabelle hat Wochentage, aber keine Stunden. Trag die Fächer in die Zellen ein.',
   },
   preview: 'Vorschau',
-  position: '{{weekday}}, {{period}}. Stunde',
   withTimes: 'Auch die Stundenzeiten kommen aus der Datei.',
   withoutTimes: 'Die Datei hat keine vollständigen Stundenzeiten. Du legst sie beim Bearbeiten des Stundenplans fest.',
   subjects: 'Fächer',

@@ -10,7 +10,7 @@ export const substitutions = {
   refreshedToast: 'The plan is up to date',
   noPlanTitle: 'No plan connected yet',
   noPlanAdminMessage:
-    'Connect your school’s plan, and cancellations and room changes appear in the timetable by themselves. You can also upload a file, or tap a lesson in the timetable.',
+    'Connect your school’s plan, and cancellations and room changes appear in the timetable by themselves. You can also upload a file.',
   noPlanMessage: 'Once an admin connects the school’s plan or enters a change, it appears here and in the timetable.',
   noChangesTitle: 'All as usual',
   noChangesMessage: 'No changes are known for the coming days.',
@@ -26,8 +26,6 @@ export const substitutions = {
 
   insteadOf: 'instead of {{subject}}',
   unnamedLesson: 'Lesson',
-  changeCount_one: '{{count}} change',
-  changeCount_other: '{{count}} changes',
   moreChanges_one: 'One later change is not listed here.',
   moreChanges_other: '{{count}} later changes are not listed here.',
   pastChanges_one: 'One change is in the past.',
@@ -87,6 +85,10 @@ export const substitutions = {
   import: 'Import',
 
   changeLesson: 'Enter a change',
+  changeKinds: 'Cancellation, room, substitute or move',
+  previousDay: 'Previous school day',
+  nextDay: 'Next school day',
+  affectedPeriods: 'Applies to',
   forWholeClass: 'for the whole class',
   cancelLesson: 'Cancel lesson',
   cancelPeriod: 'Cancel period {{period}}',

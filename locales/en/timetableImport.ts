@@ -17,7 +17,6 @@ export const timetableImport = {
     'csv-grid': 'The table has weekdays but no lessons. Write the subjects into its cells.',
   },
   preview: 'Preview',
-  position: '{{weekday}}, period {{period}}',
   withTimes: 'The period times are taken from the file too.',
   withoutTimes: 'The file has no complete period times. You set them in the timetable editor.',
   subjects: 'Subjects',

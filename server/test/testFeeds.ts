@@ -70,14 +70,18 @@ export interface TestClassWithFeed extends TestClass {
 /** Creates class 7b and connects it to a feed server, whose request log then starts empty. */
 export async function createClassWithFeed(
   server: TestServer,
-  { response = buildPlanCsv(CANCELLED_MATHS_ROW, OTHER_CLASS_ROW), ...inputOverrides }: { response?: string | RequestHandler } = {},
+  {
+    response = buildPlanCsv(CANCELLED_MATHS_ROW, OTHER_CLASS_ROW),
+    ...inputOverrides
+  }: { response?: string | RequestHandler } = {},
 ): Promise<TestClassWithFeed> {
   const testClass = await createTestClass(server);
   const feedServer = await startTestFeedServer(response);
   await connectTestFeed(testClass, feedServer.url, inputOverrides);
   feedServer.requests.length = 0;
   const feedPath = `/classes/${testClass.id}/substitution-feed`;
-  const refreshFeed = async (): Promise<unknown> => (await testClass.admin.api.post(`${feedPath}/refresh`).expect(200)).body;
+  const refreshFeed = async (): Promise<unknown> =>
+    (await testClass.admin.api.post(`${feedPath}/refresh`).expect(200)).body;
   return { ...testClass, feedServer, feedPath, refreshFeed };
 }
 

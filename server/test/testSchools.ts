@@ -11,7 +11,10 @@ export async function getSchoolCode({ admin, schoolId }: TestClass): Promise<str
 }
 
 /** Links a class to the school of `hostClass`. */
-export async function linkTestClass({ id, admin }: Pick<TestClass, 'id' | 'admin'>, hostClass: TestClass): Promise<void> {
+export async function linkTestClass(
+  { id, admin }: Pick<TestClass, 'id' | 'admin'>,
+  hostClass: TestClass,
+): Promise<void> {
   const code = await getSchoolCode(hostClass);
   await admin.api.post(`/classes/${id}/school-link`).send({ code }).expect(200);
 }

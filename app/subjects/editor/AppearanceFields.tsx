@@ -3,14 +3,14 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { HStack } from '@/components/common/Stack';
 import { Touchable } from '@/components/common/Touchable';
 import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
 import { Section } from '@/components/ui/Section';
 import { getSubjectStyle, SUBJECT_ICONS } from '@/components/ui/subjectStyle';
-import { TOUCH_TARGET_SIZE } from '@/constants/layout';
+import { ROW_GAP, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { useTheme } from '@/stores/theme';
 import type { SubjectFormValues } from './subjectFormValues';
 
@@ -26,15 +26,17 @@ interface SwatchProps {
 function Swatch({ label, icon, color, fillColor, isSelected, onPress }: SwatchProps): ReactElement {
   const { surface } = useSurfaceStyles();
   return (
-    <Touchable
-      role="radio"
-      label={label}
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[surface, styles.swatch, { borderColor: color, backgroundColor: isSelected ? color : fillColor }]}
-    >
-      {icon && <Icon icon={icon} tone="onPrimary" color={isSelected ? undefined : color} />}
-    </Touchable>
+    <View style={styles.cell}>
+      <Touchable
+        role="radio"
+        label={label}
+        aria-checked={isSelected}
+        onPress={onPress}
+        style={[surface, styles.swatch, { borderColor: color, backgroundColor: isSelected ? color : fillColor }]}
+      >
+        {icon && <Icon icon={icon} tone="onPrimary" color={isSelected ? undefined : color} />}
+      </Touchable>
+    </View>
   );
 }
 
@@ -49,7 +51,7 @@ export function AppearanceFields({ control }: { control: Control<SubjectFormValu
   return (
     <>
       <Section title={t('subjects.fields.colorIndex')} note={colorNames[colorField.value]}>
-        <HStack gap="row" wraps role="radiogroup" aria-label={t('subjects.fields.colorIndex')}>
+        <HStack gap="none" wraps style={styles.grid} role="radiogroup" aria-label={t('subjects.fields.colorIndex')}>
           {colorNames.map((colorName, colorIndex) => (
             <Swatch
               key={colorName}
@@ -63,7 +65,7 @@ export function AppearanceFields({ control }: { control: Control<SubjectFormValu
         </HStack>
       </Section>
       <Section title={t('subjects.fields.icon')} note={iconNames[iconField.value]}>
-        <HStack gap="row" wraps role="radiogroup" aria-label={t('subjects.fields.icon')}>
+        <HStack gap="none" wraps style={styles.grid} role="radiogroup" aria-label={t('subjects.fields.icon')}>
           {Object.entries(SUBJECT_ICONS).map(([name, icon]) => (
             <Swatch
               key={name}
@@ -82,5 +84,8 @@ export function AppearanceFields({ control }: { control: Control<SubjectFormValu
 }
 
 const styles = StyleSheet.create({
-  swatch: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+  grid: { margin: -ROW_GAP / 2 },
+  // Six columns are the most that keep a swatch 44 points wide on a small phone.
+  cell: { width: '16.66%', padding: ROW_GAP / 2 },
+  swatch: { height: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

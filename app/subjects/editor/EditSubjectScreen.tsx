@@ -8,10 +8,8 @@ import { BackBar } from '@/components/ui/ActionBar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Screen } from '@/components/ui/Screen';
-import { unwrapData } from '@/services/api/apiClient';
 import type { Schemas } from '@/services/api/types';
-import { useSession } from '@/stores/session';
-import { useSubjectsById } from '@/stores/subjects';
+import { useSubjectsById, useUpdateSubject } from '@/stores/subjects';
 import { useVersionedEditor } from '../../shell/useVersionedEditor';
 import { ConflictSheet } from '../../sync/ConflictSheet';
 import { SubjectFields } from './SubjectFields';
@@ -20,7 +18,7 @@ import { useSubjectDescriber } from './useSubjectDescriber';
 
 function SubjectEditor({ subject }: { subject: Schemas['Subject'] }): ReactElement {
   const { t } = useTranslation();
-  const { api, sync } = useSession();
+  const updateSubject = useUpdateSubject();
   const describer = useSubjectDescriber();
   const values = buildFormValues(subject);
   const form = useForm({ defaultValues: values });
@@ -28,8 +26,7 @@ function SubjectEditor({ subject }: { subject: Schemas['Subject'] }): ReactEleme
 
   function saveChanges(changes: Partial<SubjectFormValues>, version: number): Promise<Schemas['Subject']> {
     const feedNames = changes.feedNames === undefined ? undefined : parseFeedNames(changes.feedNames);
-    const request = { params: { path: { id: subject.id } }, body: { ...changes, feedNames, version } };
-    return sync.cacheResponse('subjects', unwrapData(api.PATCH('/subjects/{id}', request)));
+    return updateSubject(subject.id, { ...changes, feedNames, version });
   }
   const { submission, conflict } = useVersionedEditor(form, {
     values,

@@ -4,42 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/common/Touchable';
 import { useIsWideLayout } from '@/components/common/useLayout';
 import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
-import { useSubjectStyle } from '@/components/ui/subjectStyle';
 import { CONTROL_HEIGHT } from '@/constants/layout';
 import type { DraftSlot } from '@/domain/timetable/slotDraft';
 import { joinPhrases } from '@/locales/joinPhrases';
 import type { Schemas } from '@/services/api/types';
 import type { RecordsById } from '@/stores/sync/types';
 import { gridStyles } from '../grid/gridLayout';
-import { GridText } from '../grid/GridText';
+import { SlotTile } from '../grid/SlotTile';
 
 const MAX_FULL_SIZE_SHORT_NAME_LENGTH = 4;
-
-interface SlotTileProps {
-  subject: Schemas['Subject'] | undefined;
-  title: string;
-  details: string;
-  isSelected: boolean;
-  isSmall: boolean;
-}
-
-function SlotTile({ subject, title, details, isSelected, isSmall }: SlotTileProps): ReactElement {
-  const { surface } = useSurfaceStyles();
-  const { color, fillColor } = useSubjectStyle(subject);
-  return (
-    <View style={[surface, styles.tile, { borderColor: color, backgroundColor: isSelected ? color : fillColor }]}>
-      <GridText
-        variant={isSmall ? 'caption' : 'body'}
-        weight="semibold"
-        tone="onPrimary"
-        color={isSelected ? undefined : color}
-      >
-        {title}
-      </GridText>
-      {details !== '' && <GridText tone={isSelected ? 'onPrimary' : 'textMuted'}>{details}</GridText>}
-    </View>
-  );
-}
 
 interface EditorCellProps {
   /** Names the weekday and period. */
@@ -64,7 +37,7 @@ export function EditorCell({
   const isShared = slots.length > 1;
   const tiles = slots.map(({ id, subjectId, weekType, room, teacher }) => {
     const subject = subjectsById[subjectId];
-    const title = joinPhrases(isWide ? subject?.name : subject?.shortName, weekType !== 'all' && weekType);
+    const title = joinPhrases(weekType !== 'all' && weekType, isWide ? subject?.name : subject?.shortName);
     const details = isWide && !isShared ? joinPhrases(room || subject?.room, teacher || subject?.teacher) : '';
     const isSmall = isShared || (!isWide && title.length > MAX_FULL_SIZE_SHORT_NAME_LENGTH);
     return { id, subject, title, details, isSmall, isSelected: subjectId === selectedSubjectId };
@@ -80,12 +53,12 @@ export function EditorCell({
       {tiles.map(({ id, ...tile }) => (
         <SlotTile key={id} {...tile} />
       ))}
-      {slots.length === 0 && <View style={[dashed, styles.tile]} />}
+      {slots.length === 0 && <View style={[dashed, styles.emptyTile]} />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   cell: { minHeight: CONTROL_HEIGHT, gap: 2 },
-  tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 1 },
+  emptyTile: { flexGrow: 1 },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SPACING } from '@/constants/layout';
 import { listPeriods } from '@/domain/timetable/periodTimes';
 import { listCellSlots, type DraftSlot, type GridCell, type SlotWeekType } from '@/domain/timetable/slotDraft';
 import { WEEKDAYS } from '@/domain/timetable/week';
@@ -9,8 +8,8 @@ import { useDateFormat } from '@/locales/useDateFormat';
 import { useSubjectsById } from '@/stores/subjects';
 import { usePeriodTimes } from '@/stores/timetable';
 import { CELL_GAP, gridStyles } from '../grid/gridLayout';
-import { GridText } from '../grid/GridText';
 import { PeriodLabel } from '../grid/PeriodLabel';
+import { WeekdayHeader } from '../grid/WeekdayHeader';
 import { formatWeekday } from '../lessonText';
 import { EditorCell } from './EditorCell';
 
@@ -57,16 +56,7 @@ export function EditorGrid({
 
   return (
     <>
-      <View style={[gridStyles.row, styles.header]}>
-        <View style={gridStyles.gutter} />
-        {WEEKDAYS.map((weekday) => (
-          <View key={weekday} style={gridStyles.column}>
-            <GridText variant="secondary" tone="textMuted">
-              {formatWeekday(formatDate, weekday, 'shortWeekday')}
-            </GridText>
-          </View>
-        ))}
-      </View>
+      <WeekdayHeader />
       <ScrollView style={styles.scrollView} contentContainerStyle={styles.periods}>
         {listPeriods(1, periodCount).map((period) => (
           <View key={period} style={[gridStyles.row, styles.period]}>
@@ -82,7 +72,6 @@ export function EditorGrid({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: SPACING.xs },
   scrollView: { flex: 1 },
   periods: { flexGrow: 1, gap: CELL_GAP },
   period: { flexGrow: 1 },

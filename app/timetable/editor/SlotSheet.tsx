@@ -1,16 +1,19 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/common/Button';
+import { ErrorText } from '@/components/common/ErrorText';
 import { Sheet } from '@/components/common/Sheet';
 import { HStack } from '@/components/common/Stack';
+import { SwitchRow } from '@/components/common/SwitchRow';
 import { TextField } from '@/components/common/TextField';
 import { SelectField } from '@/components/ui/SelectField';
 import { MAX_ROOM_LENGTH, MAX_TEACHER_LENGTH } from '@/constants/subjectLimits';
 import type { DraftSlot } from '@/domain/timetable/slotDraft';
-import { useSubjectsById } from '@/stores/subjects';
+import { useSubjectsById, useUpdateSubject } from '@/stores/subjects';
 import { confirmDiscard } from '../../shell/useDiscardGuard';
+import { useFormSubmission } from '../../shell/useFormSubmission';
 import { useSubjectOptions } from '../../subjects/useSubjectOptions';
 import { SlotPositionFields } from './SlotPositionFields';
 import { SlotTimeFields } from './SlotTimeFields';
@@ -22,18 +25,43 @@ interface SlotSheetProps {
   onClose: () => void;
 }
 
+function hasRoomOrTeacher({ room, teacher }: Pick<DraftSlot, 'room' | 'teacher'>): boolean {
+  return room !== '' || teacher !== '';
+}
+
 export function SlotSheet({ slot, isNew, onApply, onClose }: SlotSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, formState, setFocus } = useForm({ defaultValues: slot });
+  const form = useForm({ defaultValues: slot });
+  const { control, formState, setFocus } = form;
   const { isDirty } = formState;
   const subjectField = useController({ control, name: 'subjectId', rules: { required: t('tasks.subjectRequired') } });
   const subject = useSubjectsById()[subjectField.field.value];
   const subjectOptions = useSubjectOptions(subject);
+  const updateSubject = useUpdateSubject();
+  // The first room and teacher that an admin enters for a subject usually apply to all of its lessons.
+  const [appliesToSubject, setAppliesToSubject] = useState(
+    subject !== undefined && !hasRoomOrTeacher(subject) && !hasRoomOrTeacher(slot),
+  );
 
-  function applySlot(values: DraftSlot): void {
-    onApply({ ...values, room: values.room.trim(), teacher: values.teacher.trim() });
+  function applySlot(changedSlot: DraftSlot): void {
+    onApply(changedSlot);
     onClose();
   }
+
+  const { onSubmit, isSubmitting, errorMessage } = useFormSubmission(form, async (values) => {
+    const room = values.room.trim();
+    const teacher = values.teacher.trim();
+    if (subject && appliesToSubject && hasRoomOrTeacher({ room, teacher })) {
+      await updateSubject(subject.id, {
+        version: subject.version,
+        room: room || subject.room,
+        teacher: teacher || subject.teacher,
+      });
+      applySlot({ ...values, room: '', teacher: '' });
+    } else {
+      applySlot({ ...values, room, teacher });
+    }
+  });
 
   async function handleClose(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) {
@@ -42,17 +70,20 @@ export function SlotSheet({ slot, isNew, onApply, onClose }: SlotSheetProps): Re
   }
 
   const actions = (
-    <HStack>
-      {!isNew && (
-        <IconButton
-          variant="danger"
-          icon={Trash2}
-          label={t('common.delete')}
-          onPress={() => applySlot({ ...slot, deleted: true })}
-        />
-      )}
-      <Button label={t('timetable.slot.apply')} onPress={() => void handleSubmit(applySlot)()} fills />
-    </HStack>
+    <>
+      <ErrorText message={errorMessage} />
+      <HStack>
+        {!isNew && (
+          <IconButton
+            variant="danger"
+            icon={Trash2}
+            label={t('common.delete')}
+            onPress={() => applySlot({ ...slot, deleted: true })}
+          />
+        )}
+        <Button label={t('timetable.slot.apply')} onPress={onSubmit} isLoading={isSubmitting} fills />
+      </HStack>
+    </>
   );
   return (
     <Sheet
@@ -86,6 +117,14 @@ export function SlotSheet({ slot, isNew, onApply, onClose }: SlotSheetProps): Re
         autoCorrect={false}
         returnKeyType="done"
       />
+      {subject && (
+        <SwitchRow
+          label={t('timetable.slot.forSubject', { subject: subject.name })}
+          description={t('timetable.slot.forSubjectHint')}
+          isOn={appliesToSubject}
+          onChange={setAppliesToSubject}
+        />
+      )}
       <SlotPositionFields control={control} />
       <SlotTimeFields control={control} />
     </Sheet>

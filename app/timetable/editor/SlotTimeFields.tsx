@@ -8,21 +8,21 @@ import type { DraftSlot } from '@/domain/timetable/slotDraft';
 import { usePeriodTimes } from '@/stores/timetable';
 import { formatTimeRange } from '../lessonText';
 
-const INITIAL_OWN_TIME: PeriodTime = { startTime: '08:00', endTime: '08:45' };
+const INITIAL_CUSTOM_TIME: PeriodTime = { startTime: '08:00', endTime: '08:45' };
 
 export function SlotTimeFields({ control }: { control: Control<DraftSlot> }): ReactElement {
   const { t } = useTranslation();
   const periodTime = usePeriodTimes()[useWatch({ control, name: 'period' }) - 1];
 
   function validateEndTime(endTime: string | null, { startTime }: DraftSlot): string | undefined {
-    return startTime && endTime && endTime <= startTime ? t('timetable.times.problems.endsBeforeStart') : undefined;
+    return startTime && endTime && endTime <= startTime ? t('timetable.times.errors.endsBeforeStart') : undefined;
   }
 
   const start = useController({ control, name: 'startTime', rules: { deps: 'endTime' } });
   const end = useController({ control, name: 'endTime', rules: { validate: validateEndTime } });
 
-  function handleOwnTimeChange(hasOwnTime: boolean): void {
-    const time = hasOwnTime ? (periodTime ?? INITIAL_OWN_TIME) : undefined;
+  function handleCustomTimeChange(hasCustomTime: boolean): void {
+    const time = hasCustomTime ? (periodTime ?? INITIAL_CUSTOM_TIME) : undefined;
     start.field.onChange(time?.startTime ?? null);
     end.field.onChange(time?.endTime ?? null);
   }
@@ -30,10 +30,10 @@ export function SlotTimeFields({ control }: { control: Control<DraftSlot> }): Re
   return (
     <>
       <SwitchRow
-        label={t('timetable.slot.ownTime')}
-        description={periodTime && t('timetable.slot.usualTime', { time: formatTimeRange(periodTime) })}
+        label={t('timetable.slot.customTime')}
+        description={periodTime && t('timetable.slot.defaultTime', { time: formatTimeRange(periodTime) })}
         isOn={start.field.value !== null}
-        onChange={handleOwnTimeChange}
+        onChange={handleCustomTimeChange}
       />
       {start.field.value !== null && end.field.value !== null && (
         <>

@@ -1,9 +1,9 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import Plus from 'lucide-react-native/icons/plus';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, type ScrollViewInstance } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { HStack, VStack } from '@/components/common/Stack';
@@ -45,6 +45,15 @@ export const ToolPalette = memo(function ToolPalette({
   const selectSubject = (subjectId: string): void => onToolChange({ type: 'subject', subjectId });
   const closeSheet = (): void => setOpenSheet(undefined);
 
+  // A new subject is selected and listed last, where it would be out of view.
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const isLastSubjectSelected = tool.type === 'subject' && tool.subjectId === subjects.at(-1)?.id;
+  useEffect(() => {
+    if (isLastSubjectSelected) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }, [isLastSubjectSelected, subjects.length]);
+
   function handleWeekTypeChange(value: SlotWeekType): void {
     onWeekTypeChange(value);
     if (value !== 'all' && !rotation) {
@@ -63,7 +72,7 @@ export const ToolPalette = memo(function ToolPalette({
           isCompact
         />
       </HStack>
-      <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight }}>
+      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" style={{ maxHeight }}>
         <HStack gap="row" wraps>
           <Chip
             icon={SquarePen}

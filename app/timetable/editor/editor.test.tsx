@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
-import { buildSyncedFields, CLASS_ID, GERMAN_ID } from '@/test/builders';
+import { buildSubject, buildSyncedFields, CLASS_ID, GERMAN_ID, MATHS_ID } from '@/test/builders';
 import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
 import { buildSlot } from '@/test/timetableBuilders';
 import { createTestDevice } from '@/test/testDevice';
@@ -45,7 +45,7 @@ async function pickTime(fieldName, time) {
 }
 
 describe('the grid', () => {
-  it('takes back the last tap', async () => {
+  it('undoes the last tap', async () => {
     await renderEditor();
     await pressButton(MATHS_CELL);
 
@@ -129,6 +129,30 @@ describe('the slot form', () => {
         endTime: '11:00',
       },
     ]);
+  });
+
+  it('saves a room to the subject for all of its lessons', async () => {
+    const server = await renderEditor();
+    server.stubRoute('PATCH', '/subjects/{id}', ({ body }, id) => buildSubject({ ...body, id }));
+    await openSlotForm();
+    await fillField('Room', 'B 12');
+    await pressControl('switch', 'For all Maths lessons');
+
+    await pressButton('Apply');
+
+    expect(getLastBody(server, MATHS_ID)).toEqual({ version: 1, room: 'B 12', teacher: 'Falk' });
+  });
+
+  it.each([
+    ['', true],
+    ['A 104', false],
+  ])('with subject room "%s" starts with "For all lessons" set to %s', async (room, checked) => {
+    const server = await renderEditor();
+    await actAndSettle(() => server.putRecord('subjects', buildSubject({ id: MATHS_ID, room, teacher: '' })));
+
+    await openSlotForm();
+
+    expect(screen.getByRole('switch', { name: 'For all Maths lessons', checked })).toBeOnTheScreen();
   });
 
   it('rejects an end before the start', async () => {

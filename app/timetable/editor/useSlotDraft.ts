@@ -21,7 +21,7 @@ export interface SlotDraft {
   slots: DraftSlot[];
   hasEdits: boolean;
   canUndo: boolean;
-  /** Records one step that `undoStep` can take back. */
+  /** Records one step that `undoStep` can revert. */
   changeSlots: (changedSlots: DraftSlot[]) => void;
   undoStep: () => void;
   discardEdits: () => void;

@@ -5,10 +5,10 @@ import { Touchable } from '@/components/common/Touchable';
 import { TOUCH_TARGET_SIZE } from '@/constants/layout';
 import { groupItems } from '@/domain/grouping';
 import { getLessonPhase } from '@/domain/timetable/daySummary';
-import { isTakingPlace, type Lesson, type Timetable } from '@/domain/timetable/lesson';
+import { isLessonCancelled, type Lesson, type Timetable } from '@/domain/timetable/lesson';
 import { findTaskLesson } from '@/domain/timetable/lessonTasks';
 import { clusterLessons, type LessonCluster } from '@/domain/timetable/week';
-import type { Schemas } from '@/services/api/types';
+import { useTasks } from '@/stores/tasks';
 import type { DatedPeriods } from '../lesson/ParallelLessonsSheet';
 import { buildCellContent, getCellSize, type CellContent } from './cellContent';
 import { CourseCountCell } from './CourseCountCell';
@@ -22,7 +22,6 @@ interface DayColumnProps {
   weekdayName: string;
   lessons: Lesson[];
   subjectsById: Timetable['subjectsById'];
-  dueTasks: Schemas['Task'][];
   /** Undefined unless `date` is today, so that the other days do not render every minute. */
   now: Date | undefined;
   periodCount: number;
@@ -36,7 +35,6 @@ export const DayColumn = memo(function DayColumn({
   weekdayName,
   lessons,
   subjectsById,
-  dueTasks,
   now,
   periodCount,
   width,
@@ -44,6 +42,7 @@ export const DayColumn = memo(function DayColumn({
   onOpenCluster,
 }: DayColumnProps): ReactElement {
   const { t } = useTranslation();
+  const dueTasks = useTasks({ startDate: date, endDate: date });
   const tasksByLesson = groupItems(dueTasks, (task) => findTaskLesson(lessons, task));
   const dayPeriods = { firstPeriod: 1, lastPeriod: periodCount };
 
@@ -54,7 +53,7 @@ export const DayColumn = memo(function DayColumn({
       subject: subjectsById[lesson.subjectId ?? ''],
       tasks: tasksByLesson.get(lesson) ?? [],
       size: getCellSize(width / laneCount),
-      isRunning: now !== undefined && isTakingPlace(lesson) && getLessonPhase(lesson, now) === 'running',
+      isRunning: now !== undefined && !isLessonCancelled(lesson) && getLessonPhase(lesson, now) === 'running',
     });
   }
 

@@ -5,19 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
+import { useIsSmallPhone } from '@/components/common/useLayout';
 import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
 import { SPACING } from '@/constants/layout';
-import type { FreeDayColumn } from '@/domain/timetable/week';
+import { WEEKDAYS, type FreeDayColumn } from '@/domain/timetable/week';
 import { CELL_GAP, gridStyles, MAX_GRID_FONT_SCALE } from './gridLayout';
 import { GridText } from './GridText';
+import { NextSchoolDayButton } from './NextSchoolDayButton';
 
 const ROTATED_LABEL_WIDTH = 300;
 const MIN_DAYS_FOR_UPRIGHT_LABEL = 3;
 
 /** Replaces the lessons on days without school. */
-export function FreeDays({ column: { name, dayCount } }: { column: FreeDayColumn }): ReactElement {
+export function FreeDays({ column: { name, date, dayCount } }: { column: FreeDayColumn }): ReactElement {
   const { t } = useTranslation();
   const { surface, dashed } = useSurfaceStyles();
+  const isSmallPhone = useIsSmallPhone();
   const label = name ?? t('timetable.noDates');
   const tone = name === undefined ? 'textMuted' : 'success';
   return (
@@ -28,6 +31,7 @@ export function FreeDays({ column: { name, dayCount } }: { column: FreeDayColumn
           <>
             <Icon icon={name === undefined ? CalendarOff : TreePalm} size={36} tone={tone} />
             <Text
+              variant={isSmallPhone ? 'secondary' : 'body'}
               weight="medium"
               tone={tone}
               align="center"
@@ -36,6 +40,7 @@ export function FreeDays({ column: { name, dayCount } }: { column: FreeDayColumn
             >
               {label}
             </Text>
+            {dayCount === WEEKDAYS.length && <NextSchoolDayButton date={date} />}
           </>
         ) : (
           <View style={styles.rotatedLabel}>

@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { RADIUS } from '@/constants/layout';
 import type { Schemas } from '@/services/api/types';
-import { useDoneLookup } from '@/stores/tasks';
+import { useDoneTaskIds } from '@/stores/tasks';
 
-/** The corner mark of a lesson with homework: solid while some is open, and a plain tick once all is done. */
+/** The corner mark of a lesson with homework: solid while some is open, and a plain check mark once all is done. */
 export function HomeworkBadge({ homework, color }: { homework: Schemas['Task'][]; color: string }): ReactElement {
-  const isDone = useDoneLookup();
-  const isAllDone = homework.every(({ id }) => isDone(id));
+  const isAllDone = useDoneTaskIds(homework.map(({ id }) => id)).size === homework.length;
   return (
     <View style={[styles.badge, !isAllDone && { backgroundColor: color }]}>
       {isAllDone ? <Icon icon={Check} size={12} color={color} /> : <Icon icon={Pencil} size={11} tone="onPrimary" />}

@@ -1,8 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFontScale } from '@/components/common/fontScale/fontScale';
-import { groupItems } from '@/domain/grouping';
-import { addPlainDays } from '@/domain/plainDate';
 import { listLessons } from '@/domain/timetable/dayLessons';
 import type { Lesson } from '@/domain/timetable/lesson';
 import { listPeriods } from '@/domain/timetable/periodTimes';
@@ -12,7 +10,6 @@ import { useLocale } from '@/locales/useLocale';
 import type { Schemas } from '@/services/api/types';
 import { useActiveClass } from '@/stores/classes';
 import { useRecords } from '@/stores/records';
-import { useTasks } from '@/stores/tasks';
 import { useNow, useToday } from '@/stores/time';
 import { useTimetable } from '@/stores/timetable';
 import { LessonSheet } from '../lesson/LessonSheet';
@@ -25,19 +22,12 @@ import { PeriodLabel } from './PeriodLabel';
 const MIN_PERIOD_COUNT = 6;
 const MIN_PERIOD_HEIGHT = 60;
 const MAX_PERIOD_HEIGHT = 96;
-const NO_TASKS: Schemas['Task'][] = [];
 
 interface WeekGridProps {
   weekStart: string;
   calendar: Schemas['SchoolCalendar'];
   /** The grid's width in points, which decides how much a cell shows. */
   width: number;
-}
-
-function groupWeekTasksByDueDate(tasks: Schemas['Task'][], weekStart: string): Map<string, Schemas['Task'][]> {
-  const nextWeekStart = addPlainDays(weekStart, 7);
-  const weekTasks = tasks.filter(({ dueDate }) => weekStart <= dueDate && dueDate < nextWeekStart);
-  return groupItems(weekTasks, ({ dueDate }) => dueDate);
 }
 
 /** The lessons of one week, to be placed under a WeekHeader. It grows to fill the height of its parent. */
@@ -48,8 +38,6 @@ export function WeekGrid({ weekStart, calendar, width }: WeekGridProps): ReactEl
   const today = useToday();
   const fontScale = useFontScale();
   const timetable = useTimetable();
-  const tasks = useTasks();
-  const tasksByDueDate = useMemo(() => groupWeekTasksByDueDate(tasks, weekStart), [tasks, weekStart]);
   const schoolFreeDays = useRecords('schoolFreeDays', useActiveClass().classId);
   const [openedLesson, setOpenedLesson] = useState<Lesson>();
   const [openedPeriods, setOpenedPeriods] = useState<DatedPeriods>();
@@ -89,7 +77,6 @@ export function WeekGrid({ weekStart, calendar, width }: WeekGridProps): ReactEl
             weekdayName={formatDate(column.date, 'weekday')}
             lessons={column.lessons}
             subjectsById={timetable.subjectsById}
-            dueTasks={tasksByDueDate.get(column.date) ?? NO_TASKS}
             now={column.date === today ? now : undefined}
             periodCount={periodCount}
             width={getColumnWidth(width)}

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { countPeriods, isTakingPlace, type Lesson, type LessonChange } from '@/domain/timetable/lesson';
+import { countPeriods, isLessonCancelled, type Lesson, type LessonChange } from '@/domain/timetable/lesson';
 import { joinPhrases } from '@/locales/joinPhrases';
 import type { Schemas } from '@/services/api/types';
 import { formatPeriods, getChangeTone } from '../lessonText';
@@ -71,14 +71,14 @@ function getCellDetails(lesson: Lesson, bands: CellBand[], size: CellSize): stri
     return isTall || bands.length < 2 ? joinPhrases(lesson.room, lesson.teacher) : '';
   }
   const fitsRoom = size !== 'tiny' && (isTall || bands.length === 0);
-  return fitsRoom && isTakingPlace(lesson) && lesson.change?.kind !== 'room' ? lesson.room : '';
+  return fitsRoom && !isLessonCancelled(lesson) && lesson.change?.kind !== 'room' ? lesson.room : '';
 }
 
 function getCellStatus(lesson: Lesson): CellContent['status'] {
   if (!lesson.change) {
     return 'planned';
   }
-  return isTakingPlace(lesson) ? 'changed' : 'cancelled';
+  return isLessonCancelled(lesson) ? 'cancelled' : 'changed';
 }
 
 export function buildCellContent(

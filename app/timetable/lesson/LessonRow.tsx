@@ -8,7 +8,7 @@ import { RowFrame } from '@/components/common/Row';
 import { HStack, VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
-import { isTakingPlace, type Lesson } from '@/domain/timetable/lesson';
+import { isLessonCancelled, type Lesson } from '@/domain/timetable/lesson';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import { describeMove, formatTime, getChangeTone } from '../lessonText';
@@ -36,7 +36,7 @@ function LessonTimes({ lesson: { time, firstPeriod, lastPeriod } }: { lesson: Le
 /** Shows the planned room or teacher struck through before the one that replaces it. */
 function ChangedValue({ lesson, field }: { lesson: Lesson; field: 'room' | 'teacher' }): ReactElement {
   const plannedValue = lesson.planned?.[field];
-  if (!plannedValue || plannedValue === lesson[field] || !isTakingPlace(lesson)) {
+  if (!plannedValue || plannedValue === lesson[field] || isLessonCancelled(lesson)) {
     return <>{lesson[field]}</>;
   }
   return (
@@ -58,7 +58,7 @@ export function LessonRow({ lesson, onPress }: { lesson: Lesson; onPress: () => 
   const { change, room, teacher, planned } = lesson;
   const hasRoom = Boolean(room || planned?.room);
   const hasTeacher = Boolean(teacher || planned?.teacher);
-  const isCancelled = !isTakingPlace(lesson);
+  const isCancelled = isLessonCancelled(lesson);
   const contentColor = isCancelled ? undefined : color;
   const note = change ? joinPhrases(describeMove(t, formatDate, change), change.note) : '';
   const frameStyle = isCancelled ? [dashed, styles.cancelled] : { borderColor: color, backgroundColor: fillColor };

@@ -8,7 +8,7 @@ import { ValueRow } from '@/components/common/FormRow';
 import { Sheet } from '@/components/common/Sheet';
 import { HStack } from '@/components/common/Stack';
 import { Section } from '@/components/ui/Section';
-import { isTakingPlace, sharesPeriod, type Lesson } from '@/domain/timetable/lesson';
+import { isLessonCancelled, sharesPeriod, type Lesson } from '@/domain/timetable/lesson';
 import { listPeriods } from '@/domain/timetable/periodTimes';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
@@ -31,7 +31,7 @@ function LessonValueRow({ lesson, field }: { lesson: Lesson; field: 'room' | 'te
   if (value === '') {
     return null;
   }
-  const isReplaced = plannedValue !== '' && plannedValue !== value && isTakingPlace(lesson);
+  const isReplaced = plannedValue !== '' && plannedValue !== value && !isLessonCancelled(lesson);
   return (
     <ValueRow
       label={t(`subjects.fields.${field}`)}
@@ -61,7 +61,7 @@ export function LessonSheet({ openedLesson, onClose }: { openedLesson: Lesson; o
   const periods = listPeriods(lesson.firstPeriod, lesson.lastPeriod);
   const parallelLessons = dayLessons.filter((other) => other !== lesson && sharesPeriod(lesson, other));
   // Without a date, the editor suggests the subject's next lesson.
-  const dueDate = date > today && isTakingPlace(lesson) ? date : undefined;
+  const dueDate = date > today && !isLessonCancelled(lesson) ? date : undefined;
 
   function addTask(type: Schemas['Task']['type']): void {
     onClose();

@@ -11,9 +11,8 @@ import { useOpenTask } from '../../tasks/useOpenTask';
 export function LessonTasks({ lesson, onNavigate }: { lesson: Lesson; onNavigate: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const openTask = useOpenTask();
-  const tasks = useTasks().filter(
-    ({ subjectId, dueDate }) => subjectId === lesson.subjectId && dueDate === lesson.date,
-  );
+  const dueTasks = useTasks({ startDate: lesson.date, endDate: lesson.date });
+  const tasks = dueTasks.filter(({ subjectId }) => subjectId === lesson.subjectId);
   if (tasks.length === 0) {
     return null;
   }

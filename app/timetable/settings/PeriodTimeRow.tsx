@@ -8,7 +8,7 @@ import { HStack, VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { BORDER_WIDTH, RADIUS, TOUCH_TARGET_SIZE } from '@/constants/layout';
 import {
-  findIntervalProblem,
+  findIntervalError,
   formatClockTime,
   parseClockTime,
   type PeriodInterval,
@@ -34,7 +34,7 @@ export function PeriodTimeRow({
 }: PeriodTimeRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const problem = findIntervalProblem(interval, previousInterval);
+  const intervalError = findIntervalError(interval, previousInterval);
   const breakMinutes = previousInterval ? interval.startMinutes - previousInterval.endMinutes : 0;
   return (
     <VStack gap="xs">
@@ -44,7 +44,7 @@ export function PeriodTimeRow({
         </Text>
       )}
       <HStack gap="none" style={styles.row}>
-        <Text weight="medium" align="center" tone={problem ? 'danger' : 'text'} style={styles.period}>
+        <Text weight="medium" align="center" tone={intervalError ? 'danger' : 'text'} style={styles.period}>
           {period}
         </Text>
         <View style={styles.time}>
@@ -64,7 +64,7 @@ export function PeriodTimeRow({
           />
         </View>
       </HStack>
-      <ErrorText message={problem && t(`timetable.times.problems.${problem}`)} />
+      <ErrorText message={intervalError && t(`timetable.times.errors.${intervalError}`)} />
     </VStack>
   );
 }

@@ -12,7 +12,7 @@ import {
   appendPeriod,
   buildPresetIntervals,
   DEFAULT_PERIOD_PRESET,
-  findIntervalProblem,
+  findIntervalError,
   formatPeriodTime,
   MAX_PERIOD,
   parsePeriodTime,
@@ -34,7 +34,7 @@ export function PeriodTimesScreen(): ReactElement {
   const form = useForm({ defaultValues: { intervals: initialIntervals } });
 
   function validateIntervals(value: PeriodInterval[]): string | undefined {
-    const invalidIndex = value.findIndex((interval, index) => findIntervalProblem(interval, value[index - 1]));
+    const invalidIndex = value.findIndex((interval, index) => findIntervalError(interval, value[index - 1]));
     return invalidIndex === -1 ? undefined : t('timetable.times.invalid', { period: invalidIndex + 1 });
   }
 

@@ -16,7 +16,7 @@ import { useActiveClass } from '@/stores/classes';
 import { useSchoolCalendar } from '@/stores/schoolCalendar';
 import { useSession } from '@/stores/session';
 import { useToday } from '@/stores/time';
-import { useSlots, useWeekRotation } from '@/stores/timetable';
+import { useHasFortnightlySlots, useWeekRotation } from '@/stores/timetable';
 import { useSheetAction } from '../../shell/useSheetAction';
 import { formatSchoolWeek } from '../lessonText';
 
@@ -32,7 +32,7 @@ export function WeekRotationSheet({ onClose }: { onClose: () => void }): ReactEl
   const { classId } = useActiveClass();
   const today = useToday();
   const rotation = useWeekRotation();
-  const hasFortnightlySlots = useSlots().some(({ weekType }) => weekType !== 'all');
+  const hasFortnightlySlots = useHasFortnightlySlots();
   // At the weekend and in the holidays, the admin names the letter of the next school week.
   const anchorDay = useSchoolCalendar().data?.schoolDays.find(({ date }) => date >= today);
   const anchorDate = anchorDay?.date ?? today;

@@ -5,7 +5,11 @@ import type { Write } from '../sync/write.ts';
 import { linkedClassCollection } from './collections.ts';
 
 /** An existing row keeps its `linkedAt` unless one is given. */
-async function saveLinkedClass(write: Write, { id, schoolId, name, deleted }: ClassRow, linkedAt?: Date): Promise<void> {
+async function saveLinkedClass(
+  write: Write,
+  { id, schoolId, name, deleted }: ClassRow,
+  linkedAt?: Date,
+): Promise<void> {
   await write.upsert(linkedClassCollection, { id, scopeId: schoolId, name: deleted ? '' : name, deleted, linkedAt });
 }
 

@@ -97,5 +97,7 @@ export function removeLinkedClass(context: UserContext, classId: string, linkedC
 }
 
 export function regenerateSchoolCode(context: UserContext, classId: string): Promise<School> {
-  return writeAsAdmin(context, schoolCollection, { classId }, (write, { schoolId }) => replaceSchoolCode(write, schoolId));
+  return writeAsAdmin(context, schoolCollection, { classId }, (write, { schoolId }) =>
+    replaceSchoolCode(write, schoolId),
+  );
 }

@@ -19,7 +19,12 @@ export const schoolSchema = syncedRecordSchema
   })
   .meta({ id: 'School' });
 
-export const linkedClassSchema = syncedRecordSchema.extend({ name: z.string(), linkedAt: instantSchema.describe('A class can remove the classes that were linked after it') }).meta({ id: 'LinkedClass' });
+export const linkedClassSchema = syncedRecordSchema
+  .extend({
+    name: z.string(),
+    linkedAt: instantSchema.describe('A class can remove the classes that were linked after it'),
+  })
+  .meta({ id: 'LinkedClass' });
 
 export type LinkedClass = z.infer<typeof linkedClassSchema>;
 export type School = z.infer<typeof schoolSchema>;

@@ -17,6 +17,10 @@ export const schools = pgTable(
 );
 
 /** All that the classes of a school learn of each other. Keyed by class id. */
-export const linkedClasses = pgTable('linked_classes', { ...keyedColumns, name: text().notNull(), linkedAt: timestamp(INSTANT).notNull().defaultNow() }, defineKeyedIndexes);
+export const linkedClasses = pgTable(
+  'linked_classes',
+  { ...keyedColumns, name: text().notNull(), linkedAt: timestamp(INSTANT).notNull().defaultNow() },
+  defineKeyedIndexes,
+);
 
 export type SchoolRow = typeof schools.$inferSelect;

@@ -20,7 +20,7 @@ import { substitutions, type SubstitutionRow } from './tables.ts';
 
 type LessonPosition = NonNullable<LessonChange['target']>;
 
-function isOtherEndOfMove(row: SubstitutionRow, otherRow: SubstitutionRow): boolean {
+function isMoveCounterpart(row: SubstitutionRow, otherRow: SubstitutionRow): boolean {
   return (
     (row.kind === 'moved') !== (otherRow.kind === 'moved') &&
     row.linkedDate === otherRow.date &&
@@ -32,8 +32,8 @@ function isOtherEndOfMove(row: SubstitutionRow, otherRow: SubstitutionRow): bool
 }
 
 /** Both ends of a move are replaced or deleted together. */
-function addOtherEnds(rows: SubstitutionRow[], manualRows: SubstitutionRow[]): SubstitutionRow[] {
-  return manualRows.filter((other) => rows.some((row) => row.id === other.id || isOtherEndOfMove(row, other)));
+function addMoveCounterparts(rows: SubstitutionRow[], manualRows: SubstitutionRow[]): SubstitutionRow[] {
+  return manualRows.filter((other) => rows.some((row) => row.id === other.id || isMoveCounterpart(row, other)));
 }
 
 function buildContent(
@@ -73,7 +73,7 @@ function buildMove(
 }
 
 /** Two lessons that replace the same one would hide each other. */
-function requireVacantTargets(contents: SubstitutionContent[], keptRows: SubstitutionRow[]): void {
+function requireUnchangedTargets(contents: SubstitutionContent[], keptRows: SubstitutionRow[]): void {
   for (const { date, period, subjectId } of contents.filter(({ kind }) => kind === 'moved')) {
     if (
       keptRows.some(
@@ -113,9 +113,9 @@ export function setLessonChange(context: UserContext, classId: string, change: L
     const lessonRows = manualRows.filter(
       (row) => row.date === date && periods.includes(row.period) && row.subjectId === subjectId,
     );
-    const oldRows = addOtherEnds(lessonRows, manualRows);
+    const oldRows = addMoveCounterparts(lessonRows, manualRows);
     const keptRows = manualRows.filter((row) => !oldRows.includes(row));
-    requireVacantTargets(contents, keptRows);
+    requireUnchangedTargets(contents, keptRows);
     return replaceSubstitutions(write, { classId, oldRows, contents, authorId: context.userId });
   });
 }
@@ -127,6 +127,6 @@ export async function deleteManualSubstitution(context: UserContext, id: string)
       throw new ApiError(409, 'substitution_not_manual', `source of substitution ${id} is ${source}, expected manual`);
     }
     const rows = manualRows.filter((row) => row.id === id);
-    return deleteSubstitutions(write, classId, addOtherEnds(rows, manualRows), context.userId);
+    return deleteSubstitutions(write, classId, addMoveCounterparts(rows, manualRows), context.userId);
   });
 }

@@ -11,8 +11,8 @@ import { scopes } from '../../sync/tables.ts';
 const server = await startTestServer({ outboundClient: createOutboundClient(['127.0.0.1']) });
 
 async function linkClass(testClass, hostClass) {
- await linkTestClass(testClass, hostClass);
- await server.runEnqueuedJobs();
+  await linkTestClass(testClass, hostClass);
+  await server.runEnqueuedJobs();
 }
 
 it("reads a renamed class's entries under its new name", async () => {

@@ -7,8 +7,12 @@ import { updatePlanSettings } from '../planSettings.ts';
 import { deleteUpcomingFeedEntries, findFeed, selectFeedClasses } from './feedRows.ts';
 import { refreshFeedJob } from './refreshFeed.ts';
 
-/** The last class of a school takes its feed along, unless the new school has one. */
-async function leavePreviousFeed(write: Write, { id, schoolId }: ClassRow, previousSchoolId: string): Promise<void> {
+/** The feed moves with the last class of its school, unless the new school has one. */
+async function detachFromPreviousFeed(
+  write: Write,
+  { id, schoolId }: ClassRow,
+  previousSchoolId: string,
+): Promise<void> {
   const previousFeed = await findFeed(write.tx, previousSchoolId);
   if (!previousFeed || (await findFeed(write.tx, schoolId))) {
     return;
@@ -29,7 +33,7 @@ export const classFeedTrigger = defineTrigger(classCollection, async (write, cha
       await updatePlanSettings(write, row.id, { className: row.name });
     }
     if (hasChangedSchool) {
-      await leavePreviousFeed(write, row, previousRow.schoolId);
+      await detachFromPreviousFeed(write, row, previousRow.schoolId);
     }
     if (isRenamed || hasChangedSchool) {
       await write.enqueueJob(refreshFeedJob, { schoolId: row.schoolId, isScheduled: false });

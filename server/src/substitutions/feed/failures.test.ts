@@ -1,6 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { buildPlanCsv, createClassWithFeed, PLAN_FIXTURE_DIRECTORY, pullSubstitutions, runFeedSchedule } from '../../../test/testFeeds.ts';
+import {
+  buildPlanCsv,
+  createClassWithFeed,
+  PLAN_FIXTURE_DIRECTORY,
+  pullSubstitutions,
+  runFeedSchedule,
+} from '../../../test/testFeeds.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 import { createOutboundClient } from '../../outbound/outboundClient.ts';
 
@@ -71,4 +77,3 @@ describe('a failed fetch', () => {
     expect(feedServer.requests).toHaveLength(expectedCount);
   });
 });
-

@@ -1,6 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { renderMonitorDay } from '../../../dev/fakeFeed.ts';
-import { buildPlanCsv, CANCELLED_MATHS_ROW, createClassWithFeed, OTHER_CLASS_ROW, pullSubstitutions, runFeedSchedule } from '../../../test/testFeeds.ts';
+import {
+  buildPlanCsv,
+  CANCELLED_MATHS_ROW,
+  createClassWithFeed,
+  OTHER_CLASS_ROW,
+  pullSubstitutions,
+  runFeedSchedule,
+} from '../../../test/testFeeds.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 import { openTestSocket, pullClassChanges } from '../../../test/testSync.ts';
 import { createOutboundClient } from '../../outbound/outboundClient.ts';
@@ -37,8 +44,9 @@ describe('refreshing', () => {
 
   it('sends the validators of the last response', async () => {
     const validators = { ETag: '"v1"', 'Last-Modified': 'Fri, 08 Jan 2027 06:00:00 GMT' };
-    const { feedServer, refreshFeed } = await createClassWithFeed(server, { response: (_request, response) =>
-      response.set(validators).send(buildPlanCsv()) });
+    const { feedServer, refreshFeed } = await createClassWithFeed(server, {
+      response: (_request, response) => response.set(validators).send(buildPlanCsv()),
+    });
 
     await refreshFeed();
 
@@ -56,7 +64,9 @@ describe('refreshing', () => {
   });
 
   it.each(['12.01.2027', '08.01.2027'])('removes the withdrawn entry of %s', async (date) => {
-    const testClass = await createClassWithFeed(server, { response: buildPlanCsv(CANCELLED_MATHS_ROW, `${date};7b;2;D;;;Entfall`) });
+    const testClass = await createClassWithFeed(server, {
+      response: buildPlanCsv(CANCELLED_MATHS_ROW, `${date};7b;2;D;;;Entfall`),
+    });
 
     testClass.feedServer.setResponse(buildPlanCsv(CANCELLED_MATHS_ROW));
     await testClass.refreshFeed();
@@ -101,4 +111,3 @@ it.each([
 
   expect(feedServer.requests).toHaveLength(expectedCount);
 });
-

@@ -38,4 +38,3 @@ describe('samples', async () => {
     expect((await previewSample('login-page.html', '2027-04-12')).body.code).toBe('plan_login_page');
   });
 });
-

@@ -1,6 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { createTestClass } from '../../../test/testClasses.ts';
-import { buildPlanCsv, CANCELLED_MATHS_ROW, connectTestFeed, createClassWithFeed, pullSubstitutions, startTestFeedServer } from '../../../test/testFeeds.ts';
+import {
+  buildPlanCsv,
+  CANCELLED_MATHS_ROW,
+  connectTestFeed,
+  createClassWithFeed,
+  pullSubstitutions,
+  startTestFeedServer,
+} from '../../../test/testFeeds.ts';
 import { startTestServer } from '../../../test/testServer.ts';
 import { pullClassChanges, pullSchoolChanges } from '../../../test/testSync.ts';
 import { createOutboundClient } from '../../outbound/outboundClient.ts';
@@ -113,4 +120,3 @@ describe('the login', () => {
     expect(otherServer.requests.map(({ headers }) => headers.authorization)).toEqual([undefined, undefined]);
   });
 });
-

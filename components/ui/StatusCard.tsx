@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Icon } from '@/components/common/Icon';
-import { HStack, VStack } from '@/components/common/Stack';
-import { Text } from '@/components/common/Text';
-import { GradientCard } from '@/components/ui/GradientCard';
+import { Icon } from '../common/Icon';
+import { HStack, VStack } from '../common/Stack';
+import { Text } from '../common/Text';
+import { GradientCard } from './GradientCard';
 
 interface StatusCardProps {
   icon: LucideIcon;
@@ -11,7 +11,7 @@ interface StatusCardProps {
   subtitle: string;
 }
 
-/** The state of a plan, or what was found in it. */
+/** The state of a feed or file, or what was found in it. */
 export function StatusCard({ icon, title, subtitle }: StatusCardProps): ReactElement {
   return (
     <GradientCard>

@@ -7,20 +7,14 @@ import { RowFrame } from '@/components/common/Row';
 import { HStack, VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
-import { Hint } from '@/components/ui/Hint';
-import { Section } from '@/components/ui/Section';
 import { useSubjectStyle } from '@/components/ui/subjectStyle';
-import { groupItems } from '@/domain/grouping';
 import type { MergedPlanEntry } from '@/domain/substitutions';
 import { joinPhrases } from '@/locales/joinPhrases';
-import { useDateFormat } from '@/locales/useDateFormat';
 import { useSubjectsById } from '@/stores/subjects';
 import { formatPeriods } from '../timetable/lessonText';
 
-// The list is not virtualized, and an export can hold a whole school year.
-const MAX_SHOWN_ENTRIES = 50;
-
-function PlanEntryRow({ entry }: { entry: MergedPlanEntry }): ReactElement {
+/** An entry of a feed or file that has not been saved yet. */
+export function PlanEntryRow({ entry }: { entry: MergedPlanEntry }): ReactElement {
   const { t } = useTranslation();
   const { dashed } = useSurfaceStyles();
   const subjectsById = useSubjectsById();
@@ -57,30 +51,6 @@ function PlanEntryRow({ entry }: { entry: MergedPlanEntry }): ReactElement {
         )}
       </VStack>
     </RowFrame>
-  );
-}
-
-/** Lists `entries` under their dates. */
-export function PlanEntryList({ entries }: { entries: MergedPlanEntry[] }): ReactElement {
-  const { t } = useTranslation();
-  const formatDate = useDateFormat();
-  const entriesByDate = groupItems(entries.slice(0, MAX_SHOWN_ENTRIES), ({ date }) => date);
-  const omittedCount = entries.length - MAX_SHOWN_ENTRIES;
-  return (
-    <>
-      {[...entriesByDate].map(([date, dayEntries]) => (
-        <Section
-          key={date}
-          title={formatDate(date, 'day')}
-          note={t('substitutions.changeCount', { count: dayEntries.length })}
-        >
-          {dayEntries.map((entry, index) => (
-            <PlanEntryRow key={index} entry={entry} />
-          ))}
-        </Section>
-      ))}
-      {omittedCount > 0 && <Hint text={t('substitutions.moreChanges', { count: omittedCount })} />}
-    </>
   );
 }
 
