@@ -31,7 +31,7 @@ export const legal = {
       },
       {
         heading: 'Dein Standort',
-        text: 'Ob du für das Wetter ein Zuhause festlegst, entscheidest du. Dein Gerät rundet den Ort vorher auf etwa einen Kilometer, deine Adresse erfahren wir also nie. Du kannst ihn jederzeit entfernen. Aus Fotos löschen wir beim Hochladen den Aufnahmeort. Videos und andere Dateien bleiben, wie sie sind.',
+        text: 'Ob du für das Wetter ein Zuhause festlegst, entscheidest du. Dein Gerät rundet den Ort vorher auf etwa einen Kilometer, deine Adresse erfahren wir also nie. Du kannst ihn jederzeit entfernen. Aus Fotos und Handyvideos löschen wir beim Hochladen den Aufnahmeort. Andere Dateien bleiben, wie sie sind.',
       },
       {
         heading: 'Andere Dienste',

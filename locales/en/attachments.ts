@@ -9,10 +9,12 @@ export const attachments = {
   choosePhoto: 'Choose photo',
   chooseFile: 'Choose file',
   fromNextcloud: 'From Nextcloud',
-  sourceHint: 'Up to 20 MB. Ranzen removes the location from photos.',
+  sourceHint: 'Up to 20 MB. Ranzen removes the location from photos and phone videos.',
   kilobytes: '{{size, number}} kB',
   megabytes: '{{size, number}} MB',
   open: 'Open {{name}}',
+  offline: 'Only available online',
+  noPreview: 'No preview',
   remove: 'Remove {{name}}',
   cancelUpload: 'Cancel upload of {{name}}',
   uploadProgress: 'Upload of {{name}}',
@@ -41,6 +43,8 @@ export const attachments = {
     empty_file: 'This file is empty.',
     unreadable_image: 'This picture is damaged or has more than 120 megapixels.',
     unsupported_photo_format:
-      'Ranzen cannot remove the location from HEIC and RAW photos. Pick it with “Choose photo” or save it as JPEG.',
+      'Ranzen cannot remove the location from HEIC and RAW photos. On a phone, pick it with “Choose photo”. Otherwise save it as JPEG first.',
+    unreadable_video: 'This recording is damaged or incomplete. Save a new copy and attach that.',
+    video_has_location_track: 'This video has a GPS track that Ranzen cannot remove. Export it without the location.',
   },
 };

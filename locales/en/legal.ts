@@ -31,7 +31,7 @@ export const legal = {
       },
       {
         heading: 'Your location',
-        text: 'You choose whether to set a home for the weather. Your device rounds it to about one kilometre first, so we never learn your address. You can remove it at any time. We remove the place where a photo was taken when you upload it. Videos and other files stay as they are.',
+        text: 'You choose whether to set a home for the weather. Your device rounds it to about one kilometre first, so we never learn your address. You can remove it at any time. We remove the place where a photo or phone video was taken when you upload it. Other files stay as they are.',
       },
       {
         heading: 'Other services',

@@ -11,7 +11,14 @@ import type { DraftSource, FailedItem } from './draftItem';
 import { RemovableRow } from './RemovableRow';
 
 // The same bytes would be rejected again.
-const PERMANENT_ERROR_CODES = ['attachment_too_large', 'empty_file', 'unreadable_image', 'unsupported_photo_format'];
+const PERMANENT_ERROR_CODES = [
+  'attachment_too_large',
+  'empty_file',
+  'unreadable_image',
+  'unreadable_video',
+  'unsupported_photo_format',
+  'video_has_location_track',
+];
 
 interface FailedUploadRowProps {
   item: FailedItem;

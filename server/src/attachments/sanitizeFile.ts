@@ -2,6 +2,7 @@ import { stat } from 'node:fs/promises';
 import { fileTypeFromFile } from 'file-type';
 import { ApiError } from '../http/errors.ts';
 import { convertImage, type ImageFormat, type ImageSize } from './images.ts';
+import { eraseVideoMetadata } from './videos.ts';
 
 const BINARY_MIME = 'application/octet-stream';
 const SCRIPTABLE_EXTENSION = /\.([msx]?html?|xht|mht|svgz?|xml|webarchive)$/i;
@@ -17,8 +18,10 @@ const OUTPUT_FORMATS_BY_MIME: Record<string, ImageFormat> = {
   'image/gif': 'webp',
 };
 
-// Phone cameras write these with a location, which sharp cannot remove because it cannot decode them.
-const UNDECODABLE_PHOTO_MIME = /^image\/(hei[cf]|x-adobe-dng)/;
+// Cameras write these with a location, which sharp cannot remove because it cannot decode them.
+const UNDECODABLE_PHOTO_MIME = /^image\/(hei[cf]|x-(adobe|canon|fujifilm|nikon|olympus|panasonic|sony)-)/;
+// Voice recordings share the container, and can hold a location too.
+const MP4_CONTAINER_MIME = /^(video|audio)\/(mp4|quicktime|x-m4[av]|3gpp2?)$/;
 
 /** A local file that is safe to hand to other users. */
 export interface SanitizedFile {
@@ -43,7 +46,10 @@ function getImageName(name: string, format: ImageFormat): string {
   return hasMatchingExtension ? name : name.replace(IMAGE_EXTENSION, '') + extension;
 }
 
-/** Takes the type from the bytes at `path`, never from the client. An image is converted into a file beside it. */
+/**
+ * Takes the type from the bytes at `path`, never from the client.
+ * A video is edited in place, and an image is converted into a file beside it.
+ */
 export async function sanitizeFile(path: string, name: string): Promise<SanitizedFile> {
   const { size } = await stat(path);
   if (size === 0) {
@@ -52,6 +58,9 @@ export async function sanitizeFile(path: string, name: string): Promise<Sanitize
   const detectedMime = (await fileTypeFromFile(path))?.mime;
   if (detectedMime && UNDECODABLE_PHOTO_MIME.test(detectedMime)) {
     throw new ApiError(415, 'unsupported_photo_format', `Location data cannot be removed from ${detectedMime}`);
+  }
+  if (detectedMime && MP4_CONTAINER_MIME.test(detectedMime)) {
+    await eraseVideoMetadata(path);
   }
 
   const format = detectedMime && OUTPUT_FORMATS_BY_MIME[detectedMime];
