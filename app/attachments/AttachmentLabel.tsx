@@ -19,8 +19,14 @@ export function FileName({ name }: { name: string }): ReactElement {
   );
 }
 
+interface AttachmentLabelProps {
+  attachment: Schemas['AttachmentSummary'];
+  /** Follows the size. */
+  status?: string;
+}
+
 /** The icon, name and size of a file, as the content of a row. */
-export function AttachmentLabel({ attachment }: { attachment: Schemas['AttachmentSummary'] }): ReactElement {
+export function AttachmentLabel({ attachment, status }: AttachmentLabelProps): ReactElement {
   const { t } = useTranslation();
   const formatFileSize = useFileSizeFormat();
   const { id, name, sizeBytes, storage, image } = attachment;
@@ -30,7 +36,7 @@ export function AttachmentLabel({ attachment }: { attachment: Schemas['Attachmen
       <View style={styles.text}>
         <FileName name={name} />
         <Text variant="secondary" tone="textMuted">
-          {joinPhrases(formatFileSize(sizeBytes), storage === 'nextcloud' && t('nextcloud.title'))}
+          {joinPhrases(formatFileSize(sizeBytes), storage === 'nextcloud' && t('nextcloud.title'), status)}
         </Text>
       </View>
     </>

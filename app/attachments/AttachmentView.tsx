@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
 import { ROW_HEIGHT, SPACING } from '@/constants/layout';
 import type { Schemas } from '@/services/api/types';
 import { useFileTransfers } from '@/stores/files';
+import { useIsOnline } from '@/stores/records';
 import { useServices } from '@/stores/services';
 import { useAsyncAction } from '../shell/useAsyncAction';
 import { AttachmentLabel } from './AttachmentLabel';
@@ -28,6 +30,7 @@ function FileButton({ attachment, onLongPress }: AttachmentViewProps): ReactElem
   const { surface } = useSurfaceStyles();
   const { files } = useServices();
   const { downloadFile } = useFileTransfers();
+  const isOnline = useIsOnline();
   const { id, name } = attachment;
   const openAction = useAsyncAction(
     async () => files.openFile(await downloadFile(getAttachmentPath(id, 'content'), name)),
@@ -42,8 +45,8 @@ function FileButton({ attachment, onLongPress }: AttachmentViewProps): ReactElem
       aria-busy={openAction.isPending}
       style={[surface, styles.file]}
     >
-      <AttachmentLabel attachment={attachment} />
-      {openAction.isPending ? <Spinner /> : <Icon icon={Download} size={20} />}
+      <AttachmentLabel attachment={attachment} status={isOnline ? undefined : t('attachments.offline')} />
+      {openAction.isPending ? <Spinner /> : <Icon icon={isOnline ? Download : CloudOff} size={20} />}
     </Touchable>
   );
 }

@@ -24,7 +24,7 @@ export function ImageButton({ attachment: { id, name }, onLongPress, style }: Im
       onLongPress={onLongPress}
       style={style}
     >
-      <Thumbnail attachmentId={id} style={StyleSheet.absoluteFill} />
+      <Thumbnail attachmentId={id} name={name} style={StyleSheet.absoluteFill} />
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildPickedFile } from '@/dev/fakes/fakeFileService';
 import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
@@ -205,6 +205,33 @@ describe('opening', () => {
     await pressButton(/^worksheet\.pdf/);
 
     expect(await screen.findByText(/^This is no longer in the Nextcloud/)).toBeOnTheScreen();
+  });
+});
+
+describe('a picture that fails to load offline', () => {
+  const HIDDEN_ELEMENTS = { includeHiddenElements: true };
+  const listThumbnails = () => screen.container.queryAll(({ props }) => props.source?.[0]?.uri?.endsWith('/thumbnail'));
+
+  async function renderFailedPicture() {
+    const device = await renderAttachedTask(buildAttachment({ name: 'board.jpg', image: { width: 8, height: 6 } }));
+    await actAndSettle(() => device.server.setReachable(false));
+    await fireEvent(listThumbnails()[0], 'error', { nativeEvent: { error: 'Network failure' } });
+    return device;
+  }
+
+  it('shows its name', async () => {
+    await renderFailedPicture();
+
+    expect(screen.getByText('board.jpg', HIDDEN_ELEMENTS)).toBeOnTheScreen();
+  });
+
+  it('loads again when the connection returns', async () => {
+    const { server, clock } = await renderFailedPicture();
+
+    server.setReachable(true);
+    await actAndSettle(() => clock.advanceTime(60_000));
+
+    expect(listThumbnails()).toHaveLength(1);
   });
 });
 

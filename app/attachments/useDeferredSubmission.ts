@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { FormSubmission } from '../shell/useFormSubmission';
 import type { AttachmentDraft } from './useAttachmentDraft';
 
-/** Makes Save wait for running uploads, and refuses it while one has failed, so that no file is dropped silently. */
+/** Makes Save wait for running uploads, and rejects it while one has failed, so that no file is dropped silently. */
 export function useDeferredSubmission(draft: AttachmentDraft, submission: FormSubmission): FormSubmission {
   const { t } = useTranslation();
   const [phase, setPhase] = useState<'idle' | 'waiting' | 'released' | 'blocked'>('idle');

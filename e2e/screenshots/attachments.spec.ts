@@ -31,6 +31,15 @@ test('attachments of a task', async ({ openApp, getDemoUser, captureScreen, t })
   await captureScreen(page, 'attachments-gone');
 });
 
+test('attachments while offline', async ({ openApp, getDemoUser, captureScreen, t }) => {
+  const page = await openApp(await getDemoUser('admin'), '/tasks');
+  await expect(page.getByText(/^S\. 42/)).toBeVisible();
+  await page.context().setOffline(true);
+  await pressButton(page, /^S\. 42/);
+  await expect(page.getByText(t('attachments.offline'))).toHaveCount(2);
+  await captureScreen(page, 'attachments-offline');
+});
+
 test('uploads', async ({ server, openApp, nextcloud, captureScreen, t }) => {
   const { admin } = await createTestClass(server);
   await admin.api.PUT('/nextcloud/link', { body: nextcloud.credentials });

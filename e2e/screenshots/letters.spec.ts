@@ -59,3 +59,11 @@ test('letter states', async ({ server, openApp, captureScreen, t }) => {
   await expect(page.getByText(t('letters.withdrawnTitle'))).toBeVisible();
   await captureScreen(page, 'letter-withdrawn');
 });
+
+test('letter while offline', async ({ openApp, getDemoUser, captureScreen, t }) => {
+  const page = await openApp(await getDemoUser('parent'), '/letters');
+  await pressButton(page, /^Ausflug ins Museum/);
+  await page.context().setOffline(true);
+  await expect(page.getByText(t('attachments.offline'))).toBeVisible();
+  await captureScreen(page, 'letter-offline');
+});
