@@ -11,13 +11,16 @@ import { selectRecordsById } from '@/stores/sync/selectors';
 import { showToast } from '@/stores/toast';
 import { useAsyncAction } from '../shell/useAsyncAction';
 import { ConflictSheet } from '../sync/ConflictSheet';
-import { useNoteDescriber } from './useNoteDescriber';
+import type { CustomConflictSheetProps } from '../sync/recordDescriber';
 
 /** Settles every queued change of a note with one choice. The text that the user does not choose becomes a copy. */
-export function NoteConflictSheet({ noteId, onClose }: { noteId: string; onClose: () => void }): ReactElement | null {
+export function NoteConflictSheet({
+  recordId: noteId,
+  describer,
+  onClose,
+}: CustomConflictSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { userId } = useSession();
-  const describer = useNoteDescriber();
   const { createCopy, reapplyDraft, discardDraft } = useNoteWrites(noteId);
   const draft = useNoteDraft(noteId);
   const currentNote = useSyncState((state) => selectRecordsById(state.confirmedScopes, 'notes', userId)[noteId]);

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { RecordDescriber } from '../sync/recordDescriber';
+import { NoteConflictSheet } from './NoteConflictSheet';
 
 export function useNoteDescriber(): RecordDescriber {
   const { t } = useTranslation();
@@ -7,5 +8,6 @@ export function useNoteDescriber(): RecordDescriber {
     titleField: 'title',
     describeField: (name, note) =>
       name === 'title' || name === 'body' ? { label: t(`notes.fields.${name}`), text: String(note[name]) } : undefined,
+    CustomConflictSheet: NoteConflictSheet,
   };
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { discardMutations } from '@/stores/discardMutations';
 import { postponeMutations, usePostponedMutations } from '@/stores/postponedMutations';
 import { useSyncState } from '@/stores/records';
 import { useSession } from '@/stores/session';
 import { isRejected, isSameRecord, selectRecordsById } from '@/stores/sync/selectors';
 import type { Mutation } from '@/stores/sync/types';
-import { NoteConflictSheet } from '../notes/NoteConflictSheet';
 import { useAsyncAction } from '../shell/useAsyncAction';
 import { ConflictSheet } from './ConflictSheet';
 import type { Fields } from './recordDescriber';
@@ -21,16 +21,11 @@ function RejectedMutationSheet({ mutation, onClose }: { mutation: Mutation; onCl
   const recordMutations = useSyncState((state) => state.mutations).filter((other) => isSameRecord(other, mutation));
   const changes = recordMutations.reduce<Fields>((combined, { body }) => ({ ...combined, ...body }), {});
   const reapplyAction = useAsyncAction(() => sync.reapplyMutation(mutation, currentRecord));
-  const discardAction = useAsyncAction(async () => {
-    // The rejected mutation goes last, because it blocks the others from being sent.
-    for (const { id } of [...recordMutations].reverse()) {
-      await sync.discardMutation(id);
-    }
-  });
+  const discardAction = useAsyncAction(() => discardMutations(sync, recordMutations));
 
   const isConflict = mutation.rejectionCode === 'version_conflict';
-  if (isConflict && mutation.collection === 'notes') {
-    return <NoteConflictSheet noteId={mutation.recordId} onClose={onClose} />;
+  if (isConflict && describer?.CustomConflictSheet) {
+    return <describer.CustomConflictSheet recordId={mutation.recordId} describer={describer} onClose={onClose} />;
   }
   if (isConflict && currentRecord && describer) {
     return (

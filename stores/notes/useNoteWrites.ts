@@ -1,5 +1,6 @@
 import type { NoteText } from '@/domain/notes';
 import type { Schemas } from '@/services/api/types';
+import { discardMutations } from '../discardMutations';
 import { useQueuedWrites } from '../queuedWrites';
 import { useServices } from '../services';
 import { useSession } from '../session';
@@ -28,13 +29,6 @@ export function useNoteWrites(noteId: string): NoteWrites {
   const reference = { id: noteId, scopeId: userId };
   const listMutations = (): Mutation[] => selectNoteMutations(sync.store.getState(), noteId);
 
-  /** Newest first, because removing a rejected mutation unblocks the later ones. */
-  async function discardMutations(mutations: Mutation[]): Promise<void> {
-    for (const { id } of [...mutations].reverse()) {
-      await sync.discardMutation(id);
-    }
-  }
-
   async function saveNote({ title, body, version }: NoteDraft): Promise<void> {
     if (!selectNoteDraft(sync.store.getState(), userId, noteId)) {
       return writes.createRecord(userId, { id: noteId, title, body }, { userId });
@@ -44,7 +38,7 @@ export function useNoteWrites(noteId: string): NoteWrites {
     // which the server may have received, and this one are superseded.
     const intermediateMutations = listMutations().slice(1, -1);
     if (intermediateMutations.every((mutation) => 'body' in mutation.body && mutation.baseVersion === version)) {
-      await discardMutations(intermediateMutations);
+      await discardMutations(sync, intermediateMutations);
     }
   }
 
@@ -52,7 +46,7 @@ export function useNoteWrites(noteId: string): NoteWrites {
     const replacedMutations = listMutations();
     const base = { ...reference, version };
     await (deleted ? writes.deleteRecord(base) : writes.updateRecord(base, { title, body, deleted }));
-    await discardMutations(replacedMutations);
+    await discardMutations(sync, replacedMutations);
   }
 
   return {
@@ -61,6 +55,6 @@ export function useNoteWrites(noteId: string): NoteWrites {
     restoreNote: (version) => runExclusively(() => writes.restoreRecord({ ...reference, version })),
     createCopy: (text) => writes.createRecord(userId, { ...text, id: createId() }, { userId }),
     reapplyDraft: (draft) => runExclusively(() => reapplyDraft(draft)),
-    discardDraft: () => runExclusively(() => discardMutations(listMutations())),
+    discardDraft: () => runExclusively(() => discardMutations(sync, listMutations())),
   };
 }
