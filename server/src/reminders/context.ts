@@ -19,9 +19,16 @@ export interface ReminderContext {
   describeItem(shownAt: Date): string;
 }
 
-function findTargetCancelReason({ targetType }: ReminderSubject, target: Target | undefined): CancelReason | null {
+function findCancelReason(
+  { targetType }: ReminderSubject,
+  target: Target | undefined,
+  hasLeftClass: boolean,
+): CancelReason | null {
   if (targetType === 'free') {
     return null;
+  }
+  if (hasLeftClass) {
+    return 'leftClass';
   }
   if (!target || target.isDeleted) {
     return 'targetDeleted';
@@ -44,7 +51,7 @@ export async function loadReminderContext(
       ? []
       : await db.select({ name: classes.name }).from(classes).where(eq(classes.id, reminder.classId));
   return {
-    cancelReason: hasLeftClass ? 'leftClass' : findTargetCancelReason(reminder, target),
+    cancelReason: findCancelReason(reminder, target, hasLeftClass),
     targetStart: target?.start ?? null,
     classLabel: schoolClass?.name ?? LABEL_WITHOUT_CLASS,
     describeItem: (shownAt) =>
