@@ -28,7 +28,7 @@ export function ReceivedLetterRow({ letter, isSelected, showsClass, onOpen }: Re
       icon={isOpen ? Mail : completeIcon}
       title={title}
       subtitle={
-        showsClass ? joinPhrases(childLabel, className, date) : joinPhrases(!receipt && t('letters.new'), status, date)
+        showsClass ? joinPhrases(childLabel, className, date) : joinPhrases(!receipt && t('letters.new'), date, status)
       }
       isSelected={isSelected}
       onPress={() => onOpen(id)}
