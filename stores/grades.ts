@@ -2,19 +2,23 @@ import { useMemo } from 'react';
 import { buildGradeReport, selectGrades, type GradeFilter, type GradeReport } from '@/domain/grades/report';
 import type { GradeScale } from '@/domain/grades/scales';
 import type { Schemas } from '@/services/api/types';
-import { useActiveClass, useMemberships } from './classes';
+import { useOptionalClassId } from './optionalClass';
+import { useMemberships } from './classes';
 import { useQueuedWrites, type QueuedWrites } from './queuedWrites';
 import { useRecord, useRecords } from './records';
 import { useSession } from './session';
 import { useOwnSubjects } from './subjects';
 import { useToday } from './time';
 
-/** The grades of the active class, and those of classes in which the user is no longer a student. */
+/** The grades of the active class and of classes in which the user is no longer a student. Without a class, all. */
 export function useGrades(): Schemas['Grade'][] {
-  const activeClassId = useActiveClass().classId;
+  const activeClassId = useOptionalClassId();
   const grades = useRecords('grades', useSession().userId);
   const memberships = useMemberships();
   return useMemo(() => {
+    if (activeClassId === null) {
+      return grades;
+    }
     const otherClasses = memberships.filter(({ classId, role }) => classId !== activeClassId && role !== 'parent');
     return grades.filter((grade) => !otherClasses.some(({ classId }) => classId === grade.classId));
   }, [activeClassId, grades, memberships]);

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { unwrapData } from '@/services/api/apiClient';
 import type { Schemas } from '@/services/api/types';
+import { useOptionalClassId } from './optionalClass';
 import { useActiveClass } from './classes';
 import { useRecord, useRecords, useRecordsById } from './records';
 import { useSession } from './session';
@@ -11,12 +12,12 @@ type SubjectPatch = Partial<Subject> & Pick<Subject, 'version'>;
 
 /** Every subject of the active class, including archived ones. */
 export function useSubjectsById(): RecordsById<Subject> {
-  return useRecordsById('subjects', useActiveClass().classId);
+  return useRecordsById('subjects', useOptionalClassId() ?? '');
 }
 
 /** The active class's subjects in display order, without archived ones. */
 export function useClassSubjects(): Subject[] {
-  const subjects = useRecords('subjects', useActiveClass().classId);
+  const subjects = useRecords('subjects', useOptionalClassId() ?? '');
   return useMemo(
     () => subjects.filter(({ archived }) => !archived).sort((first, second) => first.sortIndex - second.sortIndex),
     [subjects],
@@ -25,7 +26,7 @@ export function useClassSubjects(): Subject[] {
 
 /** Undefined until the user has chosen their subjects in the active class, and again in a new school year. */
 export function useSubjectSelection(): Schemas['SubjectSelection'] | undefined {
-  const selection = useRecord('subjectSelections', useSession().userId, useActiveClass().classId);
+  const selection = useRecord('subjectSelections', useSession().userId, useOptionalClassId() ?? '');
   return selection?.deleted ? undefined : selection;
 }
 
@@ -39,7 +40,7 @@ export function useHiddenSubjectIds(): ReadonlySet<string> {
 export function useOwnSubjects(): Subject[] {
   const subjects = useClassSubjects();
   const hiddenSubjectIds = useHiddenSubjectIds();
-  const slots = useRecords('timetableSlots', useActiveClass().classId);
+  const slots = useRecords('timetableSlots', useOptionalClassId() ?? '');
   return useMemo(() => {
     const scheduledIds = new Set(slots.map(({ subjectId }) => subjectId));
     const ownSubjects = subjects.filter(({ id }) => !hiddenSubjectIds.has(id));

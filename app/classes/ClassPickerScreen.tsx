@@ -11,6 +11,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useMemberships } from '@/stores/classes';
 import { useCurrentUser, useIsOnline, useSyncState } from '@/stores/records';
 import { useSession } from '@/stores/session';
+import { PersonalRecordsSection } from '../settings/PersonalRecordsSection';
 import { AddClassButtons } from './AddClassButtons';
 import { ClassList } from './ClassList';
 import { useOpenClass } from './useOpenClass';
@@ -66,6 +67,7 @@ export function ClassPickerScreen(): ReactElement {
     >
       <ScrollContent onRefresh={sync.synchronize}>
         <ClassPickerContent hasClasses={hasClasses} />
+        {!hasClasses && <PersonalRecordsSection />}
       </ScrollContent>
     </Screen>
   );

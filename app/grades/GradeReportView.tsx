@@ -25,7 +25,7 @@ export function GradeReportView({ filter, query }: { filter: GradeFilter; query:
 
   function openSubject({ name: subject, grades }: SubjectResult): void {
     if (grades.length === 0) {
-      navigation.navigate('NewGrade', { subject });
+      navigation.navigate('NewGrade', { ...filter, subject });
     } else {
       navigation.navigate('SubjectGrades', { ...filter, subject });
     }

@@ -9,6 +9,7 @@ import { RowFrame } from '@/components/common/Row';
 import { VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/constants/layout';
+import type { GradeFilter } from '@/domain/grades/report';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
@@ -16,7 +17,7 @@ import { useIsUnsent } from '@/stores/records';
 import { useGradeFormat } from './useGradeFormat';
 import { useSubjectStyleLookup } from './useSubjectStyleLookup';
 
-export function GradeRow({ grade }: { grade: Schemas['Grade'] }): ReactElement {
+export function GradeRow({ grade, filter }: { grade: Schemas['Grade']; filter: GradeFilter }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatDate = useDateFormat();
@@ -27,7 +28,7 @@ export function GradeRow({ grade }: { grade: Schemas['Grade'] }): ReactElement {
   return (
     <RowFrame
       label={null}
-      onPress={() => navigation.navigate('EditGrade', { gradeId: grade.id })}
+      onPress={() => navigation.navigate('EditGrade', { ...filter, gradeId: grade.id })}
       style={{ borderColor: color }}
     >
       <VStack isCentered style={[styles.value, { backgroundColor: fillColor }]}>

@@ -11,6 +11,7 @@ import { findSubjectByName, type GradeFilter } from '@/domain/grades/report';
 import { useGradeReport } from '@/stores/grades';
 import { SubjectNameChips } from './SubjectNameChips';
 import { TargetCalculator } from './TargetCalculator';
+import { useAddGradeAction } from './useAddGradeAction';
 import { useGradeFormat } from './useGradeFormat';
 
 export function GradeTargetScreen({ route }: StaticScreenProps<GradeFilter & { subject: string }>): ReactElement {
@@ -21,6 +22,7 @@ export function GradeTargetScreen({ route }: StaticScreenProps<GradeFilter & { s
   const { period, scale, subjects } = useGradeReport(filter);
   const gradedSubjects = subjects.filter(({ grades }) => grades.length > 0);
   const result = findSubjectByName(gradedSubjects, subject);
+  const addAction = useAddGradeAction(route.params);
   return (
     <Screen title={t('grades.target.title')} caption={formatPeriod(period)} footer={<BackBar />} isNarrow>
       <FormScrollView>
@@ -40,8 +42,8 @@ export function GradeTargetScreen({ route }: StaticScreenProps<GradeFilter & { s
             icon={Flag}
             showsSubjects={false}
             title={t('grades.emptyPeriod')}
-            message={t('grades.emptySubjectMessage', { subject })}
-            action={{ label: t('grades.add'), onPress: () => navigation.navigate('NewGrade', { subject }) }}
+            message={addAction ? t('grades.emptySubjectMessage', { subject }) : t('grades.classRequired')}
+            action={addAction}
           />
         )}
       </FormScrollView>

@@ -1,30 +1,43 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/common/Button';
+import { ActionBar } from '@/components/ui/ActionBar';
+import { BackButton } from '@/components/ui/BackButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SearchActionBar } from '@/components/ui/SearchActionBar';
+import { SearchField } from '@/components/ui/SearchField';
 import type { GradeFilter } from '@/domain/grades/report';
 import { useGrades } from '@/stores/grades';
 import { useSession } from '@/stores/session';
 import { ClassSwitcher } from '../classes/ClassSwitcher';
+import { useHasActiveClass } from '../navigation/conditions';
 import { GradeReportView } from './GradeReportView';
+import { useAddGradeAction } from './useAddGradeAction';
 
 export function GradesScreen({ route: { params = {} } }: StaticScreenProps<GradeFilter | undefined>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { sync } = useSession();
   const hasGrades = useGrades().length > 0;
   const [query, setQuery] = useState('');
-  const addAction = { label: t('grades.add'), onPress: () => navigation.navigate('NewGrade') };
+  const hasActiveClass = useHasActiveClass();
+  const addAction = useAddGradeAction(params);
+  const footer = (
+    <ActionBar>
+      <BackButton />
+      <SearchField value={query} onChangeText={setQuery} />
+      {addAction && <IconButton {...addAction} variant="primary" icon={Plus} />}
+    </ActionBar>
+  );
   return (
     <Screen
       title={t('grades.title')}
       caption={t('grades.privacy')}
-      headerAccessory={<ClassSwitcher />}
-      footer={<SearchActionBar query={query} onQueryChange={setQuery} addAction={addAction} />}
+      headerAccessory={hasActiveClass && <ClassSwitcher />}
+      footer={footer}
     >
       <ScrollContent onRefresh={sync.synchronize}>
         {hasGrades ? (
@@ -33,8 +46,8 @@ export function GradesScreen({ route: { params = {} } }: StaticScreenProps<Grade
           <EmptyState
             icon={GraduationCap}
             title={t('grades.emptyTitle')}
-            message={t('grades.emptyMessage')}
-            action={{ ...addAction, label: t('grades.addFirst') }}
+            message={t(addAction ? 'grades.emptyMessage' : 'grades.classRequired')}
+            action={addAction && { ...addAction, label: t('grades.addFirst') }}
           />
         )}
       </ScrollContent>

@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,22 +17,23 @@ import { GradeRow } from './GradeRow';
 import { ReportHeader } from './ReportHeader';
 import { TargetSuggestion } from './TargetSuggestion';
 import { TrendChart } from './trend/TrendChart';
+import { useAddGradeAction } from './useAddGradeAction';
 import { useSubjectStyleLookup } from './useSubjectStyleLookup';
 
 export function SubjectGradesScreen({ route }: StaticScreenProps<GradeFilter & { subject: string }>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { sync } = useSession();
   const { subject, ...filter } = route.params;
   const report = useGradeReport(filter);
   const result = findSubjectByName(report.subjects, subject);
   const { color, icon } = useSubjectStyleLookup()(subject);
+  const addAction = useAddGradeAction(route.params);
 
   const header = <ReportHeader report={report} average={result?.average} caption={t('grades.average')} color={color} />;
   const footer = (
     <ActionBar>
       <BackButton />
-      <Button icon={Plus} label={t('grades.add')} onPress={() => navigation.navigate('NewGrade', { subject })} fills />
+      {addAction && <Button {...addAction} icon={Plus} fills />}
     </ActionBar>
   );
   return (
@@ -47,7 +48,7 @@ export function SubjectGradesScreen({ route }: StaticScreenProps<GradeFilter & {
             <>
               <Section title={t('grades.title')} note={String(result.grades.length)}>
                 {[...result.grades].reverse().map((grade) => (
-                  <GradeRow key={grade.id} grade={grade} />
+                  <GradeRow key={grade.id} grade={grade} filter={filter} />
                 ))}
               </Section>
               <TargetSuggestion report={report} result={result} />
@@ -60,7 +61,7 @@ export function SubjectGradesScreen({ route }: StaticScreenProps<GradeFilter & {
               icon={icon}
               showsSubjects={false}
               title={t('grades.emptyPeriod')}
-              message={t('grades.emptySubjectMessage', { subject })}
+              message={addAction ? t('grades.emptySubjectMessage', { subject }) : t('grades.classRequired')}
             />
           </>
         )}

@@ -168,6 +168,53 @@ describe('the editor', () => {
   });
 });
 
+describe('a saved grade', () => {
+  async function addGrade() {
+    await pressButton('Add grade');
+    await pressControl('radio', 'German');
+    await pressButton('4');
+    await fillField('Label', 'Essay');
+    await pressButton('Save');
+  }
+
+  it('needs no message when the list shows it', async () => {
+    await renderWithGrades('/grades?period=2026-first', MATHS_GRADES);
+
+    await addGrade();
+
+    expect(screen.queryByText(/^Saved under/)).toBeNull();
+  });
+
+  it.each([
+    ['period=2026-second', 'Saved under “1st half-year 2026/27”'],
+    ['scale=0-15', 'Saved under “Grades 1–6”'],
+  ])('is reported when the filter %s hides it', async (query, expectedMessage) => {
+    await renderWithGrades(`/grades?${query}`, [{ scale: '0-15' }]);
+
+    await addGrade();
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('is reported when an edit leaves it outside the filter', async () => {
+    await renderWithGrades('/grades/grade-1/edit?period=2026-second', [{ id: 'grade-1' }]);
+
+    await pressButton('4');
+    await pressButton('Save');
+
+    expect(screen.getByText('Saved under “1st half-year 2026/27”')).toBeOnTheScreen();
+  });
+
+  it('opens from the message', async () => {
+    await renderWithGrades('/grades?period=2026-second', MATHS_GRADES);
+    await addGrade();
+
+    await pressButton('View');
+
+    expect(await screen.findByText('Essay')).toBeOnTheScreen();
+  });
+});
+
 it.each([
   ['2,4', 'A 2'],
   ['1', 'Out of reach'],

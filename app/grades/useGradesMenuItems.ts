@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useOverallAverage } from '@/stores/grades';
 import type { MenuItem } from '../more/menuItem';
 import { useIsStudent } from '../navigation/conditions';
+import { useCanViewGrades } from './useCanViewGrades';
 import { useGradeFormat } from './useGradeFormat';
 
 export function useGradesMenuItems(): MenuItem[] {
   const { t } = useTranslation();
   const { formatAverage } = useGradeFormat();
   const overallAverage = useOverallAverage();
+  const hasVisibleGrades = useCanViewGrades() && overallAverage !== undefined;
   const item: MenuItem = {
     group: 'mine',
     screen: 'Grades',
@@ -20,5 +22,5 @@ export function useGradesMenuItems(): MenuItem[] {
         : t('grades.menuAverage', { average: formatAverage(overallAverage) }),
     sidebarLabel: t('grades.title'),
   };
-  return useIsStudent() ? [item] : [];
+  return useIsStudent() || hasVisibleGrades ? [item] : [];
 }

@@ -9,7 +9,7 @@ import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Section } from '@/components/ui/Section';
-import { useActiveClass } from '@/stores/classes';
+import { useOptionalClassId } from '@/stores/optionalClass';
 import { requestPermission } from '@/stores/push/permission';
 import {
   useNotificationSettings,
@@ -25,11 +25,10 @@ import { PermissionHint } from './PermissionHint';
 import { useAvailableKinds } from './useAvailableKinds';
 import { usePermissionRequest } from './usePermissionRequest';
 
-function TestButton(): ReactElement {
+function TestButton({ classId }: { classId: string }): ReactElement {
   const { t } = useTranslation();
   const { pushGateway } = useServices();
   const { api } = useSession();
-  const { classId } = useActiveClass();
   const { run, isPending } = useAsyncAction(async () => {
     await requestPermission(pushGateway);
     await api.POST('/me/test-notifications', { body: { classId } });
@@ -53,6 +52,7 @@ function TestButton(): ReactElement {
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const { pushGateway } = useServices();
+  const classId = useOptionalClassId();
   const kinds = useAvailableKinds();
   const settings = useNotificationSettings();
   const updateSettings = useUpdateNotificationSettings();
@@ -68,7 +68,7 @@ export function NotificationSettingsScreen(): ReactElement {
   const footer = (
     <ActionBar>
       <BackButton />
-      <TestButton />
+      {classId !== null && <TestButton classId={classId} />}
     </ActionBar>
   );
   return (

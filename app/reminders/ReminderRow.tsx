@@ -34,7 +34,7 @@ export function ReminderRow({ reminder, dueAt }: ReminderRowProps): ReactElement
   const tone = isActive ? 'text' : 'textMuted';
   const shownAt = dueAt ?? reminder.fireAt;
   const title = target?.title ?? reminder.text;
-  const subtitle = joinPhrases(category, isDue ? t('reminders.due') : status);
+  const subtitle = joinPhrases(category, isDue ? t('reminders.due') : reminder.state !== 'sent' && status);
   return (
     <RowFrame
       label={null}

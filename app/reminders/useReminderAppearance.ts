@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSubjectStyle, type SubjectStyle } from '@/components/ui/subjectStyle';
 import type { ReminderTarget } from '@/domain/reminders';
 import { joinPhrases } from '@/locales/joinPhrases';
-import { useActiveClass, useUserClass } from '@/stores/classes';
+import { useOptionalClassId } from '@/stores/optionalClass';
+import { useUserClass } from '@/stores/classes';
 import { useRecord } from '@/stores/records';
 import { useReminderTarget, type TargetReference } from '@/stores/reminders';
 import { useTheme } from '@/stores/theme';
@@ -20,7 +21,7 @@ export function useReminderAppearance(reference: TargetReference): ReminderAppea
   const theme = useTheme();
   const target = useReminderTarget(reference);
   const className = useUserClass(reference.classId)?.schoolClass.name;
-  const isInActiveClass = useActiveClass().classId === reference.classId;
+  const isInActiveClass = useOptionalClassId() === reference.classId;
   const subject = useRecord('subjects', reference.classId ?? '', target?.subjectId ?? '');
   const subjectStyle = useSubjectStyle(subject);
   const isEvent = reference.targetType === 'event';

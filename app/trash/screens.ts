@@ -1,6 +1,6 @@
-import { useHasActiveClass } from '../navigation/conditions';
+import { useIsSignedIn } from '../navigation/conditions';
 import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
 
 export const trashScreens = {
-  RecentlyDeleted: { screen: RecentlyDeletedScreen, if: useHasActiveClass, linking: 'recently-deleted' },
+  RecentlyDeleted: { screen: RecentlyDeletedScreen, if: useIsSignedIn, linking: 'recently-deleted' },
 };

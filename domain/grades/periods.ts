@@ -29,6 +29,15 @@ export function getSchoolYearPeriod(date: string): GradePeriod {
   return buildPeriod(getSchoolYear(date), 'year');
 }
 
+export function isDateInPeriod(date: string, { startDate, endDate }: GradePeriod): boolean {
+  return date >= startDate && date <= endDate;
+}
+
+export function getHalfYearPeriod(date: string): GradePeriod {
+  const firstHalf = buildPeriod(getSchoolYear(date), 'first');
+  return isDateInPeriod(date, firstHalf) ? firstHalf : buildPeriod(firstHalf.schoolYear, 'second');
+}
+
 /** Every school year that contains one of `dates`, newest first, each followed by its halves. */
 export function listPeriods(dates: readonly string[]): GradePeriod[] {
   const schoolYears = [...new Set(dates.map((date) => getSchoolYear(date)))].sort().reverse();

@@ -73,6 +73,13 @@ describe('a report', () => {
     expect(buildReport(grades, { period }).overallAverage).toBe(expectedAverage);
   });
 
+  it.each([
+    ['1-6', '2026-year'],
+    ['0-15', '2026-second'],
+  ])('opens for a user of the scale %s on the period %s', (scale, expectedKey) => {
+    expect(buildReport([{ scale, date: '2027-02-01' }], {}, scale).period.key).toBe(expectedKey);
+  });
+
   it('stays on the last school year until the new one has a grade', () => {
     expect(buildReport([{ date: '2026-06-01' }]).period.schoolYear).toBe('2025/26');
   });

@@ -2,7 +2,7 @@ import type { Schemas } from '@/services/api/types';
 import { compareText } from '../compareText';
 import { groupItems } from '../grouping';
 import { calculateOverallAverage, calculateWeightedAverage, getSubjectKey } from './averages';
-import { getSchoolYearPeriod, listPeriods, type GradePeriod } from './periods';
+import { getHalfYearPeriod, getSchoolYearPeriod, isDateInPeriod, listPeriods, type GradePeriod } from './periods';
 import { GRADE_SCALES, type GradeScale } from './scales';
 
 type Grade = Schemas['Grade'];
@@ -56,14 +56,20 @@ function listSubjectResults(grades: Grade[], subjectNames: readonly string[]): S
   });
 }
 
-/** Defaults to the school year of the latest grade up to `today`, and to the user's scale if it has grades there. */
+/** The upper school, which awards points, reports each half-year on its own. */
+function getDefaultPeriod(date: string, userScale: GradeScale): GradePeriod {
+  return userScale === '0-15' ? getHalfYearPeriod(date) : getSchoolYearPeriod(date);
+}
+
+/** Defaults to the period of the latest grade up to `today`, and to the user's scale if it has grades there. */
 export function selectGrades(input: SelectionInput, filter: GradeFilter = {}): GradeSelection {
   const dates = [...new Set(input.grades.map(({ date }) => date))].sort();
   const latestDate = dates.filter((date) => date <= input.today).at(-1) ?? input.today;
   const availablePeriods = listPeriods([input.today, ...dates]);
-  const period = availablePeriods.find(({ key }) => key === filter.period) ?? getSchoolYearPeriod(latestDate);
+  const period =
+    availablePeriods.find(({ key }) => key === filter.period) ?? getDefaultPeriod(latestDate, input.userScale);
 
-  const periodGrades = input.grades.filter(({ date }) => date >= period.startDate && date <= period.endDate);
+  const periodGrades = input.grades.filter(({ date }) => isDateInPeriod(date, period));
   const usedScales = GRADE_SCALES.filter((scale) => periodGrades.some((grade) => grade.scale === scale));
   const defaultScale = usedScales.includes(input.userScale) ? input.userScale : usedScales[0];
   const scale = usedScales.find((usedScale) => usedScale === filter.scale) ?? defaultScale ?? input.userScale;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { pickChangedFields } from '@/domain/changedFields';
+import type { GradeFilter } from '@/domain/grades/report';
 import { useGradeWrites } from '@/stores/grades';
 import { useRecord } from '@/stores/records';
 import { useSession } from '@/stores/session';
@@ -13,14 +14,17 @@ import { useAsyncAction } from '../../shell/useAsyncAction';
 import { useOpenedRecord } from '../../sync/useOpenedRecord';
 import { useGradeFormat } from '../useGradeFormat';
 import { GradeForm, type GradeContent } from './GradeForm';
+import { useFilteredGradeToast } from './useFilteredGradeToast';
 
-export function EditGradeScreen({ route }: StaticScreenProps<{ gradeId: string }>): ReactElement {
+export function EditGradeScreen({ route }: StaticScreenProps<GradeFilter & { gradeId: string }>): ReactElement {
+  const { gradeId, ...filter } = route.params;
   const { t } = useTranslation();
   const { formatGrade, formatNumber } = useGradeFormat();
   const { updateRecord, deleteRecord, restoreRecord } = useGradeWrites();
   const restoreAction = useAsyncAction(restoreRecord);
-  const currentGrade = useRecord('grades', useSession().userId, route.params.gradeId);
+  const currentGrade = useRecord('grades', useSession().userId, gradeId);
   const openedGrade = useOpenedRecord(currentGrade);
+  const showToastIfFiltered = useFilteredGradeToast(filter);
 
   if (!openedGrade) {
     const action =
@@ -44,6 +48,7 @@ export function EditGradeScreen({ route }: StaticScreenProps<{ gradeId: string }
     const changes = pickChangedFields(openedGrade, content);
     if (Object.keys(changes).length > 0) {
       await updateRecord(openedGrade, changes);
+      showToastIfFiltered({ ...content, scale });
     }
   };
 

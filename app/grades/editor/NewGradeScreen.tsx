@@ -5,9 +5,12 @@ import { useGradeScale, useGradeWrites, useSetGradeScale } from '@/stores/grades
 import { useServices } from '@/stores/services';
 import { useSession } from '@/stores/session';
 import { useToday } from '@/stores/time';
+import type { NewGradeParams } from '../useAddGradeAction';
 import { GradeForm, type GradeContent } from './GradeForm';
+import { useFilteredGradeToast } from './useFilteredGradeToast';
 
-export function NewGradeScreen({ route }: StaticScreenProps<{ subject?: string } | undefined>): ReactElement {
+export function NewGradeScreen({ route }: StaticScreenProps<NewGradeParams | undefined>): ReactElement {
+  const { subject = '', ...filter } = route.params ?? {};
   const { userId } = useSession();
   const { classId } = useActiveClass();
   const { createRecord } = useGradeWrites();
@@ -15,15 +18,16 @@ export function NewGradeScreen({ route }: StaticScreenProps<{ subject?: string }
   const setGradeScale = useSetGradeScale();
   const date = useToday();
   const [id] = useState(useServices().createId);
+  const showToastIfFiltered = useFilteredGradeToast(filter);
 
   async function handleSave(content: GradeContent): Promise<void> {
     if (content.scale !== scale) {
       await setGradeScale(content.scale);
     }
     await createRecord(userId, { ...content, id, classId }, { userId });
+    showToastIfFiltered(content);
   }
 
-  const subject = route.params?.subject ?? '';
   return (
     <GradeForm isNew defaultValues={{ subject, scale, value: '', weight: '1', date, label: '' }} onSave={handleSave} />
   );

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useActiveClass } from '@/stores/classes';
+import { useOptionalClassId } from '@/stores/optionalClass';
 import { useReminderTarget } from '@/stores/reminders';
 import { useOpenedRecord } from '../../sync/useOpenedRecord';
 import { useReminderActions } from '../useReminderActions';
@@ -12,7 +12,7 @@ type NewReminderParams = { targetType?: 'task' | 'event'; targetId?: string };
 export function NewReminderScreen({
   route: { params = {} },
 }: StaticScreenProps<NewReminderParams | undefined>): ReactElement {
-  const { classId } = useActiveClass();
+  const classId = useOptionalClassId();
   const { createReminder } = useReminderActions();
   // The parameters can come from a URL, so an unknown target falls back to free text.
   const targetType = params.targetType === 'event' ? 'event' : 'task';

@@ -50,7 +50,7 @@ export function ReminderForm({
   const target = useReminderTarget(reference);
   const suggestions = suggestFireTimes(target, now);
   const fireAt = chosenFireAt ?? suggestions[0]?.fireAt ?? now.toISOString();
-  const canChooseTarget = isNew && defaultValues.targetId === null;
+  const canChooseTarget = isNew && classId !== null && defaultValues.targetId === null;
 
   const {
     field: { onChange: handleFireAtChange },
