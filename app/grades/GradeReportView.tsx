@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsWideLayout } from '@/components/common/useLayout';
 import { Columns } from '@/components/ui/Columns';
@@ -21,6 +21,8 @@ export function GradeReportView({ filter, query }: { filter: GradeFilter; query:
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
   const report = useGradeReport(filter);
+  // False in the first frame, which a phone fills with the graded subjects.
+  const showsUngradedSubjects = useDeferredValue(true, false);
   const subjectsHeader = { title: t('grades.subjects'), note: t('grades.weightedAverage') };
 
   function openSubject({ name: subject, grades }: SubjectResult): void {
@@ -65,7 +67,7 @@ export function GradeReportView({ filter, query }: { filter: GradeFilter; query:
       <>
         {gradedSubjects.length > 0 && <Section {...subjectsHeader}>{gradedSubjects.map(renderResult)}</Section>}
         {!isWide && suggestion}
-        {ungradedSubjects.length > 0 && (
+        {showsUngradedSubjects && ungradedSubjects.length > 0 && (
           <Section title={t('grades.ungradedSubjects')}>{ungradedSubjects.map(renderResult)}</Section>
         )}
       </>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/common/Icon';
 import { Marker } from '@/components/common/Marker';
@@ -20,7 +20,7 @@ interface ReminderRowProps {
   dueAt?: string;
 }
 
-export function ReminderRow({ reminder, dueAt }: ReminderRowProps): ReactElement {
+export const ReminderRow = memo(function ReminderRow({ reminder, dueAt }: ReminderRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const theme = useTheme();
@@ -63,4 +63,4 @@ export function ReminderRow({ reminder, dueAt }: ReminderRowProps): ReactElement
       </VStack>
     </RowFrame>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useResourceCleanup } from '@/stores/resources';
 import { ChatEffects } from '../chat/ChatEffects';
 import { usePendingInvite } from '../classes/usePendingInvite';
@@ -7,7 +7,7 @@ import { useLocaleUpload } from '../settings/useLocaleUpload';
 import { RejectedMutationHost } from '../sync/RejectedMutationHost';
 
 /** What runs for as long as a user is signed in, whichever screen is open. */
-export function SessionEffects(): ReactElement {
+export const SessionEffects = memo(function SessionEffects(): ReactElement {
   useLocaleUpload();
   useNotifications();
   usePendingInvite();
@@ -18,4 +18,4 @@ export function SessionEffects(): ReactElement {
       <RejectedMutationHost />
     </>
   );
-}
+});

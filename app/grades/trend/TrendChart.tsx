@@ -1,4 +1,4 @@
-import { Suspense, useMemo, useState, type ReactElement } from 'react';
+import { Suspense, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -32,7 +32,9 @@ export function TrendChart({ grades, scale, color }: TrendChartProps): ReactElem
   const height = useIsWideLayout() ? WIDE_PLOT_HEIGHT : PLOT_HEIGHT;
   const formatDate = useDateFormat();
   const { formatAverage } = useGradeFormat();
-  const [width, setWidth] = useState(0);
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  // The plot is the most expensive part of the screen, so it renders after the first frame.
+  const width = useDeferredValue(measuredWidth);
   const trend = useMemo(() => calculateTrend(grades, scale), [grades, scale]);
   if (!trend) {
     return <Hint text={t('grades.trendHint')} />;
@@ -46,12 +48,12 @@ export function TrendChart({ grades, scale, color }: TrendChartProps): ReactElem
         accessible
         role="img"
         aria-label={summary}
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
         style={styles.chart}
       >
         <View style={{ height: height + SPACING.lg }}>
           <Suspense fallback={<LoadingState />}>
-            <TrendPlot trend={trend} width={width} height={height} color={color ?? theme.primary} />
+            {width > 0 && <TrendPlot trend={trend} width={width} height={height} color={color ?? theme.primary} />}
           </Suspense>
         </View>
         <HStack style={styles.dates}>

@@ -1,4 +1,4 @@
-import { useId, type ReactElement } from 'react';
+import { memo, useId, type ReactElement } from 'react';
 import { LinearGradient, Stop } from 'react-native-svg';
 import { SPACING } from '@/constants/layout';
 import { TEXT_VARIANTS } from '@/constants/typography';
@@ -18,7 +18,7 @@ interface TrendPlotProps {
   color: string;
 }
 
-export function TrendPlot({ trend, width, height, color }: TrendPlotProps): ReactElement {
+export const TrendPlot = memo(function TrendPlot({ trend, width, height, color }: TrendPlotProps): ReactElement {
   const theme = useTheme();
   const styles = useStyles();
   const { formatNumber } = useGradeFormat();
@@ -62,7 +62,7 @@ export function TrendPlot({ trend, width, height, color }: TrendPlotProps): Reac
       dashGap={4}
     />
   );
-}
+});
 
 const useStyles = createThemedStyles((theme) => ({
   axisText: { ...TEXT_VARIANTS.caption, color: theme.textMuted },
