@@ -17,7 +17,7 @@ import { useIsUnsent } from '@/stores/records';
 import { useGradeFormat } from './useGradeFormat';
 import { useSubjectStyleLookup } from './useSubjectStyleLookup';
 
-export function GradeRow({ grade, filter }: { grade: Schemas['Grade']; filter: GradeFilter }): ReactElement {
+export function GradeRow({ grade, filter }: { grade: Schemas['Grade']; filter?: GradeFilter }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatDate = useDateFormat();

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildTask } from '@/test/builders';
 import { buildClass, buildMembership } from '@/test/classBuilders';
 import { buildGrade } from '@/test/personalBuilders';
 import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
@@ -17,6 +18,16 @@ describe('the list', () => {
     await renderWithGrades('/grades', MATHS_GRADES);
 
     expect(await screen.findByLabelText('Your average went from 3.00 to 2.67')).toBeOnTheScreen();
+  });
+
+  it('draws the axis of the trend once its width is known', async () => {
+    await renderWithGrades('/grades', MATHS_GRADES);
+
+    await fireEvent(await screen.findByLabelText(/^Your average went/), 'layout', {
+      nativeEvent: { layout: { width: 366 } },
+    });
+
+    expect(await screen.findByText('2.5')).toBeOnTheScreen();
   });
 
   it('shows a dash for a subject without grades', async () => {
@@ -212,6 +223,40 @@ describe('a saved grade', () => {
     await pressButton('View');
 
     expect(await screen.findByText('Essay')).toBeOnTheScreen();
+  });
+});
+
+describe('an exam', () => {
+  function renderExam(dueDate, role = 'member', gradeOverrides = []) {
+    const device = createTestDevice({ role });
+    device.server.putRecord('tasks', buildTask({ id: 'exam', type: 'exam', title: 'Fractions', dueDate }));
+    return renderWithGrades('/tasks/exam', gradeOverrides, device);
+  }
+
+  it('fills in the editor', async () => {
+    const { server } = await renderExam('2027-01-07');
+
+    await pressButton('Add grade');
+    await pressButton('2');
+    await pressButton('Save');
+
+    expect(server.listRecords('grades')).toMatchObject([{ subject: 'Maths', date: '2027-01-07', label: 'Fractions' }]);
+  });
+
+  it('shows the grade of its day', async () => {
+    await renderExam('2027-01-07', 'member', [{ value: 1.75 }]);
+
+    expect(await screen.findByText('2+')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2027-01-11', 'member'],
+    ['2027-01-07', 'parent'],
+  ])('on %s offers a %s no grade', async (dueDate, role) => {
+    await renderExam(dueDate, role);
+    await screen.findByText('Fractions');
+
+    expect(screen.queryByText('Your grade')).toBeNull();
   });
 });
 

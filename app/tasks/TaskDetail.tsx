@@ -9,6 +9,7 @@ import { Section } from '@/components/ui/Section';
 import type { Schemas } from '@/services/api/types';
 import { useTask } from '@/stores/tasks';
 import { TaskAttachmentSection } from '../attachments/tasks/TaskAttachmentSection';
+import { ExamGradeSection } from '../grades/ExamGradeSection';
 import { useIsStudent } from '../navigation/conditions';
 import { ReminderSection } from '../reminders/ReminderSection';
 import { showErrorToast } from '../shell/errorMessages';
@@ -31,6 +32,7 @@ function TaskContent({ task }: { task: Schemas['Task'] }): ReactElement {
         {task.details !== '' && <LinkedText text={task.details} onLinkError={showErrorToast} selectable />}
       </TaskCard>
       <TaskAttachmentSection task={task} />
+      <ExamGradeSection task={task} />
       <ReminderSection targetType="task" targetId={task.id} />
       <Section title={t('tasks.about')}>
         <ValueRow

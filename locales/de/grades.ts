@@ -25,6 +25,8 @@ export const grades = {
   classRequired: 'Neue Noten kannst du eintragen, sobald du eine Klasse geöffnet hast.',
   savedUnder: 'Gespeichert unter „{{filterName}}“',
   show: 'Ansehen',
+  ownGrade: 'Deine Note',
+  privateNote: 'nur für dich',
   newTitle: 'Neue Note',
   editTitle: 'Note ändern',
   value: { '1-6': 'Note', '0-15': 'Punkte' },

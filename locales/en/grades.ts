@@ -25,6 +25,8 @@ export const grades = {
   classRequired: 'You can enter new grades once you have opened a class.',
   savedUnder: 'Saved under “{{filterName}}”',
   show: 'View',
+  ownGrade: 'Your grade',
+  privateNote: 'only for you',
   newTitle: 'New grade',
   editTitle: 'Edit grade',
   value: { '1-6': 'Grade', '0-15': 'Points' },

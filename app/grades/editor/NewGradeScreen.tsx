@@ -4,19 +4,23 @@ import { useActiveClass } from '@/stores/classes';
 import { useGradeScale, useGradeWrites, useSetGradeScale } from '@/stores/grades';
 import { useServices } from '@/stores/services';
 import { useSession } from '@/stores/session';
+import { useSubjectsById } from '@/stores/subjects';
+import { useTask } from '@/stores/tasks';
 import { useToday } from '@/stores/time';
 import type { NewGradeParams } from '../useAddGradeAction';
 import { GradeForm, type GradeContent } from './GradeForm';
 import { useFilteredGradeToast } from './useFilteredGradeToast';
 
 export function NewGradeScreen({ route }: StaticScreenProps<NewGradeParams | undefined>): ReactElement {
-  const { subject = '', ...filter } = route.params ?? {};
+  const { subject = '', taskId = '', ...filter } = route.params ?? {};
   const { userId } = useSession();
   const { classId } = useActiveClass();
   const { createRecord } = useGradeWrites();
   const scale = useGradeScale();
   const setGradeScale = useSetGradeScale();
-  const date = useToday();
+  const today = useToday();
+  const exam = useTask(taskId);
+  const examSubject = useSubjectsById()[exam?.subjectId ?? ''];
   const [id] = useState(useServices().createId);
   const showToastIfFiltered = useFilteredGradeToast(filter);
 
@@ -28,7 +32,13 @@ export function NewGradeScreen({ route }: StaticScreenProps<NewGradeParams | und
     showToastIfFiltered(content);
   }
 
-  return (
-    <GradeForm isNew defaultValues={{ subject, scale, value: '', weight: '1', date, label: '' }} onSave={handleSave} />
-  );
+  const defaultValues = {
+    subject: examSubject?.name ?? subject,
+    scale,
+    value: '',
+    weight: '1',
+    date: exam?.dueDate ?? today,
+    label: exam?.title ?? '',
+  };
+  return <GradeForm isNew defaultValues={defaultValues} onSave={handleSave} />;
 }
