@@ -62,22 +62,32 @@ test('signing out another device returns it to Sign-in', async ({ server, openAp
   await expect(otherDevice.getByText(/^Please sign in again/)).toBeVisible();
 });
 
-test('a changed e-mail address and password sign in', async ({ server, openApp }) => {
+test('a changed e-mail address signs in', async ({ server, openApp }) => {
   const user = await createTestUser(server, 'Mia');
-  const newLogin = { email: `${randomUUID()}@example.org`, password: 'another password' };
+  const email = `${randomUUID()}@example.org`;
   const page = await openApp(user, '/account');
   await pressButton(page, /^E-mail/);
-  await fillField(page, 'New e-mail', newLogin.email);
+  await fillField(page, 'New e-mail', email);
   await fillField(page, 'Password', user.password);
   await pressButton(page, 'Save');
-  await pressButton(page, 'Change password');
+  await expect(page.getByRole('button', { name: `E-mail, ${email}` })).toBeVisible();
+
+  const otherDevice = await openApp(null);
+  await signIn(otherDevice, { ...user, email });
+
+  await expect(otherDevice.getByText('Hello, Mia')).toBeVisible();
+});
+
+test('a changed password signs in', async ({ server, openApp }) => {
+  const user = await createTestUser(server, 'Mia');
+  const page = await openApp(user, '/account/password');
   await fillField(page, 'Current password', user.password);
-  await fillField(page, 'New password', newLogin.password);
+  await fillField(page, 'New password', 'another password');
   await pressButton(page, 'Save');
   await expect(page.getByText('Password changed')).toBeVisible();
 
   const otherDevice = await openApp(null);
-  await signIn(otherDevice, newLogin);
+  await signIn(otherDevice, { ...user, password: 'another password' });
 
   await expect(otherDevice.getByText('Hello, Mia')).toBeVisible();
 });

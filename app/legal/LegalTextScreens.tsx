@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import { DetailScreen } from '@/components/ui/DetailScreen';
+import { LinkedText } from '@/components/ui/linkedText/LinkedText';
+import { showErrorToast } from '../shell/errorMessages';
 import type { LegalPage } from './LegalLinks';
 import { OperatorSection } from './OperatorSection';
 
@@ -13,7 +15,7 @@ export function LegalParagraphs({ page }: { page: LegalPage }): ReactElement[] {
       <Text role="heading" aria-level={2} weight="semibold">
         {heading}
       </Text>
-      <Text selectable>{text}</Text>
+      <LinkedText text={text} onLinkError={showErrorToast} selectable />
     </Card>
   ));
 }

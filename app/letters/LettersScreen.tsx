@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useActiveClass } from '@/stores/classes';
 import { useParents, useParentSummary } from '@/stores/letters';
-import { useRecord } from '@/stores/records';
+import { useRecord, useRecords } from '@/stores/records';
 import { ClassSwitcher } from '../classes/ClassSwitcher';
 import { LetterDetail } from './detail/LetterDetail';
 import { ReceivedLetterList } from './list/ReceivedLetterList';
@@ -29,6 +29,7 @@ export function LettersScreen({ route }: StaticScreenProps<{ selected?: string }
   const { classId, role } = useActiveClass();
   const parentCount = useParents(classId).length;
   const { openLetterCount } = useParentSummary(classId);
+  const hasLetters = useRecords('letters', classId).length > 0;
   const [query, setQuery] = useState('');
   // Switching the class leaves the parameter behind, so it counts only for a letter of the active class.
   const selectedLetter = useRecord('letters', classId, route.params?.selected ?? '');
@@ -40,12 +41,14 @@ export function LettersScreen({ route }: StaticScreenProps<{ selected?: string }
   const detail = selectedId ? (
     <LetterDetail key={selectedId} letterId={selectedId} onWithdrawn={() => selectLetter(undefined)} />
   ) : (
-    <EmptyState
-      icon={Mail}
-      showsSubjects={false}
-      title={t('letters.noSelectionTitle')}
-      message={t('letters.noSelectionMessage')}
-    />
+    hasLetters && (
+      <EmptyState
+        icon={Mail}
+        showsSubjects={false}
+        title={t('letters.noSelectionTitle')}
+        message={t('letters.noSelectionMessage')}
+      />
+    )
   );
   return (
     <Screen

@@ -7,7 +7,9 @@ import { ListDetailLayout } from '@/components/ui/Columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchActionBar } from '@/components/ui/SearchActionBar';
+import { useRecords } from '@/stores/records';
 import { useServices } from '@/stores/services';
+import { useSession } from '@/stores/session';
 import { NoteEditor } from './NoteEditor';
 import { NoteList } from './NoteList';
 import type { NoteParams } from './NoteScreen';
@@ -18,6 +20,7 @@ export function NotesScreen({ route }: StaticScreenProps<Partial<NoteParams> | u
   const navigation = useNavigation();
   const { createId } = useServices();
   const isWide = useIsWideLayout();
+  const hasNotes = useRecords('notes', useSession().userId).length > 0;
   const [query, setQuery] = useState('');
   const listQuery = useDeferredValue(query.trim());
   const selectedNoteId = isWide ? route.params?.noteId : undefined;
@@ -43,12 +46,14 @@ export function NotesScreen({ route }: StaticScreenProps<Partial<NoteParams> | u
       onDeleted={() => navigation.dispatch(CommonActions.setParams({ noteId: undefined, mode: undefined }))}
     />
   ) : (
-    <EmptyState
-      icon={NotebookText}
-      showsSubjects={false}
-      title={t('notes.noSelectionTitle')}
-      message={t('notes.noSelectionMessage')}
-    />
+    hasNotes && (
+      <EmptyState
+        icon={NotebookText}
+        showsSubjects={false}
+        title={t('notes.noSelectionTitle')}
+        message={t('notes.noSelectionMessage')}
+      />
+    )
   );
   return (
     <Screen title={t('notes.title')} caption={t('notes.privacy')}>

@@ -51,6 +51,7 @@ export function ConflictSheet({
 }: ConflictSheetProps): ReactElement {
   const { t } = useTranslation();
   const name = useEditorName(currentRecord);
+  const ownName = t(currentRecord.updatedBy === useSession().userId ? 'sync.thisDevice' : 'sync.you');
   const editKey = currentRecord.deleted ? 'sync.conflictDeletedBy' : 'sync.conflictChangedBy';
   const description = t(isDeletion ? 'sync.conflictWithDeletion' : editKey, {
     name,
@@ -74,7 +75,7 @@ export function ConflictSheet({
           ownValue && (
             <Section key={field} title={ownValue.label}>
               <ValueRow label={name} value={currentValue.text || t('sync.emptyValue')} />
-              <ValueRow label={t('sync.you')} value={ownValue.text || t('sync.emptyValue')} />
+              <ValueRow label={ownName} value={ownValue.text || t('sync.emptyValue')} />
             </Section>
           )
         );

@@ -1,5 +1,5 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/Button';
@@ -32,7 +32,7 @@ function DeletedItemRow({ item, name }: { item: DeletedItem; name: string | unde
       trailingControl={
         <IconButton
           variant="outline"
-          icon={ArchiveRestore}
+          icon={Undo2}
           label={`${t('common.restore')}: ${item.title}`}
           onPress={restoreAction.run}
           isLoading={restoreAction.isPending}

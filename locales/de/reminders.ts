@@ -23,8 +23,8 @@ export const reminders = {
     expired: 'Zeitpunkt vorbei',
   },
   cancelMessages: {
-    targetDone: 'Du hast die Aufgabe erledigt. Wenn du sie wieder öffnest, kommt die Erinnerung zurück.',
-    targetDeleted: 'Der Eintrag wurde gelöscht. Stellt ihn jemand wieder her, kommt die Erinnerung zurück.',
+    targetDone: 'Du hast die Aufgabe erledigt. Nimmst du den Haken weg, kommt die Erinnerung zurück.',
+    targetDeleted: 'Der Eintrag wurde gelöscht. Holt ihn jemand zurück, gilt die Erinnerung wieder.',
     leftClass: 'Du bist nicht mehr in der Klasse, zu der diese Erinnerung gehört.',
     expired: 'Ihr Zeitpunkt ist vorbei. Du kannst eine neue Erinnerung anlegen.',
   },

@@ -11,6 +11,7 @@ export const sync = {
   conflictWithDeletion: '{{name}} hat „{{title}}“ geändert, bevor du den Eintrag gelöscht hast.',
   someone: 'Jemand',
   otherDevice: 'Dein anderes Gerät',
+  thisDevice: 'Dieses Gerät',
   you: 'Du',
   emptyValue: '(leer)',
   otherFieldsStay: 'Alle anderen Felder bleiben, wie sie jetzt sind.',

@@ -23,7 +23,7 @@ export const reminders = {
     expired: 'Time has passed',
   },
   cancelMessages: {
-    targetDone: 'You have finished this task. If you open it again, the reminder comes back.',
+    targetDone: 'You have finished this task. If you untick it, the reminder comes back.',
     targetDeleted: 'The item was deleted. If someone restores it, the reminder comes back.',
     leftClass: 'You are no longer in the class that this reminder belongs to.',
     expired: 'Its time has passed. You can set a new reminder.',

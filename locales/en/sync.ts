@@ -11,6 +11,7 @@ export const sync = {
   conflictWithDeletion: '{{name}} changed “{{title}}” before you deleted it.',
   someone: 'Someone',
   otherDevice: 'Your other device',
+  thisDevice: 'This device',
   you: 'You',
   emptyValue: '(empty)',
   otherFieldsStay: 'All other fields stay as they are now.',

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
-import { HStack } from '@/components/common/Stack';
+import { HStack, VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Hint } from '@/components/ui/Hint';
@@ -74,8 +74,10 @@ export function ReceivedLetterDetail({
   return (
     <>
       <ScrollContent>
-        <LetterContent letter={letter} />
-        <ChildNamesPrompt classId={classId} />
+        <VStack gap="xl">
+          <LetterContent letter={letter} />
+          <ChildNamesPrompt classId={classId} />
+        </VStack>
       </ScrollContent>
       {needsConfirm && letter.isOpen && <Hint text={t(isOnline ? 'letters.confirmHint' : 'letters.confirmOffline')} />}
       {(backButton || needsConfirm) && (

@@ -1,11 +1,8 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Row } from '@/components/common/Row';
-import { Spinner } from '@/components/common/Spinner';
-import { EmptyRow } from '@/components/ui/EmptyRow';
 import { Section } from '@/components/ui/Section';
 import { useDateFormat } from '@/locales/useDateFormat';
 import { unwrapData } from '@/services/api/apiClient';
@@ -13,7 +10,7 @@ import type { Schemas } from '@/services/api/types';
 import { requestConfirmation } from '@/stores/dialog';
 import { useCurrentUser } from '@/stores/records';
 import { useSession } from '@/stores/session';
-import { getErrorMessage } from '../../shell/errorMessages';
+import { RequestStatusRow } from '../../shell/RequestStatusRow';
 import { useAsyncAction } from '../../shell/useAsyncAction';
 import { useRequest } from '../../shell/useRequest';
 
@@ -63,19 +60,12 @@ export function DevicesSection(): ReactElement {
   const { api } = useSession();
   // A password change ends other sessions and raises the profile's revision, which reloads the list.
   const profileRevision = String(useCurrentUser()?.revision);
-  const { data, error, isLoading, retry } = useRequest(profileRevision, () => unwrapData(api.GET('/me/sessions')));
+  const request = useRequest(profileRevision, () => unwrapData(api.GET('/me/sessions')));
   return (
     <Section title={t('settings.devices')}>
-      {isLoading && <Spinner />}
-      {error !== undefined && (
-        <EmptyRow
-          icon={CloudOff}
-          message={getErrorMessage(error)}
-          action={{ label: t('common.retry'), onPress: retry }}
-        />
-      )}
-      {data?.sessions.map((session) => (
-        <DeviceRow key={session.id} session={session} onEnded={retry} />
+      <RequestStatusRow request={request} />
+      {request.data?.sessions.map((session) => (
+        <DeviceRow key={session.id} session={session} onEnded={request.retry} />
       ))}
     </Section>
   );

@@ -20,6 +20,14 @@ async function createUserWithSecondDevice() {
   return { ...user, secondDevice, secondSession: body.sessions.find(({ current }) => !current) };
 }
 
+it('lists the current device first', async () => {
+  const { secondDevice } = await createUserWithSecondDevice();
+
+  const { body } = await secondDevice.get('/me/sessions');
+
+  expect(body.sessions).toMatchObject([{ current: true }, { current: false }]);
+});
+
 it('shows a changed name to classmates', async () => {
   const { id, admin, member } = await createTestClass(server);
 
