@@ -58,6 +58,18 @@ export function useReceivedLetters(): ReceivedLetter[] {
   );
 }
 
+/** Counts across all classes, so that one child's letter is not missed while the other's class is open. */
+export function useOpenLetterCount(): number {
+  const { userId } = useSession();
+  const memberships = useMemberships();
+  return useSyncState(
+    ({ scopes }) =>
+      memberships
+        .flatMap(({ classId }) => selectReceivedLetters(scopes, userId, classId))
+        .filter(({ isOpen }) => isOpen).length,
+  );
+}
+
 /** Such as "Mia & Paul". Empty unless the user is a parent in `classId` who has named a child. */
 export function useChildLabel(classId: string): string {
   return formatChildNames(useRecord('parentProfiles', classId, useSession().userId)?.childNames ?? []);

@@ -12,8 +12,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { useActiveClass } from '@/stores/classes';
-import { useParents, useParentSummary } from '@/stores/letters';
-import { useRecord, useRecords } from '@/stores/records';
+import { useOpenLetterCount, useParents, useReceivedLetters } from '@/stores/letters';
+import { useRecords } from '@/stores/records';
 import { ClassSwitcher } from '../classes/ClassSwitcher';
 import { LetterDetail } from './detail/LetterDetail';
 import { ReceivedLetterList } from './list/ReceivedLetterList';
@@ -28,20 +28,22 @@ export function LettersScreen({ route }: StaticScreenProps<{ selected?: string }
   const openLetter = useOpenLetter();
   const { classId, role } = useActiveClass();
   const parentCount = useParents(classId).length;
-  const { openLetterCount } = useParentSummary(classId);
-  const hasLetters = useRecords('letters', classId).length > 0;
+  const openLetterCount = useOpenLetterCount();
+  const classLetters = useRecords('letters', classId);
+  const receivedLetters = useReceivedLetters();
   const [query, setQuery] = useState('');
-  // Switching the class leaves the parameter behind, so it counts only for a letter of the active class.
-  const selectedLetter = useRecord('letters', classId, route.params?.selected ?? '');
+  const isAdmin = role === 'admin';
+  const letters = isAdmin ? classLetters : receivedLetters;
+  // Switching the class leaves the parameter behind, so it counts only for a listed letter.
+  const selectedLetter = letters.find(({ id }) => id === route.params?.selected);
   const selectedId = isWide ? selectedLetter?.id : undefined;
   const selectLetter = (selected?: string): void => navigation.dispatch(CommonActions.setParams({ selected }));
 
-  const isAdmin = role === 'admin';
   const LetterList = isAdmin ? SentLetterList : ReceivedLetterList;
   const detail = selectedId ? (
     <LetterDetail key={selectedId} letterId={selectedId} onWithdrawn={() => selectLetter(undefined)} />
   ) : (
-    hasLetters && (
+    letters.length > 0 && (
       <EmptyState
         icon={Mail}
         showsSubjects={false}

@@ -30,7 +30,13 @@ export function OpenLettersSection(): ReactElement {
           note={t('letters.letterCount', { count: letters.length })}
         >
           {shownLetters.map((letter) => (
-            <ReceivedLetterRow key={letter.id} letter={letter} showsClass onOpen={openLetter} />
+            <ReceivedLetterRow
+              key={letter.id}
+              letter={letter}
+              showsClass
+              hidesStatus={needsConfirm}
+              onOpen={openLetter}
+            />
           ))}
           {shownLetters.length < letters.length && (
             <Button variant="surface" label={t('letters.showAll')} onPress={() => setShowsAll(true)} isCompact />

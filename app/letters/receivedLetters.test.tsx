@@ -97,20 +97,44 @@ describe('a parent', () => {
     expect(listTexts(/^(Museum trip|Sports day)$/)).toEqual(['Museum trip', 'Sports day']);
   });
 
-  it("opens another class's letter from the Overview", async () => {
-    const device = createParentDevice();
-    device.server.putRecord('memberships', buildMembership({ classId: 'class-5a', role: 'parent' }));
-    device.server.putRecord('classes', buildClass({ id: 'class-5a', name: '5a' }));
-    device.server.putRecord('parentProfiles', { ...buildSyncedFields('class-5a', USER_ID), childNames: ['Tim'] });
-    device.server.putRecord(
-      'letters',
-      buildLetter({ id: 'other', classId: 'class-5a', title: 'Swimming', body: 'Bring a towel.' }),
-    );
-    await renderApp(device);
+  describe('with a child in another class', () => {
+    function renderWithOtherClass(path, letterOverrides) {
+      const device = createParentDevice(letterOverrides);
+      device.server.putRecord('memberships', buildMembership({ classId: 'class-5a', role: 'parent' }));
+      device.server.putRecord('classes', buildClass({ id: 'class-5a', name: '5a' }));
+      device.server.putRecord('parentProfiles', { ...buildSyncedFields('class-5a', USER_ID), childNames: ['Tim'] });
+      device.server.putRecord(
+        'letters',
+        buildLetter({ id: 'other', classId: 'class-5a', title: 'Swimming', body: 'Bring a towel.' }),
+      );
+      return renderApp(device, path);
+    }
 
-    await pressButton('Swimming, Tim · 5a · Wed, 6 Jan');
+    it("opens that class's letter from the Overview", async () => {
+      await renderWithOtherClass();
 
-    expect(await screen.findByText('Bring a towel.')).toBeOnTheScreen();
+      await pressButton('Swimming, Tim · 5a · Wed, 6 Jan');
+
+      expect(await screen.findByText('Bring a towel.')).toBeOnTheScreen();
+    });
+
+    it("finds that class's letter in the list", async () => {
+      await renderWithOtherClass('/letters');
+
+      expect(await screen.findByText('Swimming')).toBeOnTheScreen();
+    });
+
+    it('sees the open letters of both classes counted under More', async () => {
+      await renderWithOtherClass('/more');
+
+      expect(await screen.findByText('2 open letters')).toBeOnTheScreen();
+    });
+
+    it('sees on the Overview which of two letters needs a confirmation', async () => {
+      await renderWithOtherClass('/', { needsConfirm: false });
+
+      expect(await screen.findByText('Tim · 5a · Wed, 6 Jan · Please confirm')).toBeOnTheScreen();
+    });
   });
 
   describe('with four open letters', () => {

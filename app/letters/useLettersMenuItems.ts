@@ -1,7 +1,7 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { useActiveClass } from '@/stores/classes';
-import { useParentSummary, useSentLetters } from '@/stores/letters';
+import { useOpenLetterCount, useSentLetters } from '@/stores/letters';
 import type { MenuItem } from '../more/menuItem';
 import { useProgressLabel } from './useProgressLabel';
 
@@ -9,7 +9,7 @@ export function useLettersMenuItems(): MenuItem[] {
   const { t } = useTranslation();
   const { classId, role } = useActiveClass();
   const getProgressLabel = useProgressLabel();
-  const { openLetterCount } = useParentSummary(classId);
+  const openLetterCount = useOpenLetterCount();
   const [latestLetter] = useSentLetters(classId);
 
   function getSubtitle(): string {

@@ -13,12 +13,14 @@ import { ChildNamesRow } from '../children/ChildNamesRow';
 import { ReceivedLetterRow } from './ReceivedLetterRow';
 import type { LetterListProps } from './types';
 
+/** One list for all of the parent's classes. */
 export function ReceivedLetterList({ query, selectedId, onOpen }: LetterListProps): ReactElement {
   const { t } = useTranslation();
   const { sync } = useSession();
   const { classId } = useActiveClass();
-  const classLetters = useReceivedLetters().filter((letter) => letter.classId === classId);
-  const letters = searchItems(classLetters, query, (letter) => letter);
+  const allLetters = useReceivedLetters();
+  const showsClass = allLetters.some((letter) => letter.classId !== classId);
+  const letters = searchItems(allLetters, query, (letter) => letter);
   const sections = [
     {
       key: 'open',
@@ -40,7 +42,12 @@ export function ReceivedLetterList({ query, selectedId, onOpen }: LetterListProp
       <SectionedList
         sections={sections}
         renderItem={(letter) => (
-          <ReceivedLetterRow letter={letter} isSelected={letter.id === selectedId} onOpen={onOpen} />
+          <ReceivedLetterRow
+            letter={letter}
+            isSelected={letter.id === selectedId}
+            showsClass={showsClass}
+            onOpen={onOpen}
+          />
         )}
         scrollResetKey={query}
         emptyState={query === '' ? emptyState : <NoSearchResults query={query} />}

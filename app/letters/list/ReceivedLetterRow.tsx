@@ -11,25 +11,32 @@ import { useChildLabel, type ReceivedLetter } from '@/stores/letters';
 import type { LetterRowProps } from './types';
 
 interface ReceivedLetterRowProps extends LetterRowProps<ReceivedLetter> {
-  /** Names the child and the class instead of the status, for a list across classes. */
-  showsClass?: boolean;
+  /** Names the child and the class, for a list across classes. */
+  showsClass: boolean;
+  /** For a section whose title states the status. */
+  hidesStatus?: boolean;
 }
 
-export function ReceivedLetterRow({ letter, isSelected, showsClass, onOpen }: ReceivedLetterRowProps): ReactElement {
-  const { id, classId, title, sentAt, needsConfirm, isOpen, receipt } = letter;
+export function ReceivedLetterRow({
+  letter,
+  isSelected,
+  showsClass,
+  hidesStatus,
+  onOpen,
+}: ReceivedLetterRowProps): ReactElement {
+  const { id, classId, title, sentAt, needsConfirm, isOpen } = letter;
   const { t } = useTranslation();
   const date = useDateFormat()(sentAt, 'shortDay');
   const className = useUserClass(classId)?.schoolClass.name;
   const childLabel = useChildLabel(classId);
-  const status = needsConfirm && t(isOpen ? 'letters.pleaseConfirm' : 'letters.confirmed');
+  const confirmationStatus = t(isOpen ? 'letters.pleaseConfirm' : 'letters.confirmed');
+  const status = needsConfirm ? confirmationStatus : isOpen && t('letters.new');
   const completeIcon = needsConfirm ? MailCheck : MailOpen;
   return (
     <Row
       icon={isOpen ? Mail : completeIcon}
       title={title}
-      subtitle={
-        showsClass ? joinPhrases(childLabel, className, date) : joinPhrases(!receipt && t('letters.new'), date, status)
-      }
+      subtitle={joinPhrases(showsClass && joinPhrases(childLabel, className), date, !hidesStatus && status)}
       isSelected={isSelected}
       onPress={() => onOpen(id)}
     />
