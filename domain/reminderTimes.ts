@@ -26,7 +26,9 @@ const GENERAL_PRESETS = [
   { name: 'inOneWeek', dayOffset: 7, time: '18:00' },
 ] as const;
 
-const SUGGESTION_COUNT = 4;
+const MAX_SUGGESTION_COUNT = 4;
+// A task or an all-day event counts as starting with the school day.
+const DEFAULT_START_TIME = '08:00';
 
 export type TargetPresetName = (typeof TARGET_PRESETS)[number]['name'];
 type SuggestionName = TargetPresetName | (typeof GENERAL_PRESETS)[number]['name'] | 'hourBefore' | 'inOneHour';
@@ -77,10 +79,20 @@ function listGeneralSuggestions(now: Date): FireTimeSuggestion[] {
   return [...presets.slice(0, 1), { name: 'inOneHour', fireAt: inOneHour }, ...presets.slice(1)];
 }
 
+/** Keeps the suggestions before the target starts. Keeps all if there is none, as for overdue homework. */
+function filterBeforeTarget(suggestions: FireTimeSuggestion[], target: TargetTime): FireTimeSuggestion[] {
+  const startAt = target.startAt ?? combineDateAndTime(target.date, DEFAULT_START_TIME);
+  const earlierSuggestions = suggestions.filter(({ fireAt }) => fireAt < startAt);
+  return earlierSuggestions.length > 0 ? earlierSuggestions : suggestions;
+}
+
 /** The editor's quick choices, most useful first. General ones fill in for those of the target that have passed. */
 export function suggestFireTimes(target: TargetTime | undefined, now: Date): FireTimeSuggestion[] {
-  const candidates = [...(target ? listTargetSuggestions(target, now) : []), ...listGeneralSuggestions(now)];
+  const generalSuggestions = listGeneralSuggestions(now);
+  const candidates = target
+    ? filterBeforeTarget([...listTargetSuggestions(target, now), ...generalSuggestions], target)
+    : generalSuggestions;
   return candidates
     .filter((candidate) => candidates.find(({ fireAt }) => fireAt === candidate.fireAt) === candidate)
-    .slice(0, SUGGESTION_COUNT);
+    .slice(0, MAX_SUGGESTION_COUNT);
 }

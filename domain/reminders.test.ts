@@ -1,5 +1,5 @@
 import { buildInstant, buildReminder } from '@/test/reminderBuilders';
-import { advanceReminder, listOverviewReminders, listProvisionalOccurrences } from './reminders';
+import { advanceReminder, isReminderObsolete, listOverviewReminders, listProvisionalOccurrences } from './reminders';
 import { suggestFireTimes } from './reminderTimes';
 
 describe('suggestFireTimes', () => {
@@ -13,12 +13,6 @@ describe('suggestFireTimes', () => {
       ['eveningBefore', 'morningOf', 'threeDaysBefore', 'weekBefore'],
     ],
     [
-      "tomorrow's task",
-      { date: '2027-01-09' },
-      '16:00',
-      ['eveningBefore', 'morningOf', 'inOneHour', 'tomorrowEvening'],
-    ],
-    [
       'a timed event',
       { date: '2027-01-21', startAt: buildInstant('2027-01-21T19:00') },
       '11:00',
@@ -28,6 +22,31 @@ describe('suggestFireTimes', () => {
     const suggestions = suggestFireTimes(target, new Date(`2027-01-08T${time}`));
 
     expect(suggestions.map(({ name }) => name)).toEqual(expectedNames);
+  });
+
+  it.each([
+    ['only earlier times for a task that is due tomorrow', '2027-01-09', ['eveningBefore', 'morningOf', 'inOneHour']],
+    [
+      'general times for overdue homework',
+      '2027-01-07',
+      ['thisEvening', 'inOneHour', 'tomorrowMorning', 'tomorrowEvening'],
+    ],
+  ])('offers %s', (_, date, expectedNames) => {
+    const suggestions = suggestFireTimes({ date }, new Date('2027-01-08T16:00'));
+
+    expect(suggestions.map(({ name }) => name)).toEqual(expectedNames);
+  });
+});
+
+describe('isReminderObsolete', () => {
+  it.each([
+    ['2027-01-08', false],
+    ['2027-01-07', true],
+    ['2027-01-06', false],
+  ])("returns for last evening's reminder of a target on %s %s", (targetDate, isExpectedObsolete) => {
+    const reminder = buildReminder({ state: 'sent', fireAt: buildInstant('2027-01-07T18:00') });
+
+    expect(isReminderObsolete(reminder, targetDate, '2027-01-08')).toBe(isExpectedObsolete);
   });
 });
 

@@ -54,6 +54,11 @@ export function findRecentDueTime({ lastSentAt }: Reminder, now: Date): string |
   return lastSentAt !== null && lastSentAt > subHours(now, RECENTLY_SENT_HOURS).toISOString() ? lastSentAt : undefined;
 }
 
+/** True once the day of the target is over, unless the reminder was set for later, as for overdue homework. */
+export function isReminderObsolete({ state, fireAt }: Reminder, targetDate: string, today: string): boolean {
+  return state === 'sent' && targetDate < today && formatPlainDate(new Date(fireAt)) <= targetDate;
+}
+
 /** Those that came due within the past day, then those that fire by the end of `date`. */
 export function listOverviewReminders(reminders: Reminder[], now: Date, date: string): Reminder[] {
   const endAt = parsePlainDate(addPlainDays(date, 1)).toISOString();

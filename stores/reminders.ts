@@ -1,6 +1,13 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { advanceReminder, buildReminderTarget, type ReminderTarget } from '@/domain/reminders';
+import { formatPlainDate } from '@/domain/plainDate';
+import {
+  advanceReminder,
+  buildReminderTarget,
+  isReminderObsolete,
+  listOverviewReminders,
+  type ReminderTarget,
+} from '@/domain/reminders';
 import type { Schemas } from '@/services/api/types';
 import { useQueuedWrites, type QueuedWrites } from './queuedWrites';
 import { useRecords, useSyncState } from './records';
@@ -67,6 +74,25 @@ export function useReminders(): Reminder[] {
         .map((reminder, index) => applyCancelReason(reminder, cancelReasons[index]))
         .map((reminder) => advanceReminder(reminder, nowInstant)),
     [cancelReasons, nowInstant, reminders],
+  );
+}
+
+function selectIsTargetFinished(scopes: ScopesById, userId: string, reminder: Reminder, today: string): boolean {
+  const item = selectTargetItem(scopes, userId, reminder);
+  const isObsolete = item !== undefined && isReminderObsolete(reminder, buildReminderTarget(item).date, today);
+  return isObsolete || selectIsDone(scopes, userId, reminder.targetId);
+}
+
+/** The reminders that are due or fire by `date`, without those whose target is done or over. */
+export function useOverviewReminders(date: string): Reminder[] {
+  const { userId } = useSession();
+  const now = useNow();
+  const today = formatPlainDate(now);
+  const reminders = listOverviewReminders(useReminders(), now, date);
+  return useSyncState(
+    useShallow(({ scopes }) =>
+      reminders.filter((reminder) => !selectIsTargetFinished(scopes, userId, reminder, today)),
+    ),
   );
 }
 

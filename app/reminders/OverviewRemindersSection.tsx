@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/ui/Section';
-import { findRecentDueTime, listOverviewReminders } from '@/domain/reminders';
+import { findRecentDueTime } from '@/domain/reminders';
 import { useActiveClass } from '@/stores/classes';
 import { useNotificationPermission } from '@/stores/push/permission';
 import { useRecords } from '@/stores/records';
-import { useReminders } from '@/stores/reminders';
+import { useOverviewReminders } from '@/stores/reminders';
 import { useSession } from '@/stores/session';
-import { useDoneLookup } from '@/stores/tasks';
 import { useNow } from '@/stores/time';
 import { PermissionHint } from '../notifications/PermissionHint';
 import { DeliveryHint } from './DeliveryHint';
@@ -24,11 +23,8 @@ function useNeedsPermissionPrompt(): boolean {
 export function OverviewRemindersSection({ date }: { date: string }): ReactElement | null {
   const { t } = useTranslation();
   const now = useNow();
-  const isTaskDone = useDoneLookup();
   const needsPermissionPrompt = useNeedsPermissionPrompt();
-  const reminders = listOverviewReminders(useReminders(), now, date).filter(
-    ({ targetId }) => targetId === null || !isTaskDone(targetId),
-  );
+  const reminders = useOverviewReminders(date);
 
   if (reminders.length > 0) {
     return (

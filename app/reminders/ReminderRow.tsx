@@ -6,6 +6,7 @@ import { Marker } from '@/components/common/Marker';
 import { RowFrame } from '@/components/common/Row';
 import { VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { useHasLargeText } from '@/components/common/useLayout';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
@@ -24,6 +25,7 @@ export const ReminderRow = memo(function ReminderRow({ reminder, dueAt }: Remind
   const { t } = useTranslation();
   const navigation = useNavigation();
   const theme = useTheme();
+  const hasLargeText = useHasLargeText();
   const formatDate = useDateFormat();
   const { formatFireDay } = useFireTimeFormat();
   const { target, category, icon, color } = useReminderAppearance(reminder);
@@ -41,7 +43,7 @@ export const ReminderRow = memo(function ReminderRow({ reminder, dueAt }: Remind
       onPress={() => navigation.navigate('EditReminder', { reminderId: reminder.id })}
       style={{ borderColor: isActive ? color : theme.divider }}
     >
-      <Icon icon={icon} color={isActive ? color : theme.textMuted} size={24} />
+      {!hasLargeText && <Icon icon={icon} color={isActive ? color : theme.textMuted} size={24} />}
       <VStack gap="none" fills>
         <Text weight="medium" tone={tone} isStruck={reminder.state === 'cancelled'} numberOfLines={3}>
           {title}

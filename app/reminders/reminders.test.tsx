@@ -78,6 +78,14 @@ describe('the editor', () => {
     expect(await screen.findByText('That time has passed. Choose a later one.')).toBeOnTheScreen();
   });
 
+  it('says that a reminder has been sent', async () => {
+    await renderWithReminders('/reminders/old', [
+      { id: 'old', state: 'sent', fireAt: buildInstant('2027-01-07T18:00') },
+    ]);
+
+    expect(await screen.findByText(/^This reminder has been sent/)).toBeOnTheScreen();
+  });
+
   it('schedules a reminder that is created offline', async () => {
     const { server, pushGateway } = await renderWithReminders('/reminders/new');
     await actAndSettle(() => server.setReachable(false));

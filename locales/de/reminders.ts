@@ -47,9 +47,11 @@ export const reminders = {
   noTargets: { task: 'Es stehen keine offenen Aufgaben an', event: 'Es stehen keine Termine an' },
   targetHints: {
     homework: 'Die Erinnerung wandert mit dem Abgabetag und endet, sobald du fertig bist.',
+    childHomework: 'Die Erinnerung wandert mit dem Abgabetag und endet danach.',
     exam: 'Die Erinnerung wandert mit der Arbeit und endet danach.',
     event: 'Die Erinnerung wandert mit dem Termin und endet danach.',
   },
+  sentHint: 'Diese Erinnerung wurde schon gesendet. Mit einem neuen Zeitpunkt kommt sie noch einmal.',
   when: 'Wann',
   date: 'Datum',
   time: 'Uhrzeit',

@@ -47,9 +47,11 @@ export const reminders = {
   noTargets: { task: 'No open tasks are coming up', event: 'No events are coming up' },
   targetHints: {
     homework: 'The reminder moves with the due date and stops once you have finished.',
+    childHomework: 'The reminder moves with the due date and stops after it.',
     exam: 'The reminder moves with the exam and stops after it.',
     event: 'The reminder moves with the event and stops after it.',
   },
+  sentHint: 'This reminder has been sent. Choose a new time to get it again.',
   when: 'When',
   date: 'Date',
   time: 'Time',

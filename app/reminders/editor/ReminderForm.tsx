@@ -5,7 +5,6 @@ import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { HStack } from '@/components/common/Stack';
 import { TextField } from '@/components/common/TextField';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { Hint } from '@/components/ui/Hint';
 import { Section } from '@/components/ui/Section';
 import { MAX_REMINDER_TEXT_LENGTH } from '@/domain/reminders';
 import { suggestFireTimes } from '@/domain/reminderTimes';
@@ -16,6 +15,7 @@ import { useEditorSubmission } from '../../shell/useEditorSubmission';
 import type { ReminderInput } from '../useReminderActions';
 import { FireTimeFields } from './FireTimeFields';
 import type { ReminderFormValues } from './reminderFormValues';
+import { ReminderHint } from './ReminderHint';
 import { TargetField } from './TargetField';
 import { TargetRow } from './TargetRow';
 
@@ -50,6 +50,7 @@ export function ReminderForm({
   const target = useReminderTarget(reference);
   const suggestions = suggestFireTimes(target, now);
   const fireAt = chosenFireAt ?? suggestions[0]?.fireAt ?? now.toISOString();
+  const isSent = fireAt === defaultValues.fireAt && fireAt <= now.toISOString();
   const canChooseTarget = isNew && classId !== null && defaultValues.targetId === null;
 
   const {
@@ -124,7 +125,7 @@ export function ReminderForm({
           />
         </HStack>
       </Section>
-      {target && <Hint text={t(`reminders.targetHints.${target.kind}`)} />}
+      <ReminderHint classId={classId} target={target} isSent={isSent} />
     </FormScreen>
   );
 }
