@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
+import { useHasLargeText } from '@/components/common/useLayout';
 import { joinPhrases } from '@/locales/joinPhrases';
 import type { Schemas } from '@/services/api/types';
 import { Thumbnail } from './Thumbnail';
@@ -30,9 +31,11 @@ export function AttachmentLabel({ attachment, status }: AttachmentLabelProps): R
   const { t } = useTranslation();
   const formatFileSize = useFileSizeFormat();
   const { id, name, sizeBytes, storage, image } = attachment;
+  const hasLargeText = useHasLargeText();
+  const preview = image ? <Thumbnail attachmentId={id} style={styles.thumbnail} /> : <Icon icon={FileText} size={24} />;
   return (
     <>
-      {image ? <Thumbnail attachmentId={id} style={styles.thumbnail} /> : <Icon icon={FileText} size={24} />}
+      {!hasLargeText && preview}
       <View style={styles.text}>
         <FileName name={name} />
         <Text variant="secondary" tone="textMuted">

@@ -7,6 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/common/Icon';
 import { HStack, VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
+import { useIsSmallPhone } from '@/components/common/useLayout';
+import { LARGE_FONT_SCALE } from '@/constants/layout';
 import { MAX_NOTE_BODY_LENGTH } from '@/constants/limits';
 import type { NoteDraft } from '@/stores/notes/noteDraft';
 import { useIsUnsent } from '@/stores/records';
@@ -23,6 +25,8 @@ interface NoteStatusProps {
 export function NoteStatus({ noteId, draft, hasUnsavedText }: NoteStatusProps): ReactElement {
   const { t } = useTranslation();
   const isUnsent = useIsUnsent('notes', noteId);
+  // The status shares its bar with three buttons.
+  const maxFontScale = useIsSmallPhone() ? 1 : LARGE_FONT_SCALE;
 
   function getStatus(): keyof typeof STATUS_ICONS {
     if (!draft) {
@@ -39,11 +43,11 @@ export function NoteStatus({ noteId, draft, hasUnsavedText }: NoteStatusProps): 
     <VStack gap="none" fills isCentered>
       <HStack gap="row">
         <Icon icon={STATUS_ICONS[status]} size={16} />
-        <Text variant="secondary" weight="medium" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="secondary" weight="medium" numberOfLines={1} maxFontSizeMultiplier={maxFontScale}>
           {t(`notes.statuses.${status}`)}
         </Text>
       </HStack>
-      <Text variant="caption" tone="textMuted" align="center">
+      <Text variant="caption" tone="textMuted" align="center" maxFontSizeMultiplier={maxFontScale}>
         {t('notes.length', { length: draft?.body.length ?? 0, maxLength: MAX_NOTE_BODY_LENGTH })}
       </Text>
     </VStack>

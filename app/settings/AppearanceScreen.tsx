@@ -10,7 +10,7 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { DetailScreen } from '@/components/ui/DetailScreen';
 import { Section } from '@/components/ui/Section';
-import { BORDER_WIDTH, RADIUS, ROW_GAP, SPACING } from '@/constants/layout';
+import { BORDER_WIDTH, LARGE_FONT_SCALE, RADIUS, ROW_GAP, SPACING } from '@/constants/layout';
 import { PALETTE_NAMES, PALETTES, type PaletteName } from '@/constants/palettes';
 import { setPreferences, usePreferences } from '@/stores/preferences';
 import { useTheme } from '@/stores/theme';
@@ -39,7 +39,7 @@ function PalettePreview({ paletteName, isSelected }: { paletteName: PaletteName;
           <View key={color} style={[styles.row, { backgroundColor: palette.surface, borderColor: color }]} />
         ))}
         <HStack style={styles.label}>
-          <Text weight="medium" color={palette.text}>
+          <Text weight="medium" color={palette.text} maxFontSizeMultiplier={LARGE_FONT_SCALE}>
             {label}
           </Text>
           {isSelected && <Icon icon={Check} size={20} color={palette.text} />}

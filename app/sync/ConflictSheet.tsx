@@ -18,7 +18,7 @@ interface ConflictSheetProps {
   /** True when the user's change was to delete the record. */
   isDeletion?: boolean;
   isApplying?: boolean;
-  /** Shown above the buttons. */
+  /** Shown below the fields. */
   hint?: string;
   onApply: () => void;
   onDiscard: () => void;
@@ -60,7 +60,6 @@ export function ConflictSheet({
 
   const actions = (
     <>
-      {!isDeletion && <Hint text={hint ?? t('sync.otherFieldsStay')} />}
       <Button label={t(isDeletion ? 'sync.deleteAnyway' : 'sync.applyMine')} onPress={onApply} isLoading={isApplying} />
       <Button label={t('sync.keepTheirs')} variant="outline" onPress={onDiscard} />
     </>
@@ -80,6 +79,7 @@ export function ConflictSheet({
           )
         );
       })}
+      {!isDeletion && <Hint text={hint ?? t('sync.otherFieldsStay')} />}
     </Sheet>
   );
 }

@@ -18,6 +18,8 @@ import { AXIS_WIDTH, TrendPlot } from './TrendPlot';
 
 const PLOT_HEIGHT = 96;
 const WIDE_PLOT_HEIGHT = 240;
+// Four dates share one line.
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 interface TrendChartProps {
   grades: Schemas['Grade'][];
@@ -58,7 +60,7 @@ export function TrendChart({ grades, scale, color }: TrendChartProps): ReactElem
         </View>
         <HStack style={styles.dates}>
           {labelDates.map((date) => (
-            <Text key={date} variant="caption" tone="textMuted">
+            <Text key={date} variant="caption" tone="textMuted" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
               {formatDate(date, 'dayAndMonth')}
             </Text>
           ))}

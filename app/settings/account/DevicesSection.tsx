@@ -1,8 +1,10 @@
+import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Row } from '@/components/common/Row';
+import { useHasLargeText } from '@/components/common/useLayout';
 import { Section } from '@/components/ui/Section';
 import { useDateFormat } from '@/locales/useDateFormat';
 import { unwrapData } from '@/services/api/apiClient';
@@ -18,6 +20,7 @@ function DeviceRow({ session, onEnded }: { session: Schemas['DeviceSession']; on
   const { t } = useTranslation();
   const { api } = useSession();
   const formatDate = useDateFormat();
+  const hasLargeText = useHasLargeText();
   const name = session.deviceName ?? t('settings.unknownDevice');
   const endAction = useAsyncAction(async () => {
     if (
@@ -45,6 +48,8 @@ function DeviceRow({ session, onEnded }: { session: Schemas['DeviceSession']; on
           <Button
             variant="outline"
             label={t('auth.signOut')}
+            icon={hasLargeText ? LogOut : undefined}
+            hidesLabel={hasLargeText}
             onPress={endAction.run}
             isLoading={endAction.isPending}
             isCompact
