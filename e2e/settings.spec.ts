@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { expect, test } from './support/fixtures';
-import { fillField, pressButton, signIn } from './support/pageActions';
+import { fillField, getVisibleText, pressButton, signIn } from './support/pageActions';
 import { createTestClass, createTestTask, createTestUser } from './support/testData';
 
 test("acceptance check 12: the export contains the user's notes, grades and tasks", async ({ server, openApp }) => {
@@ -35,7 +35,7 @@ test("deleting an account removes its name from a classmate's open app", async (
   await fillField(page, 'Password', testClass.member.password);
   await pressButton(page, 'Delete for good');
 
-  await expect(page.getByText('Your account is deleted')).toBeVisible();
+  await expect(getVisibleText(page, 'Your account is deleted')).toBeVisible();
   await expect.poll(() => classmatePage.evaluate(() => JSON.stringify(localStorage))).not.toContain('Jonas');
 });
 
@@ -46,7 +46,7 @@ test('a new Facebook user gets an account after consenting', async ({ openApp })
   await page.getByRole('checkbox').click();
   await pressButton(page, 'Create account with Facebook');
 
-  await expect(page.getByText('Hello, Finn Berger')).toBeVisible();
+  await expect(getVisibleText(page, 'Hello, Finn Berger')).toBeVisible();
 });
 
 test('signing out another device returns it to Sign-in', async ({ server, openApp }) => {
@@ -59,7 +59,7 @@ test('signing out another device returns it to Sign-in', async ({ server, openAp
   await pressButton(page, 'Sign out');
   await pressButton(page, 'Sign out device');
 
-  await expect(otherDevice.getByText(/^Please sign in again/)).toBeVisible();
+  await expect(getVisibleText(otherDevice, /^Please sign in again/)).toBeVisible();
 });
 
 test('a changed e-mail address signs in', async ({ server, openApp }) => {
@@ -75,7 +75,7 @@ test('a changed e-mail address signs in', async ({ server, openApp }) => {
   const otherDevice = await openApp(null);
   await signIn(otherDevice, { ...user, email });
 
-  await expect(otherDevice.getByText('Hello, Mia')).toBeVisible();
+  await expect(getVisibleText(otherDevice, 'Hello, Mia')).toBeVisible();
 });
 
 test('a changed password signs in', async ({ server, openApp }) => {
@@ -84,10 +84,10 @@ test('a changed password signs in', async ({ server, openApp }) => {
   await fillField(page, 'Current password', user.password);
   await fillField(page, 'New password', 'another password');
   await pressButton(page, 'Save');
-  await expect(page.getByText('Password changed')).toBeVisible();
+  await expect(getVisibleText(page, 'Password changed')).toBeVisible();
 
   const otherDevice = await openApp(null);
   await signIn(otherDevice, { ...user, password: 'another password' });
 
-  await expect(otherDevice.getByText('Hello, Mia')).toBeVisible();
+  await expect(getVisibleText(otherDevice, 'Hello, Mia')).toBeVisible();
 });

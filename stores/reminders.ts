@@ -12,7 +12,7 @@ import type { Schemas } from '@/services/api/types';
 import { useQueuedWrites, type QueuedWrites } from './queuedWrites';
 import { useRecords, useSyncState } from './records';
 import { useSession } from './session';
-import { selectRecords, selectRecordsById } from './sync/selectors';
+import { memoizePerCollection, selectRecords, selectRecordsById } from './sync/selectors';
 import type { RecordsById, ScopesById } from './sync/types';
 import { useNow } from './time';
 
@@ -104,19 +104,12 @@ export function useReminderTarget(reference: TargetReference): ReminderTarget | 
 }
 
 // Every task row asks on every store change, so the set is built once for each state of the collection.
-const targetIdsByCollection = new WeakMap<RecordsById<Reminder>, Set<string | null>>();
-
-function getScheduledTargetIds(remindersById: RecordsById<Reminder>): Set<string | null> {
-  let targetIds = targetIdsByCollection.get(remindersById);
-  if (!targetIds) {
-    const scheduledReminders = Object.values(remindersById).filter(
-      ({ deleted, state }) => !deleted && state === 'scheduled',
-    );
-    targetIds = new Set(scheduledReminders.map(({ targetId }) => targetId));
-    targetIdsByCollection.set(remindersById, targetIds);
-  }
-  return targetIds;
-}
+const getScheduledTargetIds = memoizePerCollection((remindersById: RecordsById<Reminder>) => {
+  const scheduledReminders = Object.values(remindersById).filter(
+    ({ deleted, state }) => !deleted && state === 'scheduled',
+  );
+  return new Set(scheduledReminders.map(({ targetId }) => targetId));
+});
 
 /** True while a reminder is scheduled for the task or event. */
 export function useHasReminder(targetId: string): boolean {

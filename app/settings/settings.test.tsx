@@ -131,7 +131,7 @@ describe('a user without a class', () => {
   });
 
   it('restores a deleted grade', async () => {
-    const { server } = await renderWithRecords('/settings', { deleted: true });
+    const { server } = await renderWithRecords('/settings', { deleted: true, updatedAt: '2027-01-07T10:00:00.000Z' });
 
     await pressButton(/^Recently deleted/);
     await pressButton('Restore: Maths: 2');

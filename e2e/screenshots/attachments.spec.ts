@@ -1,6 +1,6 @@
 import { startFakeNextcloud } from '../../server/dev/nextcloud/fakeNextcloud';
 import { choosePdf } from '../support/fileActions';
-import { chooseOption, fillField, pressButton } from '../support/pageActions';
+import { chooseOption, fillField, getVisibleText, pressButton } from '../support/pageActions';
 import { test as base, expect } from '../support/screenshotFixtures';
 import { createTestClass } from '../support/testData';
 
@@ -27,16 +27,16 @@ test('attachments of a task', async ({ openApp, getDemoUser, captureScreen, t })
   await expect(page.getByRole('button', { name: t('attachments.zoomOut') })).toBeVisible();
   await captureScreen(page, 'attachments-viewer-zoomed');
   await page.goto(`/pictures/${crypto.randomUUID()}`);
-  await expect(page.getByText(t('attachments.gone'))).toBeVisible();
+  await expect(getVisibleText(page, t('attachments.gone'))).toBeVisible();
   await captureScreen(page, 'attachments-gone');
 });
 
 test('attachments while offline', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'), '/tasks');
-  await expect(page.getByText(/^S\. 42/)).toBeVisible();
+  await expect(getVisibleText(page, /^S\. 42/)).toBeVisible();
   await page.context().setOffline(true);
   await pressButton(page, /^S\. 42/);
-  await expect(page.getByText(t('attachments.offline'))).toHaveCount(2);
+  await expect(getVisibleText(page, t('attachments.offline'))).toHaveCount(2);
   await captureScreen(page, 'attachments-offline');
 });
 
@@ -46,10 +46,10 @@ test('uploads', async ({ server, openApp, nextcloud, captureScreen, t }) => {
   const page = await openApp(admin, '/tasks/new');
   await pressButton(page, t('nextcloud.title'));
   await pressButton(page, 'Schule');
-  await expect(page.getByText('Referat Mittelalter.pptx')).toBeVisible();
+  await expect(getVisibleText(page, 'Referat Mittelalter.pptx')).toBeVisible();
   await captureScreen(page, 'nextcloud-picker');
   await pressButton(page, /^Arbeitsblatt/);
-  await expect(page.getByText('412 kB · Nextcloud')).toBeVisible();
+  await expect(getVisibleText(page, '412 kB · Nextcloud')).toBeVisible();
 
   await pressButton(page, t('attachments.photo'));
   await page.getByRole('switch', { name: t('nextcloud.storesUploads') }).click();
@@ -59,11 +59,11 @@ test('uploads', async ({ server, openApp, nextcloud, captureScreen, t }) => {
 
   nextcloud.interceptRequest = (_request, response) => response.sendStatus(507);
   await choosePdf(page, t('attachments.file'), 'Lösungen.pdf');
-  await expect(page.getByText(t('attachments.saveToCloud'))).toBeVisible();
+  await expect(getVisibleText(page, t('attachments.saveToCloud'))).toBeVisible();
   await page.route(/\/attachments\?/, () => {});
   await choosePdf(page, t('attachments.file'), 'Übungsaufgaben_zur_Klassenarbeit_Bruchrechnung_Teil_2.pdf', 3_500_000);
   await choosePdf(page, t('attachments.file'), 'Schulbuch.pdf', 26_214_400);
-  await expect(page.getByText('Schulbuch.pdf')).toBeVisible();
+  await expect(getVisibleText(page, 'Schulbuch.pdf')).toBeVisible();
   await page.getByRole('button', { name: t('attachments.photo'), exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'attachments-uploads');
 });
@@ -71,15 +71,15 @@ test('uploads', async ({ server, openApp, nextcloud, captureScreen, t }) => {
 test('Nextcloud link', async ({ server, openApp, nextcloud, captureScreen, t }) => {
   const { admin } = await createTestClass(server);
   const page = await openApp(admin, '/nextcloud');
-  await expect(page.getByText(t('nextcloud.intro'))).toBeVisible();
+  await expect(getVisibleText(page, t('nextcloud.intro'))).toBeVisible();
   await captureScreen(page, 'nextcloud-unlinked');
   await fillField(page, t('nextcloud.serverUrl'), nextcloud.credentials.serverUrl);
   const loginPage = page.context().waitForEvent('page');
   await pressButton(page, t('nextcloud.connect'));
-  await expect(page.getByText(t('nextcloud.waitingTitle'))).toBeVisible();
+  await expect(getVisibleText(page, t('nextcloud.waitingTitle'))).toBeVisible();
   await captureScreen(page, 'nextcloud-waiting');
   await pressButton(await loginPage, 'Grant access');
-  await expect(page.getByText(t('nextcloud.sharingHint'))).toBeVisible();
+  await expect(getVisibleText(page, t('nextcloud.sharingHint'))).toBeVisible();
   await captureScreen(page, 'nextcloud-linked');
   nextcloud.isPasswordRevoked = true;
   await expect(admin.api.GET('/nextcloud/entries')).rejects.toThrow('nextcloud_relink_required');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { chooseOption, fillField, pressButton } from '../support/pageActions';
+import { chooseOption, fillField, getVisibleText, pressButton } from '../support/pageActions';
 import { expect, test } from '../support/screenshotFixtures';
-import { createTestClass } from '../support/testData';
+import { createTestClass, createTestTask } from '../support/testData';
 
 function createTestGrade({ api }, classId, overrides = {}) {
   const grade = { id: randomUUID(), classId, subject: 'Maths', value: 2, weight: 1, date: '2027-01-07' };
@@ -10,12 +10,12 @@ function createTestGrade({ api }, classId, overrides = {}) {
 
 test('grades', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'), '/grades');
-  await expect(page.getByText(t('grades.weightedAverage'))).toBeVisible();
+  await expect(getVisibleText(page, t('grades.weightedAverage'))).toBeVisible();
   await captureScreen(page, 'grades');
   await pressButton(page, /^Deutsch/);
   await captureScreen(page, 'grades-subject');
   await page.goto('/grades/subjects/Mathe/target');
-  await expect(page.getByText(t('grades.target.goal'))).toBeVisible();
+  await expect(getVisibleText(page, t('grades.target.goal'))).toBeVisible();
   await captureScreen(page, 'grades-target');
   await fillField(page, t('grades.target.average'), '1');
   await captureScreen(page, 'grades-target-unreachable');
@@ -23,7 +23,7 @@ test('grades', async ({ openApp, getDemoUser, captureScreen, t }) => {
 
 test('first grade', async ({ server, openApp, captureScreen, t }) => {
   const page = await openApp((await createTestClass(server)).member, '/grades');
-  await expect(page.getByText(t('grades.emptyMessage'))).toBeVisible();
+  await expect(getVisibleText(page, t('grades.emptyMessage'))).toBeVisible();
   await captureScreen(page, 'grades-empty');
   await pressButton(page, t('grades.add'));
   await pressButton(page, '2');
@@ -41,7 +41,7 @@ test('points', async ({ server, openApp, captureScreen, t }) => {
     await createTestGrade(member, classId, { value, date: `2026-10-1${index}` });
   }
   const page = await openApp(member, '/grades');
-  await expect(page.getByText(t('grades.weightedAverage'))).toBeVisible();
+  await expect(getVisibleText(page, t('grades.weightedAverage'))).toBeVisible();
   await captureScreen(page, 'grades-points');
   await pressButton(page, t('grades.periodParts.first'));
   await captureScreen(page, 'grades-periods');
@@ -60,8 +60,16 @@ test('grades without a class', async ({ server, openApp, captureScreen, t }) => 
     params: { path: { classId, userId: member.userId } },
   });
   const page = await openApp(member, '/classes');
-  await expect(page.getByText(t('shell.menuGroups.mine'))).toBeVisible();
+  await expect(getVisibleText(page, t('shell.menuGroups.mine'))).toBeVisible();
   await captureScreen(page, 'class-picker-personal-records');
-  await page.getByText(t('grades.title'), { exact: true }).click();
+  await getVisibleText(page, t('grades.title'), { exact: true }).click();
   await captureScreen(page, 'grades-without-class');
+});
+
+test('grade of an exam', async ({ server, openApp, captureScreen, t }) => {
+  const testClass = await createTestClass(server);
+  const exam = await createTestTask(testClass.admin, testClass, { type: 'exam', dueDate: '2027-01-07' });
+  const page = await openApp(testClass.member, `/tasks/${exam.id}`);
+  await expect(getVisibleText(page, t('grades.ownGrade'))).toBeVisible();
+  await captureScreen(page, 'exam-grade');
 });

@@ -1,4 +1,4 @@
-import { fillField, pressButton } from '../support/pageActions';
+import { fillField, getVisibleText, pressButton } from '../support/pageActions';
 import { expect, test } from '../support/screenshotFixtures';
 import { createTestClass } from '../support/testData';
 import { sendTestLetter } from '../support/testMessages';
@@ -15,7 +15,7 @@ for (const role of ['admin', 'parent']) {
 
 test('letter composer', async ({ server, openApp, captureScreen, t }) => {
   const page = await openApp((await createTestClass(server)).admin, '/letters');
-  await expect(page.getByText(t('letters.emptyTitle'))).toBeVisible();
+  await expect(getVisibleText(page, t('letters.emptyTitle'))).toBeVisible();
   await captureScreen(page, 'letters-empty');
   await pressButton(page, t('letters.write'));
   await fillField(page, t('letters.letterTitle'), 'Sportfest');
@@ -31,13 +31,13 @@ test('letter composer', async ({ server, openApp, captureScreen, t }) => {
 
 test('parent invite', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'), '/letters/invite');
-  await expect(page.getByText(t('letters.parentCode'))).toBeVisible();
+  await expect(getVisibleText(page, t('letters.parentCode'))).toBeVisible();
   await captureScreen(page, 'letters-invite');
 });
 
 test('letter link while signed out', async ({ openApp, captureScreen, t }) => {
   const page = await openApp(null, '/letters/any');
-  await expect(page.getByText(t('letters.signInTitle'))).toBeVisible();
+  await expect(getVisibleText(page, t('letters.signInTitle'))).toBeVisible();
   await captureScreen(page, 'letter-signed-out');
 });
 
@@ -51,12 +51,12 @@ test('letter states', async ({ server, openApp, captureScreen, t }) => {
   });
   const page = await openApp(parent, `/letters/${id}`);
   await pressButton(page, t('letters.confirm'));
-  await expect(page.getByText(t('letters.confirmHint'))).toBeHidden();
+  await expect(getVisibleText(page, t('letters.confirmHint'))).toBeHidden();
   await captureScreen(page, 'letter-confirmed');
   await page.getByRole('button', { name: t('letters.childQuestion') }).click();
   await captureScreen(page, 'letters-child-name');
   await admin.api.DELETE('/letters/{id}', { params: { path: { id } } });
-  await expect(page.getByText(t('letters.withdrawnTitle'))).toBeVisible();
+  await expect(getVisibleText(page, t('letters.withdrawnTitle'))).toBeVisible();
   await captureScreen(page, 'letter-withdrawn');
 });
 
@@ -64,6 +64,6 @@ test('letter while offline', async ({ openApp, getDemoUser, captureScreen, t }) 
   const page = await openApp(await getDemoUser('parent'), '/letters');
   await pressButton(page, /^Ausflug ins Museum/);
   await page.context().setOffline(true);
-  await expect(page.getByText(t('attachments.offline'))).toBeVisible();
+  await expect(getVisibleText(page, t('attachments.offline'))).toBeVisible();
   await captureScreen(page, 'letter-offline');
 });

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { LoadingState } from '@/components/ui/EmptyState';
 import { useActiveClass } from '@/stores/classes';
 import { useDraft } from '../../shell/useDraft';
-import { usePinnedClass } from '../../shell/usePinnedClass';
 import { EMPTY_LETTER_DRAFT } from './letterDraft';
 import { LetterForm } from './LetterForm';
 
@@ -13,6 +12,5 @@ function LetterDraftLoader({ classId }: { classId: string }): ReactElement {
 
 export function NewLetterScreen(): ReactElement {
   const { classId } = useActiveClass();
-  usePinnedClass();
   return <LetterDraftLoader key={classId} classId={classId} />;
 }

@@ -13,7 +13,7 @@ import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import { useEvents } from '@/stores/events';
 import { useSubjectsById } from '@/stores/subjects';
-import { useDoneLookup, useTasks } from '@/stores/tasks';
+import { useDoneTaskIds, useTasks } from '@/stores/tasks';
 import { useTheme } from '@/stores/theme';
 import { useToday } from '@/stores/time';
 import { getEventStyle } from '../../calendar/eventStyle';
@@ -29,18 +29,18 @@ interface TargetFieldProps {
 
 function useUpcomingTargets(targetType: TargetFieldProps['targetType']): ReminderTarget[] {
   const today = useToday();
-  const isTaskDone = useDoneLookup();
-  const tasks = useTasks();
+  const tasks = useTasks({ startDate: today });
+  const doneTaskIds = useDoneTaskIds(tasks.map(({ id }) => id));
   const events = useEvents();
   const items = targetType === 'task' ? tasks : events;
   return useMemo(
     () =>
       items
         .map(buildReminderTarget)
-        .filter(({ id, date }) => date >= today && !isTaskDone(id))
+        .filter(({ id, date }) => date >= today && !doneTaskIds.has(id))
         .sort((first, second) => compareText(first.date, second.date))
         .slice(0, MAX_OPTION_COUNT),
-    [isTaskDone, items, today],
+    [doneTaskIds, items, today],
   );
 }
 
