@@ -11,10 +11,8 @@ const VISIBLE_STYLE: CSSProperties = {
   pointerEvents: 'auto',
 };
 
-// Unlike `display: none`, both keep layout and scroll offsets. `content-visibility` also keeps the computed styles.
-const HIDDEN_STYLE: CSSProperties = CSS.supports('content-visibility', 'hidden')
-  ? { ...VISIBLE_STYLE, contentVisibility: 'hidden' }
-  : { ...VISIBLE_STYLE, visibility: 'hidden' };
+// `display: none` would drop layout and scroll offsets, and `content-visibility` makes a list's measurements slow.
+const HIDDEN_STYLE: CSSProperties = { ...VISIBLE_STYLE, visibility: 'hidden' };
 
 /** A browser stacks the mounted screens, so an unfocused one would show through and take keyboard focus. */
 export function ScreenVisibility({ children }: { children: ReactNode }): ReactNode {
