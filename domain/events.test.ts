@@ -1,6 +1,6 @@
 import { buildTask, CLASS_ID } from '@/test/builders';
 import { buildEvent, buildInstant } from '@/test/calendarBuilders';
-import { canEditEvent, getEventDates, listEventsOnDate, pickEventChanges } from './events';
+import { canEditEvent, getEventDates, listEventsBeforeDate, listEventsOnDate, pickEventChanges } from './events';
 import { listUpcomingEntries } from './upcomingEntries';
 
 const buildTimedEvent = (start, end, overrides) =>
@@ -61,7 +61,21 @@ describe('pickEventChanges', () => {
   });
 });
 
+it.each([
+  ["tonight's event", buildTimedEvent('2027-01-08T19:00', '2027-01-08T20:00'), 1],
+  ['an event that is over', buildTimedEvent('2027-01-08T15:00', '2027-01-08T16:00'), 0],
+  ["today's all-day event", buildAllDayEvent('2027-01-08', '2027-01-09'), 1],
+  ['an event on the weekend', buildAllDayEvent('2027-01-10', '2027-01-11'), 1],
+  ['an event that lasts into Monday', buildAllDayEvent('2027-01-10', '2027-01-12'), 0],
+])('decides on Friday at 18:00 whether %s comes before Monday', (_description, event, expectedCount) => {
+  expect(listEventsBeforeDate([event], new Date('2027-01-08T18:00'), '2027-01-11')).toHaveLength(expectedCount);
+});
+
 describe('listUpcomingEntries', () => {
+  it('looks beyond the summer holidays', () => {
+    expect(listUpcomingEntries([], [buildAllDayEvent('2027-09-01', '2027-09-02')], '2027-07-16')).toHaveLength(1);
+  });
+
   it('merges exams into the events by date', () => {
     const tasks = [buildTask({ type: 'exam', title: 'Second', dueDate: '2027-01-12' })];
     const events = [buildAllDayEvent('2027-01-13', '2027-01-14', { title: 'Third' }), buildEvent({ title: 'First' })];

@@ -44,6 +44,13 @@ export function listEventsOnDate(events: CalendarEvent[], date: string): Calenda
   );
 }
 
+/** The events that are not over at `now` and end before `date`, by start time. */
+export function listEventsBeforeDate(events: CalendarEvent[], now: Date, date: string): CalendarEvent[] {
+  return filterEventsInRange(events, { startDate: formatPlainDate(now), endDate: date })
+    .filter((event) => parseISO(event.end) > now && getEventDates(event).endDate < date)
+    .sort((first, second) => parseISO(first.start).getTime() - parseISO(second.start).getTime());
+}
+
 /** Decides which controls to show; the server enforces the same rule. */
 export function canEditEvent(event: CalendarEvent, viewer: { classId: string; role: Schemas['Role'] }): boolean {
   const hasRole = event.visibility === 'school' ? viewer.role === 'admin' : viewer.role !== 'parent';

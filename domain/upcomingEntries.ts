@@ -1,26 +1,31 @@
 import { parseISO } from 'date-fns/parseISO';
 import type { Schemas } from '@/services/api/types';
-import { filterEventsInRange } from './events';
+import { compareText } from './compareText';
 import { addPlainDays, parsePlainDate } from './plainDate';
 import { filterTasks, sortByDueDate } from './tasks';
 
-const LOOKAHEAD_DAY_COUNT = 31;
 const MAX_ENTRY_COUNT = 4;
 
-type Entry = Schemas['Task'] | Schemas['Event'];
+type CalendarEvent = Schemas['Event'];
+type Entry = Schemas['Task'] | CalendarEvent;
 
-/** The first exams and events that begin in the month after `date`, in time order. */
-export function listUpcomingEntries(tasks: Schemas['Task'][], events: Schemas['Event'][], date: string): Entry[] {
+/** Compares text only, because a class can have thousands of imported events. */
+function listFirstEvents(events: CalendarEvent[], allDay: boolean, earliestStart: string): CalendarEvent[] {
+  return events
+    .filter((event) => event.allDay === allDay && event.start >= earliestStart)
+    .sort((first, second) => compareText(first.start, second.start))
+    .slice(0, MAX_ENTRY_COUNT);
+}
+
+/** The first exams and events that begin after `date`, in time order. */
+export function listUpcomingEntries(tasks: Schemas['Task'][], events: CalendarEvent[], date: string): Entry[] {
   const startDate = addPlainDays(date, 1);
-  const endDate = addPlainDays(date, LOOKAHEAD_DAY_COUNT);
-  const rangeStart = parsePlainDate(startDate);
-  const exams = sortByDueDate(filterTasks(tasks, { type: 'exam', startDate, endDate }));
+  const getStartMs = (entry: Entry): number => parseISO('dueDate' in entry ? entry.dueDate : entry.start).getTime();
   return [
-    ...exams.map((entry) => ({ entry, start: parsePlainDate(entry.dueDate) })),
-    ...filterEventsInRange(events, { startDate, endDate }).map((entry) => ({ entry, start: parseISO(entry.start) })),
+    ...sortByDueDate(filterTasks(tasks, { type: 'exam', startDate })).slice(0, MAX_ENTRY_COUNT),
+    ...listFirstEvents(events, true, startDate),
+    ...listFirstEvents(events, false, parsePlainDate(startDate).toISOString()),
   ]
-    .filter(({ start }) => start >= rangeStart)
-    .sort((first, second) => first.start.getTime() - second.start.getTime())
-    .slice(0, MAX_ENTRY_COUNT)
-    .map(({ entry }) => entry);
+    .sort((first, second) => getStartMs(first) - getStartMs(second))
+    .slice(0, MAX_ENTRY_COUNT);
 }
