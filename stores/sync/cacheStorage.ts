@@ -6,7 +6,7 @@ import { memoizePerCollection } from './selectors';
 import type { RecordsById, ScopeData, ScopesById } from './types';
 
 /** Increment when a release adds a collection or a record field: devices then pull everything again. */
-const CACHE_FORMAT_VERSION = 1;
+const CACHE_FORMAT_VERSION = 2;
 const SCOPES_PREFIX = `${CACHE_PREFIX}scopes/`;
 
 interface StoredCursor extends Omit<ScopeData, 'collections'> {
