@@ -36,7 +36,7 @@ test('acceptance check 1: a new user creates class 7b', async ({ openApp }) => {
   await pressButton(page, 'Köln, North Rhine-Westphalia');
   await pressButton(page, 'Create class');
 
-  await expect(getVisibleText(page, 'No exams coming up')).toBeVisible();
+  await expect(getVisibleText(page, 'No exams until then')).toBeVisible();
   await expect(getVisibleText(page, /^[A-Z2-9]{4} [A-Z2-9]{4}$/)).toBeVisible();
   await page.getByRole('tab', { name: 'More' }).click();
   await expect(getVisibleText(page, 'Mia · admin')).toBeVisible();

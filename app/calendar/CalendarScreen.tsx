@@ -2,7 +2,7 @@ import { CommonActions, useNavigation, type StaticScreenProps } from '@react-nav
 import { useCallback, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { HStack, VStack } from '@/components/common/Stack';
-import { useIsSmallPhone, useIsWideLayout } from '@/components/common/useLayout';
+import { useHasLargeText, useIsSmallPhone, useIsWideLayout } from '@/components/common/useLayout';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -32,6 +32,7 @@ export function CalendarScreen({ route }: StaticScreenProps<{ date?: string } | 
   const holidaySummary = useHolidaySummary();
   const isWide = useIsWideLayout();
   const isSmallPhone = useIsSmallPhone();
+  const hasLargeText = useHasLargeText();
   const hasSidePane = useWindowDimensions().width >= SIDE_PANE_MIN_WINDOW_WIDTH;
   const requestedDate = route.params?.date;
   const selectedDate = isPlainDate(requestedDate) ? requestedDate : today;
@@ -65,8 +66,10 @@ export function CalendarScreen({ route }: StaticScreenProps<{ date?: string } | 
         <VStack fills>
           <ScrollContent onRefresh={sync.synchronize}>
             {isWide ? grid : <SwipeToPage onPage={handlePage}>{grid}</SwipeToPage>}
-            <Legend />
+            {/* In large text the legend would push the selected day's entries off the screen. */}
+            {!hasLargeText && <Legend />}
             {!hasSidePane && agenda}
+            {hasLargeText && <Legend />}
           </ScrollContent>
         </VStack>
         {hasSidePane && (

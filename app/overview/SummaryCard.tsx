@@ -1,11 +1,26 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { HStack, VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { useIsSmallPhone, useIsWideLayout } from '@/components/common/useLayout';
+import { useHasLargeText, useIsSmallPhone, useIsWideLayout } from '@/components/common/useLayout';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { useDateFormat } from '@/locales/useDateFormat';
 import { ClassSwitcher } from '../classes/ClassSwitcher';
+import { useIsStudent } from '../navigation/conditions';
+
+const DATE_CHARACTER_WIDTH = 14;
+// The card's margins and the class switcher, which for a parent also names the child.
+const RESERVED_WIDTH = { student: 132, parent: 164 };
+
+/** Abbreviates the weekday where the date would otherwise wrap. */
+function useDateHeading(date: string): string {
+  const formatDate = useDateFormat();
+  const hasLargeText = useHasLargeText();
+  const availableWidth = useWindowDimensions().width - RESERVED_WIDTH[useIsStudent() ? 'student' : 'parent'];
+  const heading = formatDate(date, 'day');
+  const fitsOneLine = !hasLargeText && heading.length * DATE_CHARACTER_WIDTH <= availableWidth;
+  return fitsOneLine ? heading : formatDate(date, 'shortDay');
+}
 
 export function SummaryCard({
   caption,
@@ -16,7 +31,7 @@ export function SummaryCard({
   date: string;
   children?: ReactNode;
 }): ReactElement {
-  const formatDate = useDateFormat();
+  const heading = useDateHeading(date);
   const isWide = useIsWideLayout();
   const isSmallPhone = useIsSmallPhone();
   return (
@@ -27,7 +42,7 @@ export function SummaryCard({
             {caption}
           </Text>
           <Text role="heading" variant="display" tone="onSummaryCard" style={isSmallPhone && styles.smallDate}>
-            {formatDate(date, isSmallPhone ? 'shortDay' : 'day')}
+            {heading}
           </Text>
         </VStack>
         {!isWide && <ClassSwitcher tone="onSummaryCard" />}

@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Icon } from '@/components/common/Icon';
-import { RowFrame } from '@/components/common/Row';
+import { RowFrame, RowIcon } from '@/components/common/Row';
 import { HStack, VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { useSubjectStyle } from '@/components/ui/subjectStyle';
@@ -31,7 +30,7 @@ export const ExamRow = memo(function ExamRow({
       onPress={() => onOpen(task.id)}
       style={{ borderColor: color, backgroundColor: fillColor }}
     >
-      <Icon icon={icon} color={color} size={24} />
+      <RowIcon icon={icon} color={color} />
       <VStack gap="xs" fills>
         <HStack>
           <TaskText task={task} subject={subject} note={shownNote} isDone={isDone} />

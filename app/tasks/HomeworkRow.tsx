@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Checkbox } from '@/components/common/Checkbox';
 import { Icon } from '@/components/common/Icon';
-import { RowFrame } from '@/components/common/Row';
+import { RowFrame, RowIcon } from '@/components/common/Row';
 import { useSubjectStyle } from '@/components/ui/subjectStyle';
 import type { Schemas } from '@/services/api/types';
 import { useRecord } from '@/stores/records';
@@ -42,7 +42,7 @@ export const HomeworkRow = memo(function HomeworkRow({
   if (!isStudent) {
     return (
       <RowFrame {...frameProps}>
-        <Icon icon={icon} color={color} size={24} />
+        <RowIcon icon={icon} color={color} />
         <TaskText task={task} subject={subject} note={note} isDone={false} />
         <Icon icon={ChevronRight} size={18} />
       </RowFrame>

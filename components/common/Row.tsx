@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { VStack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useLayout';
 import { useSurfaceStyles } from './useSurfaceStyles';
 
 interface RowFrameProps {
@@ -50,6 +51,11 @@ export function RowFrame({
   );
 }
 
+/** A row's leading icon. It gives way to large text, whose words would otherwise break apart. */
+export function RowIcon({ icon, color }: { icon: LucideIcon; color?: string }): ReactElement | null {
+  return useHasLargeText() ? null : <Icon icon={icon} color={color} size={24} />;
+}
+
 interface RowProps extends Omit<RowFrameProps, 'label' | 'children'> {
   title: string;
   subtitle?: string;
@@ -62,7 +68,7 @@ interface RowProps extends Omit<RowFrameProps, 'label' | 'children'> {
 export function Row({ title, subtitle, icon, iconColor, trailing, ...frameProps }: RowProps): ReactElement {
   return (
     <RowFrame {...frameProps} label={subtitle ? `${title}, ${subtitle}` : title}>
-      {icon && <Icon icon={icon} color={iconColor} size={24} />}
+      {icon && <RowIcon icon={icon} color={iconColor} />}
       <VStack gap="none" fills>
         <Text weight="medium">{title}</Text>
         {subtitle ? (

@@ -7,7 +7,7 @@ export const overview = {
   nothingDue: 'Nichts auf für {{weekday}}',
   exams: 'Arbeiten in den nächsten 7 Tagen',
   examsUntil: 'Arbeiten bis {{date}}',
-  noExams: 'Keine Arbeiten in Sicht',
+  noExams: 'Bis dahin keine Arbeiten',
   openLetters_one: '1 Brief offen',
   openLetters_other: '{{count}} Briefe offen',
   unreadMessages: '{{count}} ungelesen',

@@ -7,7 +7,7 @@ export const overview = {
   nothingDue: 'Nothing due on {{weekday}}',
   exams: 'Exams in the next 7 days',
   examsUntil: 'Exams until {{date}}',
-  noExams: 'No exams coming up',
+  noExams: 'No exams until then',
   openLetters_one: '1 letter open',
   openLetters_other: '{{count}} letters open',
   unreadMessages: '{{count}} unread',

@@ -4,11 +4,10 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { IconButton } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
-import { HStack } from '@/components/common/Stack';
 import { ActionBar } from '@/components/ui/ActionBar';
 import { OptionSheet } from '@/components/ui/OptionList';
 import { SearchField } from '@/components/ui/SearchField';
@@ -65,7 +64,13 @@ export const TaskListControls = memo(function TaskListControls({
   const { type, status, subjectId, query } = filter;
   return (
     <>
-      <HStack wraps style={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.chipScrollView}
+        contentContainerStyle={styles.chips}
+      >
         {query === null && (
           <>
             <Chip
@@ -81,7 +86,7 @@ export const TaskListControls = memo(function TaskListControls({
           </>
         )}
         <SubjectFilterChip filter={filter} onFilterChange={onFilterChange} />
-      </HStack>
+      </ScrollView>
       {query === null ? (
         <ActionBar>
           <IconButton icon={Search} label={t('common.search')} onPress={() => onFilterChange({ query: '' })} />
@@ -113,4 +118,7 @@ export const TaskListControls = memo(function TaskListControls({
   );
 });
 
-const styles = StyleSheet.create({ chips: { paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({
+  chipScrollView: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+});
