@@ -16,17 +16,19 @@ async function focusByTabKey(locator) {
   await expect(locator).toBeFocused();
 }
 
+async function pressByKeyboard(locator, key) {
+  await focusByTabKey(locator);
+  await locator.page().keyboard.press(key);
+}
+
 test('homework can be added by keyboard alone', async ({ server, openApp }) => {
   const page = await openApp((await createTestClass(server)).member, '/', WIDE_WINDOW);
 
-  await focusByTabKey(page.getByRole('button', { name: 'Add homework' }));
-  await page.keyboard.press('Enter');
+  await pressByKeyboard(page.getByRole('button', { name: 'Add homework' }), 'Enter');
   await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused();
   await page.keyboard.type('p. 42');
-  await focusByTabKey(page.getByRole('radio', { name: 'German' }));
-  await page.keyboard.press('Space');
-  await focusByTabKey(page.getByRole('button', { name: 'Save' }));
-  await page.keyboard.press('Enter');
+  await pressByKeyboard(page.getByRole('radio', { name: 'German' }), 'Space');
+  await pressByKeyboard(page.getByRole('button', { name: 'Save' }), 'Enter');
 
   await expect(page.getByRole('button', { name: 'p. 42 German' })).toBeVisible();
 });
@@ -36,8 +38,7 @@ test('the space key toggles a checkbox', async ({ server, openApp }) => {
   await createTestTask(testClass.admin, testClass);
   const page = await openApp(testClass.member, '/', WIDE_WINDOW);
 
-  await focusByTabKey(page.getByRole('checkbox'));
-  await page.keyboard.press('Space');
+  await pressByKeyboard(page.getByRole('checkbox'), 'Space');
 
   await expect(page.getByRole('checkbox')).toBeChecked();
 });
@@ -50,4 +51,25 @@ test('the escape key closes a sheet', async ({ server, openApp }) => {
   await page.keyboard.press('Escape');
 
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('closing a sheet returns the focus to the control that opened it', async ({ server, openApp }) => {
+  const page = await openApp((await createTestClass(server)).member, '/', WIDE_WINDOW);
+  const switchButton = page.getByRole('button', { name: /^Switch class/ });
+  await switchButton.press('Enter');
+
+  await pressByKeyboard(page.getByRole('button', { name: 'Close' }), 'Enter');
+
+  await expect(switchButton).toBeFocused();
+});
+
+test('a typed date is shown in the format of the app', async ({ server, openApp }) => {
+  const page = await openApp((await createTestClass(server)).member, '/events/new', WIDE_WINDOW);
+
+  await focusByTabKey(page.getByLabel('Start date'));
+  // Day and month are equal, because their order depends on the browser's language.
+  await page.keyboard.type('0303');
+  await focusByTabKey(page.getByRole('button', { name: 'Save' }));
+
+  await expect(page.getByText('Wed, 3 Mar 2027').first()).toBeVisible();
 });

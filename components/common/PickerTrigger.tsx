@@ -17,14 +17,14 @@ interface PickerTriggerProps {
 /** The value half of a form row that opens a picker. */
 export function PickerTrigger({ label, text, isPlaceholder, icon, onPress }: PickerTriggerProps): ReactElement {
   return (
-    <Touchable label={`${label}: ${text}`} onPress={onPress} style={styles.trigger}>
+    <Touchable label={`${label}: ${text}`} onPress={onPress} style={pickerStyles.trigger}>
       <Text tone={isPlaceholder ? 'textMuted' : 'text'}>{text}</Text>
       <Icon icon={icon} size={18} />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+export const pickerStyles = StyleSheet.create({
   trigger: {
     flex: 1,
     alignSelf: 'stretch',

@@ -1,8 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
@@ -12,11 +9,10 @@ import { Button, IconButton } from '../Button';
 import { PickerTrigger } from '../PickerTrigger';
 import { Sheet } from '../Sheet';
 import { VStack } from '../Stack';
+import { MODE_APPEARANCE, parseInputValue } from './inputModes';
 import type { DateTimeInputProps } from './types';
 
 const MONDAY = 1;
-// The pickers need a full Date for a time. This day has no daylight saving change in any zone.
-const TIME_REFERENCE_DATE = '2001-01-01';
 
 /** Opens the platform's own picker: a dialog on Android, a sheet on iOS. */
 export function DateTimeInput({ mode, label, value, onChange, isIconOnly }: DateTimeInputProps): ReactElement {
@@ -25,7 +21,8 @@ export function DateTimeInput({ mode, label, value, onChange, isIconOnly }: Date
   const formatDate = useDateFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isDateMode = mode === 'date';
-  const pickerValue = parseISO(isDateMode ? value : `${TIME_REFERENCE_DATE}T${value}`);
+  const pickerValue = parseInputValue(mode, value);
+  const { icon, pattern } = MODE_APPEARANCE[mode];
 
   function handleValueChange(_event: unknown, date: Date): void {
     onChange(lightFormat(date, isDateMode ? 'yyyy-MM-dd' : 'HH:mm'));
@@ -47,13 +44,13 @@ export function DateTimeInput({ mode, label, value, onChange, isIconOnly }: Date
   }
 
   const closeSheet = (): void => setIsSheetOpen(false);
-  const triggerProps = { label, icon: isDateMode ? Calendar : Clock, onPress: openPicker };
+  const triggerProps = { label, icon, onPress: openPicker };
   return (
     <>
       {isIconOnly ? (
         <IconButton {...triggerProps} variant="outline" />
       ) : (
-        <PickerTrigger {...triggerProps} text={formatDate(pickerValue, isDateMode ? 'shortDayWithYear' : 'time')} />
+        <PickerTrigger {...triggerProps} text={formatDate(pickerValue, pattern)} />
       )}
       {isSheetOpen && (
         <Sheet title={label} onClose={closeSheet} actions={<Button label={t('common.done')} onPress={closeSheet} />}>
