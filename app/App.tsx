@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { KeyboardProvider } from '@/components/common/keyboard/keyboardViews';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import '@/locales/i18n';
 import type { Services } from '@/services/services';

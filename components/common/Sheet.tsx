@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BORDER_WIDTH, DURATION_MS, FORM_MAX_WIDTH, RADIUS, ROW_GAP, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/stores/theme';
 import { IconButton } from './Button';
+import { KeyboardAvoidingView } from './keyboard/keyboardViews';
 import { KEYBOARD_SCROLL_PROPS } from './keyboardScroll';
 import { Overlay } from './overlay/Overlay';
 import { HStack, VStack } from './Stack';
@@ -30,6 +30,10 @@ export function Sheet({ title, description, onClose, children, actions }: SheetP
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // A rule above the actions then shows that the content continues behind them.
+  const isOverflowing = contentHeight - viewportHeight > 1;
   return (
     <Overlay label={title} onClose={onClose}>
       <Animated.View entering={FadeIn.duration(DURATION_MS.fast)} style={styles.backdrop}>
@@ -38,13 +42,12 @@ export function Sheet({ title, description, onClose, children, actions }: SheetP
           keyboardVerticalOffset={-insets.bottom}
           style={[styles.container, isWide && styles.wideContainer, { paddingTop: insets.top + SPACING.xl }]}
         >
-          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <View
             onAccessibilityEscape={onClose}
             style={[styles.panel, isWide && styles.widePanel, { paddingBottom: insets.bottom + SPACING.lg }]}
           >
             <HStack style={styles.header}>
-              <Text role="heading" variant="title">
+              <Text role="heading" variant="title" style={styles.title}>
                 {title}
               </Text>
               <IconButton variant="plain" icon={X} label={t('common.close')} onPress={onClose} isCompact />
@@ -52,6 +55,8 @@ export function Sheet({ title, description, onClose, children, actions }: SheetP
             <ScrollView
               {...KEYBOARD_SCROLL_PROPS}
               keyboardShouldPersistTaps="handled"
+              onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
               style={styles.scrollView}
               contentContainerStyle={styles.content}
             >
@@ -63,11 +68,13 @@ export function Sheet({ title, description, onClose, children, actions }: SheetP
               {children}
             </ScrollView>
             {actions && (
-              <VStack gap="sm" style={styles.actions}>
+              <VStack gap="sm" style={[styles.actions, isOverflowing && styles.separatedActions]}>
                 {actions}
               </VStack>
             )}
           </View>
+          {/* Follows the panel, because a browser focuses the first focusable element of a dialog. */}
+          <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         </KeyboardAvoidingView>
       </Animated.View>
     </Overlay>
@@ -79,6 +86,7 @@ const useStyles = createThemedStyles((theme) => ({
   container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   wideContainer: { justifyContent: 'center' },
   panel: {
+    zIndex: 1,
     width: '100%',
     maxWidth: FORM_MAX_WIDTH,
     flexShrink: 1,
@@ -100,8 +108,10 @@ const useStyles = createThemedStyles((theme) => ({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
   },
+  title: { paddingVertical: SPACING.sm },
   scrollView: { flexGrow: 0 },
   content: { gap: ROW_GAP, paddingHorizontal: SPACING.md },
   description: { paddingBottom: ROW_GAP },
   actions: { paddingTop: SPACING.lg, paddingHorizontal: SPACING.md },
+  separatedActions: { borderTopWidth: BORDER_WIDTH, borderColor: theme.divider },
 }));

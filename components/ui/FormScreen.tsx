@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../common/Button';
 import { ActionBar } from './ActionBar';
 import { BackButton } from './BackButton';
-import { FormScrollView } from './FormScrollView';
 import { Screen, type ScreenProps } from './Screen';
 
 interface FormScreenProps extends Pick<ScreenProps, 'title' | 'caption' | 'children'> {
@@ -42,8 +41,8 @@ export function FormScreen({
     </ActionBar>
   );
   return (
-    <Screen title={title} caption={caption} footer={footer} isNarrow>
-      <FormScrollView>{children}</FormScrollView>
+    <Screen title={title} caption={caption} footer={footer} isNarrow isForm>
+      {children}
     </Screen>
   );
 }

@@ -1,12 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FORM_MAX_WIDTH, SPACING } from '@/constants/layout';
+import { KeyboardAvoidingView } from '../common/keyboard/keyboardViews';
+import { StickyFooter } from '../common/keyboard/StickyFooter';
 import { HStack, VStack } from '../common/Stack';
 import { Text } from '../common/Text';
 import { useIsWideLayout } from '../common/useLayout';
+import { FormScrollView } from './FormScrollView';
 
 export interface ScreenProps {
   /** Omit it on a screen that draws its own heading. */
@@ -18,10 +20,20 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** Limits the content to the width of a form. */
   isNarrow?: boolean;
+  /** Scrolls the content to keep the focused field above the keyboard. Other screens shrink for the keyboard. */
+  isForm?: boolean;
   children: ReactNode;
 }
 
-export function Screen({ title, caption, headerAccessory, footer, isNarrow, children }: ScreenProps): ReactElement {
+export function Screen({
+  title,
+  caption,
+  headerAccessory,
+  footer,
+  isNarrow,
+  isForm,
+  children,
+}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
@@ -29,6 +41,7 @@ export function Screen({ title, caption, headerAccessory, footer, isNarrow, chil
   return (
     // The keyboard covers the bottom inset, so the offset removes it again.
     <KeyboardAvoidingView
+      enabled={!isForm}
       behavior="padding"
       automaticOffset
       keyboardVerticalOffset={-bottomInset}
@@ -52,8 +65,8 @@ export function Screen({ title, caption, headerAccessory, footer, isNarrow, chil
             {headerAccessory}
           </HStack>
         )}
-        <View style={styles.container}>{children}</View>
-        {footer}
+        <View style={styles.container}>{isForm ? <FormScrollView>{children}</FormScrollView> : children}</View>
+        {isForm ? <StickyFooter bottomInset={bottomInset}>{footer}</StickyFooter> : footer}
       </View>
     </KeyboardAvoidingView>
   );
