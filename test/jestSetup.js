@@ -1,5 +1,6 @@
-import { jest } from '@jest/globals';
+import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
+import { format } from 'node:util';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -19,3 +20,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+// A console error or warning fails the test that caused it.
+const consoleMessages = [];
+beforeEach(() => {
+  for (const level of ['error', 'warn']) {
+    jest.spyOn(console, level).mockImplementation((...parts) => consoleMessages.push(format(...parts)));
+  }
+});
+afterEach(() => expect(consoleMessages.splice(0)).toEqual([]));

@@ -4,12 +4,13 @@ import { App } from '@/app/App';
 import { useDialogStore } from '@/stores/dialog';
 import { hideToast } from '@/stores/toast';
 import type { TestDevice } from './testDevice';
+import { flushPromises } from './testSyncClient';
 
-/** Runs `action`, then lets the requests and storage writes that it started finish. The fakes need no timers for that. */
+/** Runs `action`, then lets the requests and storage writes that it started finish. */
 export function actAndSettle(action: () => unknown = () => {}): Promise<void> {
   return act(async () => {
     await action();
-    await new Promise((resolve) => setImmediate(resolve));
+    await flushPromises();
   });
 }
 

@@ -13,8 +13,8 @@ const DEFAULT_PHOTO_NAME = 'IMG.jpg';
 
 const PHOTO_OPTIONS: ImagePickerOptions = {
   mediaTypes: 'images',
+  // The server cannot decode HEIC. A `quality` below 1 makes Android deliver JPEG, and the mode does so on iOS.
   quality: 0.8,
-  // Makes iOS deliver JPEG instead of HEIC, which the server cannot decode.
   preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
