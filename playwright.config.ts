@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
+import type { ScreenshotOptions } from './e2e/support/screenshotFixtures';
 
 function findChromium(): string {
   const environment: Record<string, string | undefined> = process.env;
@@ -19,7 +20,7 @@ if (existsSync('server/.env')) {
 
 const executablePath = findChromium();
 
-export default defineConfig({
+export default defineConfig<ScreenshotOptions>({
   testDir: 'e2e',
   // Each worker runs a server and a browser of its own.
   workers: 2,
@@ -42,5 +43,16 @@ export default defineConfig({
     { name: 'bench', testDir: 'e2e/bench', timeout: 1_800_000 },
     { name: 'screenshots-de', testDir: 'e2e/screenshots', use: { locale: 'de-DE' }, timeout: 600_000 },
     { name: 'screenshots-en', testDir: 'e2e/screenshots', timeout: 600_000 },
+    {
+      name: 'screenshots-large-text',
+      testDir: 'e2e/screenshots',
+      timeout: 600_000,
+      use: {
+        locale: 'de-DE',
+        hasLargeText: true,
+        // Chromium's "Very large" font size setting, 150% of its default.
+        launchOptions: { executablePath, args: ['--blink-settings=defaultFontSize=24'] },
+      },
+    },
   ],
 });

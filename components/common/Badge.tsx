@@ -9,20 +9,22 @@ const MAX_SHOWN_COUNT = 99;
 interface BadgeProps {
   label: string;
   tone?: 'primary' | 'success' | 'warning' | 'danger';
+  allowFontScaling?: boolean;
 }
 
-export function Badge({ label, tone = 'primary' }: BadgeProps): ReactElement {
+export function Badge({ label, tone = 'primary', allowFontScaling = true }: BadgeProps): ReactElement {
   return (
     <View style={[styles.badge, { backgroundColor: useTheme()[tone] }]}>
-      <Text variant="caption" weight="semibold" tone="onPrimary" numberOfLines={1}>
+      <Text variant="caption" weight="semibold" tone="onPrimary" numberOfLines={1} allowFontScaling={allowFontScaling}>
         {label}
       </Text>
     </View>
   );
 }
 
+/** Keeps its size, like the icon that it marks and would otherwise cover. */
 export function CountBadge({ count }: { count: number }): ReactElement {
-  return <Badge label={count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count)} />;
+  return <Badge label={count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count)} allowFontScaling={false} />;
 }
 
 const styles = StyleSheet.create({

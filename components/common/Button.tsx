@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useLayout';
 import { useSurfaceStyles } from './useSurfaceStyles';
 
 const CONTENT_TONES = {
@@ -42,6 +43,10 @@ export function Button({
   disabled,
 }: ButtonProps): ReactElement {
   const surfaceStyles = useSurfaceStyles();
+  const hasLargeText = useHasLargeText();
+  // A large label needs the room that the icon and the padding would take.
+  const isLabelOnly = hasLargeText && !hidesLabel;
+  const shownIcon = isLabelOnly ? undefined : icon;
   const tone = CONTENT_TONES[variant];
   return (
     <Touchable
@@ -53,11 +58,16 @@ export function Button({
         styles.button,
         surfaceStyles[variant],
         isCompact && styles.compact,
+        isLabelOnly && fills && styles.labelOnly,
         (hidesLabel || variant === 'plain') && styles.unpadded,
         fills && styles.fill,
       ]}
     >
-      {isLoading ? <Spinner tone={tone} /> : icon && <Icon icon={icon} tone={tone} size={hidesLabel ? 22 : 20} />}
+      {isLoading ? (
+        <Spinner tone={tone} />
+      ) : (
+        shownIcon && <Icon icon={shownIcon} tone={tone} size={hidesLabel ? 22 : 20} />
+      )}
       {!hidesLabel && (
         <Text variant={isCompact ? 'secondary' : 'body'} weight="medium" tone={tone} align="center">
           {label}
@@ -83,6 +93,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
   },
   compact: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, paddingHorizontal: SPACING.md },
+  labelOnly: { paddingHorizontal: SPACING.xs },
   unpadded: { paddingHorizontal: 0 },
   fill: { flex: 1, alignSelf: 'stretch' },
 });

@@ -30,7 +30,9 @@ export function FormRow({ label, errorMessage, isPadded, children }: FormRowProp
             {label}
           </Text>
         </View>
-        <View style={[styles.value, isSplit && styles.sideValue, isPadded && styles.paddedValue]}>{children}</View>
+        <View style={[styles.value, isSplit ? styles.sideValue : styles.bottomValue, isPadded && styles.paddedValue]}>
+          {children}
+        </View>
       </View>
       <ErrorText message={errorMessage} />
     </VStack>
@@ -53,9 +55,10 @@ const useStyles = createThemedStyles((theme) => ({
   row: { backgroundColor: theme.surface, borderRadius: RADIUS.control },
   splitRow: { flexDirection: 'row' },
   sideLabel: { width: LABEL_WIDTH, justifyContent: 'center', paddingLeft: SPACING.md, paddingRight: SPACING.xs },
-  topLabel: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm },
+  topLabel: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   value: { minHeight: FORM_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center' },
   sideValue: { flex: 1, borderLeftWidth: BORDER_WIDTH, borderColor: theme.primary },
+  bottomValue: { borderTopWidth: BORDER_WIDTH, borderColor: theme.divider },
   paddedValue: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
   valueText: { padding: SPACING.md },
 }));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BORDER_WIDTH, CONTROL_HEIGHT, LARGE_FONT_SCALE, RADIUS, SPACING } from '@/constants/layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useIsSmallPhone } from './useLayout';
+import { useHasLargeText, useIsSmallPhone } from './useLayout';
 import { useSurfaceStyles } from './useSurfaceStyles';
 
 export interface Option<Value> {
@@ -29,8 +29,9 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const { outline, primary } = useSurfaceStyles();
   const isSmallPhone = useIsSmallPhone();
+  const hasLargeText = useHasLargeText();
   return (
-    <View role="radiogroup" aria-label={label} style={[outline, styles.group]}>
+    <View role="radiogroup" aria-label={label} style={[outline, styles.group, hasLargeText && styles.wrappingGroup]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -43,7 +44,7 @@ export function SegmentedControl<Value extends string>({
             style={[isSelected && primary, styles.segment, isCompact && styles.compactSegment]}
           >
             <Text
-              variant={isCompact || isSmallPhone ? 'secondary' : 'body'}
+              variant={isCompact || isSmallPhone || hasLargeText ? 'secondary' : 'body'}
               weight="medium"
               tone={isSelected ? 'onPrimary' : 'text'}
               numberOfLines={1}
@@ -61,6 +62,7 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   group: { flex: 1, flexDirection: 'row' },
+  wrappingGroup: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

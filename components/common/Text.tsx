@@ -54,7 +54,8 @@ const styles = StyleSheet.create({
   regular: { fontFamily: FONT_FAMILY.regular },
   medium: { fontFamily: FONT_FAMILY.medium },
   semibold: { fontFamily: FONT_FAMILY.semibold },
-  center: { textAlign: 'center' },
+  // Without a limit, a browser lets a long word overflow a centering parent instead of breaking it.
+  center: { textAlign: 'center', maxWidth: '100%' },
   right: { textAlign: 'right' },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -26,13 +26,22 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: LabeledAction;
+  role?: 'alert';
   children?: ReactNode;
 }
 
 /** Fills a screen that has nothing to show: says what belongs there and offers the action. */
-export function EmptyState({ icon, showsSubjects, title, message, action, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  showsSubjects,
+  title,
+  message,
+  action,
+  role,
+  children,
+}: EmptyStateProps): ReactElement {
   return (
-    <VStack gap="md" isCentered style={styles.container}>
+    <VStack role={role} gap="md" isCentered style={styles.container}>
       <Illustration icon={icon} showsSubjects={showsSubjects} />
       <Text role="heading" variant="title" align="center">
         {title}
@@ -63,6 +72,7 @@ export function ErrorState({ message, onRetry }: { message: string; onRetry: () 
   useAnnouncement(message);
   return (
     <EmptyState
+      role="alert"
       icon={CloudOff}
       showsSubjects={false}
       title={t('common.errorTitle')}
@@ -82,5 +92,5 @@ export function LoadingState(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, padding: SPACING.lg },
-  message: { maxWidth: MESSAGE_MAX_WIDTH },
+  message: { width: '100%', maxWidth: MESSAGE_MAX_WIDTH },
 });

@@ -34,7 +34,7 @@ export function SectionHeader({ title, titleUrgency, note, noteUrgency }: Sectio
   return (
     <VStack style={styles.header}>
       <Divider />
-      <HStack style={styles.captions}>
+      <HStack wraps style={styles.captions}>
         <Caption text={title} urgency={titleUrgency} isHeading />
         {note !== undefined && <Caption text={note} urgency={noteUrgency} />}
       </HStack>
@@ -53,6 +53,6 @@ export function Section({ children, ...headerProps }: SectionHeaderProps & { chi
 
 const styles = StyleSheet.create({
   header: { paddingTop: ROW_GAP, paddingBottom: 2 },
-  captions: { justifyContent: 'space-between', paddingHorizontal: 2 },
+  captions: { justifyContent: 'space-between', rowGap: 0, paddingHorizontal: 2 },
   caption: { flexShrink: 1 },
 });
