@@ -32,8 +32,6 @@ function definePlatformProject(platform) {
       ...sharedOptions.moduleNameMapper,
       '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
-    // React Navigation and FlashList set state from timers, which would otherwise fire outside `act` at random moments.
-    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] },
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/jestSetup.js'],
   };

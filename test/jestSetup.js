@@ -18,6 +18,8 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+// React Navigation and FlashList set state from timers, which would otherwise fire outside `act` at random moments.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] });
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
