@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { getVisibleText } from './support/pageActions';
 import { createTestClass, createTestTask } from './support/testData';
 
 const WIDE_WINDOW = { viewport: { width: 1280, height: 800 }, hasTouch: false };
@@ -71,5 +72,5 @@ test('a typed date is shown in the format of the app', async ({ server, openApp 
   await page.keyboard.type('0303');
   await focusByTabKey(page.getByRole('button', { name: 'Save' }));
 
-  await expect(page.getByText('Wed, 3 Mar 2027').first()).toBeVisible();
+  await expect(getVisibleText(page, 'Wed, 3 Mar 2027').first()).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { getVisibleText } from './support/pageActions';
 
 test("text follows the browser's font size, up to its limit", async ({ openApp }) => {
   const page = await openApp(null);
@@ -8,6 +9,6 @@ test("text follows the browser's font size, up to its limit", async ({ openApp }
   await devTools.send('Page.setFontSizes', { fontSizes: { standard: 24 } });
   await page.reload();
 
-  await expect(page.getByText('One planner for your whole class.')).toHaveCSS('font-size', '24px');
+  await expect(getVisibleText(page, 'One planner for your whole class.')).toHaveCSS('font-size', '24px');
   await expect(page.getByRole('heading', { name: 'Ranzen' })).toHaveCSS('font-size', '48px');
 });

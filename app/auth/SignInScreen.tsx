@@ -11,7 +11,6 @@ import { Logo } from '@/components/common/Logo';
 import { HStack, VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { Banner } from '@/components/ui/Banner';
-import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/layout';
 import { getDeviceName } from '@/services/deviceName';
@@ -43,45 +42,43 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <Screen isNarrow>
-      <FormScrollView>
-        <LanguageSwitch />
-        <VStack gap="sm" isCentered style={styles.brand}>
-          <Logo size={112} />
-          <Text role="heading" variant="hero" style={styles.appName}>
-            {t('common.appName')}
-          </Text>
-          <Text tone="textMuted" align="center">
-            {t('auth.tagline')}
-          </Text>
-          <Text variant="caption" tone="textMuted" align="center">
-            {t('auth.promise')}
-          </Text>
-        </VStack>
-        <VStack gap="sm" style={styles.form}>
-          {hasExpired && <Banner icon={LockKeyhole} message={t('auth.sessionExpired')} />}
-          <EmailField control={form.control} name="email" onNext={() => form.setFocus('password')} />
-          <PasswordField control={form.control} name="password" returnKeyType="go" onSubmitEditing={onSubmit} />
-          <ErrorText message={errorMessage} />
-          <Button label={t('auth.signIn')} onPress={onSubmit} isLoading={isSubmitting} />
-          {facebookLogin && <FacebookButton facebookLogin={facebookLogin} />}
-          <HStack wraps style={styles.links}>
-            <Button variant="plain" label={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} isCompact />
-            <Button
-              variant="plain"
-              label={t('auth.forgotPassword')}
-              onPress={() => navigation.navigate('PasswordReset')}
-              isCompact
-            />
-          </HStack>
-          <HStack gap="row" isCentered wraps>
-            {signInShortcuts.map(({ label, email, password }) => (
-              <Chip key={email} label={label} onPress={() => handleShortcutPress(email, password)} />
-            ))}
-          </HStack>
-          <LegalLinks />
-        </VStack>
-      </FormScrollView>
+    <Screen isNarrow isForm>
+      <LanguageSwitch />
+      <VStack gap="sm" isCentered style={styles.brand}>
+        <Logo size={112} />
+        <Text role="heading" variant="hero" style={styles.appName}>
+          {t('common.appName')}
+        </Text>
+        <Text tone="textMuted" align="center">
+          {t('auth.tagline')}
+        </Text>
+        <Text variant="caption" tone="textMuted" align="center">
+          {t('auth.promise')}
+        </Text>
+      </VStack>
+      <VStack gap="sm" style={styles.form}>
+        {hasExpired && <Banner icon={LockKeyhole} message={t('auth.sessionExpired')} />}
+        <EmailField control={form.control} name="email" onNext={() => form.setFocus('password')} />
+        <PasswordField control={form.control} name="password" returnKeyType="go" onSubmitEditing={onSubmit} />
+        <ErrorText message={errorMessage} />
+        <Button label={t('auth.signIn')} onPress={onSubmit} isLoading={isSubmitting} />
+        {facebookLogin && <FacebookButton facebookLogin={facebookLogin} />}
+        <HStack wraps style={styles.links}>
+          <Button variant="plain" label={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} isCompact />
+          <Button
+            variant="plain"
+            label={t('auth.forgotPassword')}
+            onPress={() => navigation.navigate('PasswordReset')}
+            isCompact
+          />
+        </HStack>
+        <HStack gap="row" isCentered wraps>
+          {signInShortcuts.map(({ label, email, password }) => (
+            <Chip key={email} label={label} onPress={() => handleShortcutPress(email, password)} />
+          ))}
+        </HStack>
+        <LegalLinks />
+      </VStack>
     </Screen>
   );
 }

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackBar } from '@/components/ui/ActionBar';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { FormScrollView } from '@/components/ui/FormScrollView';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { findSubjectByName, type GradeFilter } from '@/domain/grades/report';
@@ -24,29 +23,27 @@ export function GradeTargetScreen({ route }: StaticScreenProps<GradeFilter & { s
   const result = findSubjectByName(gradedSubjects, subject);
   const addAction = useAddGradeAction(route.params);
   return (
-    <Screen title={t('grades.target.title')} caption={formatPeriod(period)} footer={<BackBar />} isNarrow>
-      <FormScrollView>
-        {result ? (
-          <>
-            <TargetCalculator key={result.name} result={result} scale={scale} />
-            <Section title={t('grades.subject')}>
-              <SubjectNameChips
-                names={gradedSubjects.map(({ name }) => name)}
-                value={result.name}
-                onChange={(name) => navigation.dispatch(CommonActions.setParams({ subject: name }))}
-              />
-            </Section>
-          </>
-        ) : (
-          <EmptyState
-            icon={Flag}
-            showsSubjects={false}
-            title={t('grades.emptyPeriod')}
-            message={addAction ? t('grades.emptySubjectMessage', { subject }) : t('grades.classRequired')}
-            action={addAction}
-          />
-        )}
-      </FormScrollView>
+    <Screen title={t('grades.target.title')} caption={formatPeriod(period)} footer={<BackBar />} isNarrow isForm>
+      {result ? (
+        <>
+          <TargetCalculator key={result.name} result={result} scale={scale} />
+          <Section title={t('grades.subject')}>
+            <SubjectNameChips
+              names={gradedSubjects.map(({ name }) => name)}
+              value={result.name}
+              onChange={(name) => navigation.dispatch(CommonActions.setParams({ subject: name }))}
+            />
+          </Section>
+        </>
+      ) : (
+        <EmptyState
+          icon={Flag}
+          showsSubjects={false}
+          title={t('grades.emptyPeriod')}
+          message={addAction ? t('grades.emptySubjectMessage', { subject }) : t('grades.classRequired')}
+          action={addAction}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardStickyView } from '@/components/common/keyboard/keyboardViews';
 import { Banner } from '@/components/ui/Banner';
 import { FORM_MAX_WIDTH, SPACING } from '@/constants/layout';
 import { useServices } from '@/stores/services';
