@@ -21,13 +21,19 @@ const LOOPBACK_OPTIONS = [
   'auto_https disable_redirects',
 ];
 
-/** Serves the production web export and the API on `upstreamPort` through deploy/Caddyfile. */
-export async function startCaddy(httpsPort: number, upstreamPort: number): Promise<{ stop(): Promise<void> }> {
+export interface Caddy {
+  logLines: string[];
+  stop(): Promise<void>;
+}
+
+/** Serves the production web export and the API through deploy/Caddyfile. */
+export async function startCaddy(httpsPort: number, variables: Record<string, string>): Promise<Caddy> {
   const dataDirectory = await mkdtemp(join(tmpdir(), 'ranzen-caddy-'));
-  const variables = {
+  const env = {
+    ...process.env,
+    ...variables,
     APP_HOST: new URL(DEPLOYMENT_URLS.appUrl).host,
     API_HOST: new URL(DEPLOYMENT_URLS.apiUrl).host,
-    API_UPSTREAMS: `127.0.0.1:${upstreamPort}`,
     WEB_DIRECTORY: resolve('dist'),
     XDG_DATA_HOME: dataDirectory,
     XDG_CONFIG_HOME: dataDirectory,
@@ -36,22 +42,21 @@ export async function startCaddy(httpsPort: number, upstreamPort: number): Promi
     '{',
     ['{', `https_port ${httpsPort}`, ...LOOPBACK_OPTIONS].join('\n'),
   );
-  const child = spawn('caddy', ['run', '--adapter', 'caddyfile', '--config', '-'], {
-    env: { ...process.env, ...variables },
-  });
+  const child = spawn('caddy', ['run', '--adapter', 'caddyfile', '--config', '-'], { env });
   child.stdin.end(caddyfile);
+  const logLines: string[] = [];
   await new Promise<void>((resolveStart, reject) => {
-    let lastLine = '';
     let missingCertificateCount = Object.keys(DEPLOYMENT_URLS).length;
-    child.on('error', reject).on('exit', () => reject(new Error(`Caddy exited: ${lastLine}`)));
+    child.on('error', reject).on('exit', () => reject(new Error(`Caddy exited: ${logLines.at(-1)}`)));
     createInterface(child.stderr).on('line', (line) => {
-      lastLine = line;
+      logLines.push(line);
       if (line.includes('certificate obtained successfully') && --missingCertificateCount === 0) {
         resolveStart();
       }
     });
   });
   return {
+    logLines,
     async stop() {
       child.kill('SIGKILL');
       await once(child, 'exit');

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { expect } from '@playwright/test';
 import { createMemoryStorage } from '@/dev/fakes/memoryStorage';
 import { createApiClient } from '@/services/api/apiClient';
@@ -17,12 +19,11 @@ import {
   pullClassChanges,
   pullUserChanges,
 } from '../support/testData';
-import { runProgram } from './postgresCluster';
 import { test } from './systemFixtures';
 
 const CLIENT_COUNT = 30;
 const WRITES_PER_CLIENT = 20;
-const RECOVERY = { timeout: 120_000 };
+const RECOVERY_OPTIONS = { timeout: 120_000 };
 
 const runningClients = [];
 test.afterEach(() => Promise.all(runningClients.splice(0).map((client) => client.stop())));
@@ -95,9 +96,11 @@ for (const [faultName, injectFault] of Object.entries(FAULTS)) {
     await injectFault({ servers, cluster, startServer });
 
     for (const client of clients) {
-      await expect.poll(() => listSortedIds(listConfirmedTasks(client, classId)), RECOVERY).toEqual(expectedIds);
       await expect
-        .poll(() => client.store.getState(), RECOVERY)
+        .poll(() => listSortedIds(listConfirmedTasks(client, classId)), RECOVERY_OPTIONS)
+        .toEqual(expectedIds);
+      await expect
+        .poll(() => client.store.getState(), RECOVERY_OPTIONS)
         .toMatchObject({ mutations: [], connectedClassIds: [classId] });
     }
     expect(listSortedIds((await pullClassChanges(admin, classId)).tasks)).toEqual(expectedIds);
@@ -121,7 +124,7 @@ test('LISTEN recovers after a PostgreSQL crash', async ({ cluster, startServer }
   await expect(async () => {
     await createTestTask(testClass.admin, testClass);
     expect(messageTypes).toContain('task.changed');
-  }).toPass(RECOVERY);
+  }).toPass(RECOVERY_OPTIONS);
 });
 
 test('a removal through one process reaches a client of the other', async ({ startServer }) => {
@@ -163,7 +166,7 @@ test('two processes send each of 300 reminders due in the same second once', asy
     const pullChanges = async () =>
       (await api.GET('/me/changes', { params: { query: { since: firstPulls[index].cursor } } })).data;
     await expect
-      .poll(async () => (await pullChanges()).reminders.filter(({ state }) => state === 'sent'), RECOVERY)
+      .poll(async () => (await pullChanges()).reminders.filter(({ state }) => state === 'sent'), RECOVERY_OPTIONS)
       .toHaveLength(30);
     expect((await pullChanges()).notifications.map(({ text }) => text.match(/Reminder \d+/)[0]).sort()).toEqual(
       texts.toSorted(),
@@ -178,36 +181,19 @@ test('SIGTERM ends a server with open sockets cleanly', async ({ startServer }) 
   expect(await server.stop()).toBe(0);
 });
 
-test.describe('a restored backup', () => {
-  async function restoreBackup({ cluster, databaseUrl, startServer }) {
-    const testClass = await createTestClass(await startServer());
-    await createTestTask(testClass.admin, testClass, { title: 'Before' });
-    const backupPath = test.info().outputPath('ranzen.dump');
-    const restoredUrl = await cluster.createDatabase(randomUUID());
-    await runProgram('deploy/backup', [databaseUrl, backupPath]);
-    await runProgram('deploy/restore', [restoredUrl, backupPath]);
-    return { testClass, server: await startServer({ databaseUrl: restoredUrl }) };
-  }
-
-  test('serves old and new writes', async ({ cluster, databaseUrl, startServer }) => {
-    const { testClass, server } = await restoreBackup({ cluster, databaseUrl, startServer });
-    const { email, password } = testClass.admin;
-    const { data } = await createTestApi(server).POST('/auth/sign-in', { body: { email, password } });
-    const admin = { api: createTestApi(server, data.token) };
-
-    await createTestTask(admin, testClass, { title: 'After' });
-
-    expect((await pullClassChanges(admin, testClass.classId)).tasks.map(({ title }) => title).sort()).toEqual([
-      'After',
-      'Before',
-    ]);
+test('an upload that is open at SIGTERM completes', async ({ startServer }) => {
+  const server = await startServer();
+  const { classId, member } = await createTestClass(server);
+  const upload = request(`${server.apiUrl}/attachments?classId=${classId}&name=notes.txt`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${member.token}`, expect: '100-continue' },
+    agent: false,
   });
+  await once(upload, 'continue');
 
-  test('has no sessions', async ({ cluster, databaseUrl, startServer }) => {
-    const { testClass, server } = await restoreBackup({ cluster, databaseUrl, startServer });
+  void server.stop();
+  await expect(() => expect(fetch(`${server.apiUrl}/health`)).rejects.toThrow()).toPass();
+  upload.end('Notes');
 
-    await expect(createTestApi(server, testClass.admin.token).GET('/me/changes')).rejects.toMatchObject({
-      status: 401,
-    });
-  });
+  expect((await once(upload, 'response'))[0].statusCode).toBe(201);
 });

@@ -1,12 +1,9 @@
-import { execFile } from 'node:child_process';
 import { chmod, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
+import { runProgram } from './runProgram';
 
 const NOBODY_ID = 65_534;
-
-export const runProgram = promisify(execFile);
 
 export interface PostgresCluster {
   /** Creates an empty database and returns its URL. */

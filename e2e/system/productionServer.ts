@@ -1,25 +1,14 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createServer } from 'node:net';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import type { ServerUrls } from '@/services/serverUrls';
-import { runProgram } from './postgresCluster';
+import { findFreePort } from './freePort';
+import { runProgram } from './runProgram';
 
 export interface ProductionServer extends ServerUrls {
   port: number;
   logLines: string[];
   /** Resolves to the exit code, or null when `signal` ended the process. */
   stop(signal?: NodeJS.Signals): Promise<number | null>;
-}
-
-export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const address = server.address();
-  await once(server.close(), 'close');
-  return typeof address === 'object' && address ? address.port : findFreePort();
 }
 
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
@@ -32,7 +21,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
 export async function startProductionServer(
   databaseUrl: string,
   port: number,
-  variables: Record<string, string> = {},
+  variables: Record<string, string>,
 ): Promise<ProductionServer> {
   const env = {
     ...process.env,
@@ -46,7 +35,6 @@ export async function startProductionServer(
     OPERATOR_NAME: 'Operator',
     OPERATOR_POSTAL_ADDRESS: 'Street 1',
     OPERATOR_EMAIL: 'operator@example.org',
-    FILE_DIRECTORY: join(tmpdir(), 'ranzen-system-files'),
     ...variables,
   };
   const child = spawn(process.execPath, ['server/dist/main.js'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
