@@ -7,8 +7,7 @@ import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { en } from '@/locales/en';
 import { useUnreadChatCount } from '@/stores/chat';
-import { useActiveClass } from '@/stores/classes';
-import { useParentSummary } from '@/stores/letters';
+import { useOpenLetterCount } from '@/stores/letters';
 import { useIsStudent } from './conditions';
 
 export interface TabItem {
@@ -20,7 +19,7 @@ export interface TabItem {
 /** The tabs that the user has in the active class, in order. */
 export function useTabItems(): TabItem[] {
   const unreadCount = useUnreadChatCount();
-  const { openLetterCount } = useParentSummary(useActiveClass().classId);
+  const openLetterCount = useOpenLetterCount();
   const chatItems: TabItem[] = useIsStudent() ? [{ name: 'Chat', icon: MessageSquare, badgeCount: unreadCount }] : [];
   return [
     { name: 'Overview', icon: Sunrise },
