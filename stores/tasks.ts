@@ -5,7 +5,7 @@ import { filterTasks, type TaskQuery } from '@/domain/tasks';
 import type { Schemas } from '@/services/api/types';
 import { useActiveClass } from './classes';
 import { useQueuedWrites, type QueuedWrites } from './queuedWrites';
-import { useRecord, useRecordsById, useSyncState } from './records';
+import { useRecord, useSyncState } from './records';
 import { useSession } from './session';
 import { selectRecordsById } from './sync/selectors';
 import type { RecordsById, ScopesById } from './sync/types';
@@ -71,11 +71,6 @@ export function useDoneTaskIds(taskIds: string[]): ReadonlySet<string> {
     }),
   );
   return useMemo(() => new Set(doneIds), [doneIds]);
-}
-
-export function useDoneLookup(): (taskId: string) => boolean {
-  const statuses = useRecordsById('taskStatuses', useSession().userId);
-  return useCallback((taskId) => statuses[taskId]?.done ?? false, [statuses]);
 }
 
 export function useTaskWrites(): QueuedWrites<Required<Schemas['NewTask']>, Omit<Schemas['TaskPatch'], 'version'>> {

@@ -26,8 +26,11 @@ export function packRecords(records: SyncedRecord[]): PackedRecords {
 }
 
 export function unpackRecords({ fieldNames, values, rows }: PackedRecords): SyncedRecord[] {
+  // Copying an object that has every field is faster than adding the fields one by one.
+  const emptyFields = Object.fromEntries(fieldNames.map((name) => [name, undefined]));
+  const template = { id: '', scopeId: '', revision: 0, deleted: false, ...emptyFields };
   return rows.map((row) => {
-    const record: SyncedRecord & Record<string, unknown> = { id: '', scopeId: '', revision: 0, deleted: false };
+    const record: SyncedRecord & Record<string, unknown> = { ...template };
     fieldNames.forEach((name, fieldIndex) => {
       const valueIndex = row[fieldIndex] ?? ABSENT;
       if (valueIndex !== ABSENT) {
