@@ -12,7 +12,6 @@ import { selectRecords } from '@/stores/sync/selectors';
 import { createSyncClient } from '@/stores/sync/syncClient';
 import {
   createJoinedUser,
-  createTestApi,
   createTestClass,
   createTestTask,
   createTestUser,

@@ -1,31 +1,20 @@
-import { once } from 'node:events';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, describe, expect, it } from 'vitest';
+import { startSmtpServer } from '../../test/smtpServer.ts';
 import { startTestServer } from '../../test/testServer.ts';
 import { pullUserChanges } from '../../test/testSync.ts';
 import { createTestUser } from '../../test/testUsers.ts';
 import { createSmtpMailer } from '../mail/mailer.ts';
 
-const receivedMails = [];
-const smtpServer = new SMTPServer({
-  disabledCommands: ['AUTH', 'STARTTLS'],
-  disableReverseLookup: true,
-  async onData(stream, _session, callback) {
-    receivedMails.push(await simpleParser(stream));
-    callback();
-  },
-});
-await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
-afterAll(() => smtpServer.close());
+const smtpServer = await startSmtpServer();
+afterAll(() => smtpServer.stop());
 
 const server = await startTestServer({
-  mailer: createSmtpMailer(`smtp://127.0.0.1:${smtpServer.server.address().port}`, 'ranzen@example.org'),
+  mailer: createSmtpMailer(smtpServer.url, 'ranzen@example.org'),
 });
 
 async function receiveLatestMail(email) {
   await server.runEnqueuedJobs();
-  return receivedMails.findLast((mail) => mail.to.text === email);
+  return smtpServer.receivedMails.findLast((mail) => mail.to === email);
 }
 
 const requestReset = (email) => server.anonymous.post('/auth/password-reset-requests').send({ email });
