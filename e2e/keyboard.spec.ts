@@ -54,14 +54,22 @@ test('the escape key closes a sheet', async ({ server, openApp }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
+test('a sheet with a text field focuses that field', async ({ server, openApp }) => {
+  const page = await openApp((await createTestClass(server)).member, '/tasks/new', WIDE_WINDOW);
+
+  await page.getByRole('button', { name: 'Other subject' }).press('Enter');
+
+  await expect(page.getByRole('dialog').getByRole('textbox')).toBeFocused();
+});
+
 test('closing a sheet returns the focus to the control that opened it', async ({ server, openApp }) => {
-  const page = await openApp((await createTestClass(server)).member, '/', WIDE_WINDOW);
-  const switchButton = page.getByRole('button', { name: /^Switch class/ });
-  await switchButton.press('Enter');
+  const page = await openApp((await createTestClass(server)).member, '/tasks/new', WIDE_WINDOW);
+  const openingButton = page.getByRole('button', { name: 'Other subject' });
+  await openingButton.press('Enter');
 
   await pressByKeyboard(page.getByRole('button', { name: 'Close' }), 'Enter');
 
-  await expect(switchButton).toBeFocused();
+  await expect(openingButton).toBeFocused();
 });
 
 test('a typed date is shown in the format of the app', async ({ server, openApp }) => {

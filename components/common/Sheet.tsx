@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BORDER_WIDTH, DURATION_MS, FORM_MAX_WIDTH, RADIUS, ROW_GAP, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/stores/theme';
@@ -30,13 +30,14 @@ export function Sheet({ title, description, onClose, children, actions }: SheetP
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const isMotionReduced = useReducedMotion();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   // A rule above the actions then shows that the content continues behind them.
   const isOverflowing = contentHeight - viewportHeight > 1;
   return (
     <Overlay label={title} onClose={onClose}>
-      <Animated.View entering={FadeIn.duration(DURATION_MS.fast)} style={styles.backdrop}>
+      <Animated.View style={[styles.backdrop, !isMotionReduced && animations.fadeIn]}>
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
@@ -80,6 +81,11 @@ export function Sheet({ title, description, onClose, children, actions }: SheetP
     </Overlay>
   );
 }
+
+// An `entering` animation starts with `visibility: hidden` in a browser, which defeats `autoFocus`.
+const animations = css.create({
+  fadeIn: { animationName: { from: { opacity: 0 }, to: { opacity: 1 } }, animationDuration: DURATION_MS.fast },
+});
 
 const useStyles = createThemedStyles((theme) => ({
   backdrop: { flex: 1, backgroundColor: theme.backdrop },

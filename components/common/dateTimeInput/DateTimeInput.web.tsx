@@ -75,6 +75,7 @@ export function DateTimeInput({ mode, label, value, onChange, isIconOnly }: Date
       ...INPUT_STYLE,
       opacity: isTyping ? 1 : 0,
       color: theme.text,
+      outlineColor: theme.primary,
       colorScheme: theme.isDark ? 'dark' : 'light',
       fontSize: TEXT_VARIANTS.body.fontSize * fontScale,
     },
