@@ -1,7 +1,7 @@
 import { useLocales } from 'expo-localization';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useLayoutEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { PALETTES } from '@/constants/palettes';
 import { i18n } from '@/locales/i18n';
 import { usePreferences } from '@/stores/preferences';
@@ -24,6 +24,12 @@ export function useAppliedPreferences(): void {
     setTheme(theme);
     void setBackgroundColorAsync(theme.backgroundGradient[0]);
   }, [theme]);
+  useLayoutEffect(() => {
+    // System dialogs and the iOS status bar follow the native color scheme, not the theme.
+    if (Platform.OS !== 'web') {
+      Appearance.setColorScheme(preferredColorScheme === 'system' ? 'auto' : preferredColorScheme);
+    }
+  }, [preferredColorScheme]);
   useLayoutEffect(() => void i18n.changeLanguage(locale), [locale]);
   useDocumentAttributes(locale, colorScheme);
 }
