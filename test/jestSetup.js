@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 import { format } from 'node:util';
+import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -22,6 +23,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] });
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
+
+// The preset reports a `fontScale` of 2, which would test only the layout for large text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 // A console error or warning fails the test that caused it.
 const consoleMessages = [];
