@@ -3,10 +3,9 @@ import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
 import { buildSubject, buildSyncedFields, CLASS_ID, GERMAN_ID, MATHS_ID, NOW, USER_ID } from '@/test/builders';
 import { buildMembership } from '@/test/classBuilders';
 import { fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
+import { getLastBody } from '@/test/requests';
 import { buildSlot } from '@/test/timetableBuilders';
 import { createTimetableDevice } from '@/test/timetableDevice';
-
-const getLastBody = (server, path) => server.requests.findLast((request) => request.path === path).body;
 
 describe('My subjects', () => {
   function createParallelDevice() {

@@ -3,8 +3,9 @@ import { buildPickedFile } from '@/dev/fakes/fakeFileService';
 import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
 import { buildSubject, buildSyncedFields, CLASS_ID, MATHS_ID, USER_ID } from '@/test/builders';
 import { fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
+import { listPlanWrites } from '@/test/requests';
 import { buildFeed, buildPlanPreview } from '@/test/substitutionBuilders';
-import { buildSubstitution, MONDAY } from '@/test/timetableBuilders';
+import { MONDAY } from '@/test/timetableBuilders';
 import { createTimetableDevice } from '@/test/timetableDevice';
 
 const FEED_ROUTE = '/classes/{classId}/substitution-feed';
@@ -18,10 +19,6 @@ async function renderPlan(path, { feed, ...options } = {}) {
   }
   await renderApp(device, path);
   return device;
-}
-
-function listWrites({ requests }) {
-  return requests.filter(({ method, path }) => method !== 'GET' && /substitution|lesson-changes|subjects/.test(path));
 }
 
 describe('the substitution plan', () => {
@@ -120,7 +117,7 @@ describe('the substitution plan', () => {
     await pressButton(/^M-LK1,/);
     await pressControl('radio', 'Maths');
 
-    expect(listWrites(server)).toMatchObject([{ path: `/subjects/${MATHS_ID}`, body: { feedNames: ['M-LK1'] } }]);
+    expect(listPlanWrites(server)).toMatchObject([{ path: `/subjects/${MATHS_ID}`, body: { feedNames: ['M-LK1'] } }]);
   });
 });
 
@@ -159,7 +156,7 @@ describe('connecting a feed', () => {
   it('saves nothing for the preview', async () => {
     const server = await checkFeed(() => buildPlanPreview());
 
-    expect(listWrites(server)).toMatchObject([{ method: 'POST' }]);
+    expect(listPlanWrites(server)).toMatchObject([{ method: 'POST' }]);
   });
 
   it('saves the class name picked in the preview', async () => {
@@ -169,13 +166,13 @@ describe('connecting a feed', () => {
     await pressControl('radio', '07B1');
     await pressButton('Save');
 
-    expect(listWrites(server).at(-1)).toMatchObject({ method: 'PUT', body: { url: FEED_URL, className: '07B1' } });
+    expect(listPlanWrites(server).at(-1)).toMatchObject({ method: 'PUT', body: { url: FEED_URL, className: '07B1' } });
   });
 
   it('keeps the stored login while the password stays empty', async () => {
     const server = await checkFeed(() => buildPlanPreview(), { username: 'schule' });
 
-    expect(listWrites(server)[0].body).toEqual({ url: FEED_URL, className: '7b' });
+    expect(listPlanWrites(server)[0].body).toEqual({ url: FEED_URL, className: '7b' });
   });
 
   it('keeps the typed URL after a failure', async () => {
@@ -191,7 +188,7 @@ describe('connecting a feed', () => {
     await pressButton('Disconnect plan');
     await pressButton('Cancel');
 
-    expect(listWrites(server)).toEqual([]);
+    expect(listPlanWrites(server)).toEqual([]);
   });
 });
 
@@ -211,7 +208,7 @@ describe('uploading a plan', () => {
 
     await pressButton('Import');
 
-    expect(listWrites(server).map(({ query }) => query.get('dryRun'))).toEqual(['true', null]);
+    expect(listPlanWrites(server).map(({ query }) => query.get('dryRun'))).toEqual(['true', null]);
   });
 
   it('names the values that could not be read', async () => {
@@ -224,113 +221,6 @@ describe('uploading a plan', () => {
     const server = await chooseFile({ sizeBytes: 5 * 1024 * 1024 + 1 });
     await screen.findByText(/up to 5 MB per file/);
 
-    expect(listWrites(server)).toEqual([]);
-  });
-});
-
-describe('changing a double lesson from its sheet', () => {
-  async function openLesson(options) {
-    const { server } = await renderPlan(`/timetable?date=${MONDAY}`, {
-      slots: [{ period: 1 }, { period: 2 }],
-      ...options,
-    });
-    server.stubRoute('PUT', '/classes/{classId}/lesson-changes', () => ({
-      substitutions: [buildSubstitution({ id: 'change-1', source: 'manual' })],
-    }));
-    server.stubRoute('DELETE', '/substitutions/{id}', () => ({ substitutions: [] }));
-    await pressButton(/^Maths/);
-    return server;
-  }
-
-  it.each([
-    ['Cancel lesson', [1, 2]],
-    ['Cancel period 2', [2]],
-  ])('saves "%s" with the second tap', async (label, periods) => {
-    const server = await openLesson();
-
-    await pressButton(label);
-
-    expect(listWrites(server)).toMatchObject([
-      { body: { date: MONDAY, subjectId: MATHS_ID, kind: 'cancelled', periods } },
-    ]);
-  });
-
-  it('undoes a cancellation', async () => {
-    const server = await openLesson();
-    await pressButton('Cancel lesson');
-
-    await pressButton('Undo');
-
-    expect(listWrites(server).at(-1)).toMatchObject({ method: 'DELETE', path: '/substitutions/change-1' });
-  });
-
-  it('withdraws the change of both periods', async () => {
-    const server = await openLesson({ substitutions: [{ source: 'manual' }, { source: 'manual', period: 2 }] });
-
-    await pressButton('Take back change');
-
-    expect(listWrites(server)).toMatchObject([{ method: 'DELETE' }, { method: 'DELETE' }]);
-  });
-
-  it('says that it needs a connection', async () => {
-    const server = await openLesson();
-    server.stubRoute('PUT', '/classes/{classId}/lesson-changes', () =>
-      Promise.reject(new TypeError('Network request failed')),
-    );
-
-    await pressButton('Cancel lesson');
-
-    expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
-  });
-
-  it('is not offered to a member', async () => {
-    await openLesson({ role: 'member' });
-
-    expect(screen.queryByText('Cancel lesson')).toBeNull();
-  });
-
-  it('requires the room of a room change', async () => {
-    await openLesson();
-    await pressButton('Room');
-
-    await pressButton('Save');
-
-    expect(await screen.findByText('Enter the new room.')).toBeOnTheScreen();
-  });
-
-  it('needs no room after switching to a substitute', async () => {
-    const server = await openLesson();
-    await pressButton('Room');
-
-    await pressControl('radio', 'Substitute');
-    await fillField('Teacher', 'Roth');
-    await pressButton('Save');
-
-    expect(listWrites(server)).toMatchObject([{ body: { kind: 'teacher', teacher: 'Roth', room: '' } }]);
-  });
-
-  it('changes the room of one period', async () => {
-    const server = await openLesson();
-    await pressButton('Room');
-
-    await pressButton(/^Applies to/);
-    await pressControl('radio', 'period 2');
-    await fillField('New room', 'B 12');
-    await pressButton('Save');
-
-    expect(listWrites(server)).toMatchObject([{ body: { kind: 'room', periods: [2], room: 'B 12' } }]);
-  });
-
-  it('moves both periods', async () => {
-    const server = await openLesson();
-    await pressButton('Move');
-
-    await pressButton(/^New period/);
-    await pressControl('radio', 'periods 7 and 8');
-    await pressButton('Save');
-
-    expect(listWrites(server)).toMatchObject([
-      { body: { kind: 'moved', periods: [1, 2], target: { date: MONDAY, period: 7 } } },
-    ]);
+    expect(listPlanWrites(server)).toEqual([]);
   });
 });

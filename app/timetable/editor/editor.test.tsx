@@ -1,11 +1,11 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
 import { buildSubject, buildSyncedFields, CLASS_ID, GERMAN_ID, MATHS_ID } from '@/test/builders';
+import { choosePickerValue } from '@/test/deviceEvents';
 import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
-import { buildSlot } from '@/test/timetableBuilders';
+import { getLastBody } from '@/test/requests';
 import { createTestDevice } from '@/test/testDevice';
+import { buildSlot } from '@/test/timetableBuilders';
 import { createTimetableDevice } from '@/test/timetableDevice';
 
 const SLOTS_PATH = '/classes/{classId}/timetable-slots';
@@ -21,8 +21,6 @@ async function renderEditor(path = '/timetable/edit', options = {}) {
   return device.server;
 }
 
-const getLastBody = (server, pathEnd) => server.requests.findLast(({ path }) => path.endsWith(pathEnd))?.body;
-
 async function openSlotForm() {
   await fireEvent(await screen.findByRole('button', { name: MATHS_CELL }), 'longPress');
 }
@@ -34,14 +32,7 @@ async function selectOption(fieldName, optionName) {
 
 async function pickTime(fieldName, time) {
   await pressButton(new RegExp(`^${fieldName}:`));
-  const date = new Date(`2001-01-01T${time}`);
-  if (Platform.OS === 'android') {
-    await actAndSettle(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
-    return;
-  }
-  const [picker] = screen.container.queryAll(({ type }) => type === 'DateTimePicker');
-  await actAndSettle(() => picker.props.onValueChange({}, date));
-  await fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
+  await choosePickerValue(new Date(`2001-01-01T${time}`));
 }
 
 describe('the grid', () => {
