@@ -69,7 +69,7 @@ describe('the week grid', () => {
   it('marks the running lesson', async () => {
     await renderTimetable('/timetable', { slots: TWO_LESSONS, now: `${MONDAY}T09:00:00` });
 
-    expect(await screen.findByRole('button', { name: / · now$/ })).toHaveAccessibleName(/^German/);
+    expect(await screen.findByRole('button', { name: / · now · / })).toHaveAccessibleName(/^German/);
   });
 
   it('shows a cancellation that arrives while it is open', async () => {
@@ -94,7 +94,7 @@ describe('the week grid', () => {
   it('makes two parallel lessons one touch target on a phone', async () => {
     await renderTimetable(NEXT_WEEK_PATH, { slots: [{}, { subjectId: GERMAN_ID }] });
 
-    await pressButton(/^Maths.*; German/);
+    await pressButton(/^Maths.*German/);
 
     expect(screen.getByRole('heading', { name: 'At the same time' })).toBeOnTheScreen();
   });

@@ -10,7 +10,7 @@ import { findTaskLesson } from '@/domain/timetable/lessonTasks';
 import { clusterLessons, type LessonCluster } from '@/domain/timetable/week';
 import { useTasks } from '@/stores/tasks';
 import type { DatedPeriods } from '../lesson/ParallelLessonsSheet';
-import { buildCellContent, getCellSize, type CellContent } from './cellContent';
+import { buildCellContent, formatCellLabel, getCellSize, type CellContent } from './cellContent';
 import { CourseCountCell } from './CourseCountCell';
 import { getCellFrame, gridStyles } from './gridLayout';
 import { LessonCell } from './LessonCell';
@@ -87,7 +87,7 @@ export const DayColumn = memo(function DayColumn({
         />
       );
     }
-    const label = cells.map(({ content }) => content.label).join('; ');
+    const label = formatCellLabel(cells.map(({ content }) => content));
     return (
       <Touchable key={cluster.firstPeriod} label={label} onPress={handlePress} style={{ ...frame, marginTop: 0 }}>
         {cells.map(({ lesson, laneIndex, content }) => (

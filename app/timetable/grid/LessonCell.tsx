@@ -5,7 +5,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { getSubjectStyle } from '@/components/ui/subjectStyle';
 import { BORDER_WIDTH, RADIUS } from '@/constants/layout';
 import { useTheme } from '@/stores/theme';
-import type { CellContent } from './cellContent';
+import { formatCellLabel, type CellContent } from './cellContent';
 import { gridStyles } from './gridLayout';
 import { GridText } from './GridText';
 import { HomeworkBadge } from './HomeworkBadge';
@@ -80,7 +80,7 @@ export function LessonCell({ content, frame, onPress }: LessonCellProps): ReactE
     return <View style={style}>{children}</View>;
   }
   return (
-    <Touchable label={content.label} onPress={onPress} style={style}>
+    <Touchable label={formatCellLabel([content])} onPress={onPress} style={style}>
       {children}
     </Touchable>
   );

@@ -24,8 +24,8 @@ interface CellInput {
 }
 
 export interface CellContent extends Pick<CellInput, 'subject' | 'size' | 'isRunning'> {
-  /** What a screen reader announces. */
-  label: string;
+  /** The lesson without abbreviations, for screen readers. */
+  description: string;
   title: string;
   details: string;
   bands: CellBand[];
@@ -92,17 +92,25 @@ export function buildCellContent(
   const bands = listCellBands(t, lesson, hasExam, size);
   const details = getCellDetails(lesson, bands, size);
 
-  // Voice control needs the visible text in the label, and a screen reader needs what the abbreviations stand for.
-  const visibleTexts = [title, details, ...bands.map((band) => band.label)];
   const changeName = lesson.change && t(`timetable.changes.${lesson.change.kind}`);
-  const label = joinPhrases(
+  const description = joinPhrases(
     name,
     `${weekdayName}, ${formatPeriods(t, lesson)}`,
-    ...visibleTexts.filter((text) => text !== name),
-    changeName && !visibleTexts.includes(changeName) && changeName,
+    !bands.some(({ label }) => label === changeName) && changeName,
     homework.length > 0 && t('tasks.types.homework'),
     isRunning && t('timetable.now'),
   );
   const isTall = countPeriods(lesson) > 1;
-  return { label, title, details, bands, homework, status: getCellStatus(lesson), isTall, subject, size, isRunning };
+  const status = getCellStatus(lesson);
+  return { description, title, details, bands, homework, status, isTall, subject, size, isRunning };
+}
+
+/** The label of a touch target that holds `contents`. Voice control needs its whole visible text as one sequence. */
+export function formatCellLabel(contents: CellContent[]): string {
+  const visibleTexts = contents.flatMap(({ title, details, bands }) => [
+    title,
+    details,
+    ...bands.map(({ label }) => label),
+  ]);
+  return joinPhrases(...contents.map(({ description }) => description), ...visibleTexts);
 }
