@@ -1,10 +1,9 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
 import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
 import { setPreferences } from '@/stores/preferences';
 import { buildSubject, buildTask, CLASS_ID, GERMAN_ID, USER_ID } from '@/test/builders';
 import { buildClass, buildMembership } from '@/test/classBuilders';
+import { choosePickerValue, openLink } from '@/test/deviceEvents';
 import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
 import { createTestDevice } from '@/test/testDevice';
 
@@ -13,15 +12,6 @@ async function renderWithTasks(path, taskOverrides = [], deviceOptions = {}) {
   taskOverrides.forEach((overrides) => device.server.putRecord('tasks', buildTask(overrides)));
   await renderApp(device, path);
   return device;
-}
-
-async function pickDate(date) {
-  await pressButton('Pick another day');
-  const pickerProps =
-    Platform.OS === 'android'
-      ? DateTimePickerAndroid.open.mock.lastCall[0]
-      : screen.container.queryAll(({ type }) => type === 'DateTimePicker')[0].props;
-  await actAndSettle(() => pickerProps.onValueChange({}, date));
 }
 
 describe('the list', () => {
@@ -122,7 +112,8 @@ describe('the editor', () => {
   it("takes a date from the platform's picker", async () => {
     await renderFilledEditor();
 
-    await pickDate(new Date(2027, 1, 3, 23, 30));
+    await pressButton('Pick another day');
+    await choosePickerValue(new Date(2027, 1, 3, 23, 30));
 
     expect(screen.getByText('Wed, 3 Feb', { includeHiddenElements: true })).toBeOnTheScreen();
   });
@@ -152,13 +143,12 @@ describe('the editor', () => {
   });
 
   it('saves to its own class after another class was opened on top of it', async () => {
-    Linking.addEventListener.mockClear();
     const { server } = await renderFilledEditor();
     await actAndSettle(() => {
       server.putRecord('classes', buildClass({ id: 'class-5a' }));
       server.putRecord('memberships', buildMembership({ classId: 'class-5a' }));
-      Linking.addEventListener.mock.lastCall[1]({ url: 'https://app.example.org/recently-deleted' });
     });
+    await openLink('https://app.example.org/recently-deleted');
     await actAndSettle(() => setPreferences({ activeClassId: 'class-5a' }));
 
     await pressButton('Back');
