@@ -1,27 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { createRecordingPushGateway } from '../../dev/recordingPushGateway.ts';
 import { createTestClass } from '../../test/testClasses.ts';
-import { startTestServer } from '../../test/testServer.ts';
+import { startNotificationTestServer } from '../../test/testNotifications.ts';
 import { openTestSocket, pullUserChanges } from '../../test/testSync.ts';
 import { createTestTask } from '../../test/testTasks.ts';
 import { pushDeviceData } from './pushDevices.ts';
-import { syncPushGateway } from './pushGateway.ts';
 import { findQuietHoursEnd } from './quietHours.ts';
 import { pendingNotifications } from './tables.ts';
 
-const pushGateway = createRecordingPushGateway(syncPushGateway);
-const server = await startTestServer({ pushGateway });
+const { server, pushGateway, deliverTexts } = await startNotificationTestServer();
 
 const EXAM = { type: 'exam', title: 'Fractions' };
 const SUNDAY_NIGHT = '2027-01-10T21:00:00+01:00';
 const MONDAY_MORNING = '2027-01-11T06:00:00+01:00';
-
-async function deliverTexts(user) {
-  await server.runPeriodicWork('deliver-notifications');
-  return pushGateway.listTexts(user.id);
-}
 
 function updateSettings(user, patch) {
   return user.api.put('/me/notification-settings').send(patch).expect(200);
