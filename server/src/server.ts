@@ -23,6 +23,9 @@ export interface RunningServer {
 }
 
 async function closeHttpServer(httpServer: Server): Promise<void> {
+  // `close` ends only the connections that are idle now. These two settings end the others after their response.
+  httpServer.keepAliveTimeout = 1;
+  httpServer.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
   const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
   await promisify(httpServer.close.bind(httpServer))();
   clearTimeout(timer);

@@ -3,6 +3,7 @@ import { subHours } from 'date-fns/subHours';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Request } from 'express';
 import { generateToken, hashToken } from '../crypto/tokens.ts';
+import { defineBatchedLookup } from '../database/batchedLookup.ts';
 import type { Queryable } from '../database/database.ts';
 import { definePreparedQuery, matchAny } from '../database/preparedQuery.ts';
 import type { Dependencies, RequestContext } from '../dependencies.ts';
@@ -20,13 +21,23 @@ const idempotencyKeySchema = idSchema.optional();
 
 type ActiveSession = Pick<typeof sessions.$inferSelect, 'id' | 'userId'>;
 
-const getSessionQuery = definePreparedQuery((db) =>
+const getSessionsQuery = definePreparedQuery((db) =>
   db
-    .select({ id: sessions.id, userId: sessions.userId, lastUsedAt: sessions.lastUsedAt })
+    .select({
+      id: sessions.id,
+      userId: sessions.userId,
+      tokenHash: sessions.tokenHash,
+      lastUsedAt: sessions.lastUsedAt,
+    })
     .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('select_session'),
+    .where(matchAny(sessions.tokenHash, 'tokenHashes'))
+    .prepare('select_sessions'),
 );
+
+const findSessionByTokenHash = defineBatchedLookup(async (db, tokenHashes) => {
+  const rows = await getSessionsQuery(db).execute({ tokenHashes });
+  return new Map(rows.map((row) => [row.tokenHash, row]));
+});
 
 const getActiveSessionsQuery = definePreparedQuery((db) =>
   db
@@ -62,7 +73,7 @@ export async function findSession(
     return undefined;
   }
   const now = clock.now();
-  const [session] = await getSessionQuery(db).execute({ tokenHash: hashToken(token) });
+  const session = await findSessionByTokenHash(db, hashToken(token));
   if (!session || session.lastUsedAt <= getExpiryCutoff(now)) {
     return undefined;
   }

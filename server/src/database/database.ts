@@ -2,21 +2,29 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The pool or an open transaction. */
 export type Queryable = Pick<
   NodePgDatabase,
   'select' | 'selectDistinct' | 'insert' | 'update' | 'delete' | 'execute' | '$count'
->;
+> & { $client: Pick<pg.Pool, 'query'> };
 
 export function connectDatabase(connectionString: string, logger: Logger): Database {
-  // `pipeline` sends a connection's statements without waiting for the results of earlier ones.
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000, pipeline: true });
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    // Keeps idle connections open, because a new one has to prepare and plan every statement again.
+    idleTimeoutMillis: 5 * 60_000,
+    // Sends a connection's statements without waiting for the results of earlier ones.
+    pipeline: true,
+  });
   // Without these listeners a dropped connection, idle or checked out, terminates the process.
   pool.on('error', (error) => logger.debug({ error }, 'Idle database connection removed from the pool'));
   pool.on('connect', (client) => client.on('error', (error) => logger.warn({ error }, 'Database connection lost')));
-  return drizzle(pool, { casing: 'snake_case' });
+  return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
 export function findSqlState(error: unknown): string | undefined {

@@ -1,12 +1,16 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
-import type { Database, Queryable } from './database.ts';
-import type { PlaceholderValues, PreparedQuery } from './preparedQuery.ts';
+import { DRIZZLE_OPTIONS, type Database, type Queryable } from './database.ts';
+import { combineCalls, type DeferredCall, type DeferredStatement } from './deferredStatement.ts';
+import type { PlaceholderValues } from './preparedQuery.ts';
 
 export interface Transaction {
   tx: Queryable;
-  /** Runs `query` last, in the round trip of COMMIT. If it fails, the transaction rolls back. */
-  deferQuery(query: PreparedQuery, values: PlaceholderValues): void;
+  /**
+   * Runs `statement` last, in the round trip of COMMIT. No other statement of the transaction may depend on its effect
+   * or change the same row, not even a deferred one. If it fails, the transaction rolls back.
+   */
+  deferStatement(statement: DeferredStatement, values: PlaceholderValues): void;
 }
 
 interface TransactionSteps<State, Result> {
@@ -34,15 +38,18 @@ export async function runTransaction<State, Result>(
   beginStatement = 'begin',
 ): Promise<Result> {
   const client = await db.$client.connect();
-  const tx = instancesByClient.get(client) ?? drizzle(client, { casing: 'snake_case' });
+  const tx = instancesByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
   instancesByClient.set(client, tx);
-  const deferredQueries: { query: PreparedQuery; values: PlaceholderValues }[] = [];
+  const deferredCalls: DeferredCall[] = [];
   try {
     const [, state] = await sendBatch(client, () => Promise.all([client.query(beginStatement), readState(tx)]));
-    const result = await work({ tx, deferQuery: (query, values) => deferredQueries.push({ query, values }) }, state);
-    await sendBatch(client, () =>
-      Promise.all([...deferredQueries.map(({ query, values }) => query.execute(values)), client.query('commit')]),
-    );
+    const transaction: Transaction = {
+      tx,
+      deferStatement: (statement, values) => deferredCalls.push({ statement, values }),
+    };
+    const result = await work(transaction, state);
+    const finalQueries = [...combineCalls(deferredCalls), 'commit'];
+    await sendBatch(client, () => Promise.all(finalQueries.map((query) => client.query(query))));
     client.release();
     return result;
   } catch (error) {

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { z } from 'zod';
 import { findSqlState } from '../database/database.ts';
 import { ApiError, RateLimitError } from './errors.ts';
+import { REQUEST_ID_HEADER } from './requestLogger.ts';
 
 const UNIQUE_VIOLATION = '23505';
 
@@ -28,10 +29,10 @@ function convertToApiError(error: unknown): ApiError | undefined {
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
-  return (error: unknown, request, response, _next) => {
+  return (error: unknown, _request, response, _next) => {
     const expectedError = convertToApiError(error);
     if (!expectedError) {
-      logger.error({ error, requestId: request.id }, 'Unhandled request error');
+      logger.error({ error, requestId: response.get(REQUEST_ID_HEADER) }, 'Unhandled request error');
     }
     if (response.headersSent) {
       response.destroy();

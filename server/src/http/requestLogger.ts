@@ -1,28 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import type { Request, RequestHandler, Response } from 'express';
+import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { pinoHttp } from 'pino-http';
 
-// URLs and headers can hold secrets and user text, so only the route template is logged.
-function summarizeRequest(request: Request, response: Response, responseTimeMs: number): object {
-  const route: unknown = response.locals.routePath;
-  return { method: request.method, route, status: response.statusCode, responseTimeMs };
-}
+export const REQUEST_ID_HEADER = 'X-Request-Id';
 
+/** Logs one line per request. URLs and headers can hold secrets and user text, so it names only the route template. */
 export function createRequestLogger(logger: Logger): RequestHandler {
-  return pinoHttp<Request, Response>({
-    logger,
-    quietReqLogger: true,
-    quietResLogger: true,
-    customAttributeKeys: { reqId: 'requestId' },
-    genReqId: (_request, response) => {
-      const requestId = randomUUID();
-      response.setHeader('X-Request-Id', requestId);
-      return requestId;
-    },
-    customSuccessObject: (request, response, entry: { responseTime: number }) =>
-      summarizeRequest(request, response, entry.responseTime),
-    customErrorObject: (request, response, _error, entry: { responseTime: number }) =>
-      summarizeRequest(request, response, entry.responseTime),
-  });
+  return (request, response, next) => {
+    const requestId = randomUUID();
+    const startTime = performance.now();
+    response.setHeader(REQUEST_ID_HEADER, requestId);
+    response.on('close', () => {
+      const route: unknown = response.locals.routePath;
+      const responseTimeMs = Math.round(performance.now() - startTime);
+      // The proxy polls /health every few seconds.
+      const level = route === '/health' && response.statusCode === 200 ? 'debug' : 'info';
+      logger[level](
+        { requestId, method: request.method, route, status: response.statusCode, responseTimeMs },
+        response.writableEnded ? 'request completed' : 'request aborted',
+      );
+    });
+    next();
+  };
 }

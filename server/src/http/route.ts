@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { authenticateRequest } from '../auth/sessions.ts';
 import type { Dependencies, RequestContext } from '../dependencies.ts';
 import { parseInput, readJsonBody } from './requestInput.ts';
+import { sendJson } from './sendJson.ts';
 
 export interface RouteContract<Params = unknown, Query = unknown, Body = unknown, Result = unknown> {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -57,7 +58,7 @@ async function serveRequest<Context, Params, Query, Body, Result>(
     response,
   });
   if (definition.response) {
-    response.status(definition.status ?? 200).json(result);
+    await sendJson(response.status(definition.status ?? 200), result);
   } else if (!definition.responseMediaType) {
     response.status(204).end();
   }

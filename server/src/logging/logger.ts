@@ -1,5 +1,8 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as createDestination, pino, type DestinationStream, type Logger } from 'pino';
 import { findSqlState } from '../database/database.ts';
+
+// Collects the lines of many requests into one write. Pino also flushes when the process exits.
+const BUFFER_OPTIONS = { sync: false, minLength: 8192, periodicFlush: 1000 };
 
 export interface ErrorSummary {
   type: string;
@@ -22,5 +25,5 @@ function summarizeError(error: unknown): ErrorSummary {
 }
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { error: summarizeError } }, destination);
+  return pino({ level, serializers: { error: summarizeError } }, destination ?? createDestination(BUFFER_OPTIONS));
 }

@@ -2,8 +2,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import { ROLES, STUDENT_ROLES, type Role } from '../classes/roles.ts';
 import { memberships } from '../classes/tables.ts';
-import type { Queryable } from '../database/database.ts';
-import { definePreparedQuery, type PreparedQuery } from '../database/preparedQuery.ts';
+import { defineDeferredStatement, type DeferredStatement } from '../database/deferredStatement.ts';
 import type { Write } from '../sync/write.ts';
 import { DEFAULT_SETTINGS } from './settings.ts';
 import { notificationSettings, pendingNotifications, type ClassNotificationKind } from './tables.ts';
@@ -26,7 +25,7 @@ interface ClassChange {
   delaySeconds?: number;
 }
 
-function defineEnqueueQuery(kind: ClassNotificationKind): (db: Queryable) => PreparedQuery {
+function defineEnqueueStatement(kind: ClassNotificationKind): DeferredStatement {
   const { userId, classId, role, deleted } = memberships;
   const newRow = {
     id: sql`gen_random_uuid()`.as('id'),
@@ -37,32 +36,30 @@ function defineEnqueueQuery(kind: ClassNotificationKind): (db: Queryable) => Pre
     isNewItem: sql`${sql.placeholder('isNewItem')}`.as('is_new_item'),
     deliverAt: sql`${sql.placeholder('deliverAt')}`.as('deliver_at'),
   };
+  // A subquery always uses the index, whereas PostgreSQL may read every user's settings for a join.
+  const selectSetting = sql`select ${notificationSettings[kind]} from ${notificationSettings}
+    where ${eq(notificationSettings.id, userId)}`;
   const isSubscriber = and(
     eq(classId, sql.placeholder('classId')),
     not(deleted),
     inArray(role, RECIPIENT_ROLES[kind]),
     sql`${userId} is distinct from ${sql.placeholder('authorId')}`,
-    sql`coalesce(${notificationSettings[kind]}, ${DEFAULT_SETTINGS[kind]})`,
+    sql`coalesce((${selectSetting}), ${DEFAULT_SETTINGS[kind]})`,
   );
-  return definePreparedQuery((db) => {
-    const newRows = db
-      .select(newRow)
-      .from(memberships)
-      .leftJoin(notificationSettings, eq(notificationSettings.id, userId))
-      .where(isSubscriber);
-    return db.insert(pendingNotifications).select(newRows).prepare(`enqueue_${kind}_notifications`);
-  });
+  return defineDeferredStatement((db) =>
+    db.insert(pendingNotifications).select(db.select(newRow).from(memberships).where(isSubscriber)),
+  );
 }
 
-const ENQUEUE_QUERIES = {
-  letter: defineEnqueueQuery('letter'),
-  lessonChange: defineEnqueueQuery('lessonChange'),
-  exam: defineEnqueueQuery('exam'),
-  homework: defineEnqueueQuery('homework'),
-  chat: defineEnqueueQuery('chat'),
+const ENQUEUE_STATEMENTS = {
+  letter: defineEnqueueStatement('letter'),
+  lessonChange: defineEnqueueStatement('lessonChange'),
+  exam: defineEnqueueStatement('exam'),
+  homework: defineEnqueueStatement('homework'),
+  chat: defineEnqueueStatement('chat'),
 };
 
 /** Adds an outbox row for each subscriber when `write` commits, at no extra round trip under the class's lock. */
 export function enqueueNotifications(write: Write, { kind, delaySeconds = 0, ...values }: ClassChange): void {
-  write.deferQuery(ENQUEUE_QUERIES[kind](write.tx), { ...values, deliverAt: addSeconds(write.now, delaySeconds) });
+  write.deferStatement(ENQUEUE_STATEMENTS[kind], { ...values, deliverAt: addSeconds(write.now, delaySeconds) });
 }

@@ -1,8 +1,8 @@
 import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import { ROLES, type Role } from '../classes/roles.ts';
 import { classes, memberships } from '../classes/tables.ts';
-import type { Queryable } from '../database/database.ts';
-import { definePreparedQuery, matchAny, type PreparedQuery } from '../database/preparedQuery.ts';
+import { getFirstRow, type Queryable } from '../database/database.ts';
+import { definePreparedQuery, matchAny, SINGLE_ROW } from '../database/preparedQuery.ts';
 import { ForbiddenError, NotFoundError } from '../http/errors.ts';
 import type { Collection, Row, SyncedFields, SyncedTable } from './collection.ts';
 
@@ -29,27 +29,34 @@ export interface Access {
   classes: ClassAccess[];
 }
 
-function defineAccessQuery(name: string, matchUsers: SQL): (db: Queryable) => PreparedQuery<ClassAccess[]> {
-  const { userId, classId, role, revision } = memberships;
-  return definePreparedQuery((db) =>
-    db
-      .select({ userId, classId, role, revision, schoolId: classes.schoolId })
-      .from(memberships)
-      .innerJoin(classes, eq(classes.id, classId))
-      .where(and(matchUsers, not(memberships.deleted)))
-      .prepare(name),
-  );
+/** A single value, so that a write can read it in one query with its other checks. */
+function buildAccessSql(matchUsers: SQL): SQL<ClassAccess[]> {
+  const { userId, classId, role, revision, deleted } = memberships;
+  const entry = sql`json_build_object(
+    'userId', ${userId}, 'classId', ${classId}, 'schoolId', ${classes.schoolId}, 'role', ${role}, 'revision', ${revision})`;
+  const subquery = sql`select coalesce(json_agg(${entry}), '[]')
+    from ${memberships} join ${classes} on ${eq(classes.id, classId)} where ${and(matchUsers, not(deleted))}`;
+  return sql`(${subquery})`;
 }
 
-const getUserAccessQuery = defineAccessQuery('select_user_access', eq(memberships.userId, sql.placeholder('userId')));
-const getBatchAccessQuery = defineAccessQuery('select_batch_access', matchAny(memberships.userId, 'userIds'));
+/** Takes the placeholder `userId`. */
+export const userAccessSql = buildAccessSql(eq(memberships.userId, sql.placeholder('userId')));
+const batchAccessSql = buildAccessSql(matchAny(memberships.userId, 'userIds'));
 
-export function selectClassAccess(db: Queryable, userIds: string[]): Promise<ClassAccess[]> {
-  return getBatchAccessQuery(db).execute({ userIds });
+const getUserAccessQuery = definePreparedQuery((db) =>
+  db.select({ classes: userAccessSql }).from(SINGLE_ROW).prepare('select_user_access'),
+);
+const getBatchAccessQuery = definePreparedQuery((db) =>
+  db.select({ classes: batchAccessSql }).from(SINGLE_ROW).prepare('select_batch_access'),
+);
+
+export async function selectClassAccess(db: Queryable, userIds: string[]): Promise<ClassAccess[]> {
+  return getFirstRow(await getBatchAccessQuery(db).execute({ userIds })).classes;
 }
 
 export async function loadAccess(db: Queryable, userId: string): Promise<Access> {
-  return { userId, classes: await getUserAccessQuery(db).execute({ userId }) };
+  const { classes } = getFirstRow(await getUserAccessQuery(db).execute({ userId }));
+  return { userId, classes };
 }
 
 export function createOwnerViewer(userId: string): Viewer {

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../batches/batches.ts';
 import { classCollection, membershipCollection } from '../classes/collections.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { findVisibleRecord } from './access.ts';
@@ -34,9 +35,8 @@ export function createBroadcaster(dependencies: Dependencies): Broadcaster {
   }
 
   async function refreshInBatches(targets: Iterable<Subscriber>): Promise<void> {
-    const remainingTargets = [...targets];
-    while (remainingTargets.length > 0) {
-      await refreshSubscribers(dependencies, remainingTargets.splice(0, REFRESH_BATCH_SIZE));
+    for (const batch of splitIntoBatches([...targets], REFRESH_BATCH_SIZE)) {
+      await refreshSubscribers(dependencies, batch);
     }
   }
 

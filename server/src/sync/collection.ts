@@ -1,8 +1,9 @@
 import { and, eq, getTableName, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
+import { cacheByArgument } from '../database/cacheByArgument.ts';
 import type { Queryable } from '../database/database.ts';
-import { definePreparedQuery, matchAny, memoize, type PreparedQuery } from '../database/preparedQuery.ts';
+import { definePreparedQuery, matchAny, type PreparedQuery } from '../database/preparedQuery.ts';
 import { selectTableRows } from '../database/selectTableRows.ts';
 import { NotFoundError } from '../http/errors.ts';
 import type { Viewer } from './access.ts';
@@ -63,10 +64,23 @@ export async function selectRows<Table extends SyncedTable>(
   collection: Collection<Table>,
   condition: SQL | undefined,
 ): Promise<Row<Table>[]> {
-  return castRows<Table>(await selectTableRows(db, collection.table, condition));
+  return castRows<Table>(await selectTableRows(db, collection.table, condition, (row) => row));
 }
 
-const defineLookupQueries = memoize((table: SyncedTable) => {
+/** Returns what `viewer` may see of the rows that match `condition`. */
+export async function selectVisibleRecords(
+  db: Queryable,
+  collection: Collection,
+  condition: SQL | undefined,
+  viewer: Viewer,
+): Promise<SyncedFields[]> {
+  const records = await selectTableRows(db, collection.table, condition, (row) =>
+    collection.toRecord(row as Row, viewer),
+  );
+  return records.filter((record) => record !== null);
+}
+
+const defineLookupQueries = cacheByArgument((table: SyncedTable) => {
   function defineLookupQuery(name: string, condition: SQL | undefined): (db: Queryable) => PreparedQuery<object[]> {
     const statementName = `select_${getTableName(table)}_by_${name}`;
     return definePreparedQuery((db) => db.select().from(table).where(condition).prepare(statementName));

@@ -44,6 +44,14 @@ export function buildAuthorship(userId: string | null, now: Date): Authorship {
   return { createdBy: userId, createdAt: now, updatedBy: userId, updatedAt: now };
 }
 
+/** The values of `editableColumns` in a new record, apart from its id, scope and revision. */
+export function buildFirstVersion(
+  userId: string,
+  now: Date,
+): Authorship & Pick<EditableRecord, 'version' | 'deleted' | 'purged'> {
+  return { version: 1, deleted: false, purged: false, ...buildAuthorship(userId, now) };
+}
+
 export function formatTimestamps(row: Authorship): Pick<EditableRecord, 'createdAt' | 'updatedAt'> {
   const createdAt = row.createdAt.toISOString();
   // Most records are never edited, and formatting is a large part of a first load.

@@ -1,5 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
-import type { Queryable } from '../database/database.ts';
+import { getFirstRow, type Queryable } from '../database/database.ts';
+import { defineDeferredStatement } from '../database/deferredStatement.ts';
 import { definePreparedQuery } from '../database/preparedQuery.ts';
 import type { UserContext } from '../dependencies.ts';
 import { NotFoundError, ValidationError } from '../http/errors.ts';
@@ -10,39 +11,29 @@ import type { Write } from './write.ts';
 /** What the first request with an idempotency key wrote. */
 type Outcome = typeof idempotencyKeys.$inferSelect;
 
-const getLookupQuery = definePreparedQuery((db) =>
-  db
-    .select()
-    .from(idempotencyKeys)
-    .where(and(eq(idempotencyKeys.userId, sql.placeholder('userId')), eq(idempotencyKeys.key, sql.placeholder('key'))))
-    .prepare('select_idempotency_key'),
+const matchKey = and(
+  eq(idempotencyKeys.userId, sql.placeholder('userId')),
+  eq(idempotencyKeys.key, sql.placeholder('idempotencyKey')),
 );
 
-const getInsertQuery = definePreparedQuery((db) =>
-  db
-    .insert(idempotencyKeys)
-    .values({
-      userId: sql.placeholder('userId'),
-      key: sql.placeholder('key'),
-      collection: sql.placeholder('collection'),
-      recordScopeId: sql.placeholder('recordScopeId'),
-      recordId: sql.placeholder('recordId'),
-      revision: sql.placeholder('revision'),
-      version: sql.placeholder('version'),
-    })
-    .prepare('insert_idempotency_key'),
+/** Takes the placeholders `userId` and `idempotencyKey`. */
+export const isReplaySql = sql<boolean>`exists (select from ${idempotencyKeys} where ${matchKey})`;
+
+const getOutcomeQuery = definePreparedQuery((db) =>
+  db.select().from(idempotencyKeys).where(matchKey).prepare('select_idempotency_key'),
 );
 
-export async function findOutcome(
-  tx: Queryable,
-  { userId, idempotencyKey }: UserContext,
-): Promise<Outcome | undefined> {
-  if (idempotencyKey === undefined) {
-    return undefined;
-  }
-  const [outcome] = await getLookupQuery(tx).execute({ userId, key: idempotencyKey });
-  return outcome;
-}
+const insertStatement = defineDeferredStatement((db) =>
+  db.insert(idempotencyKeys).values({
+    userId: sql.placeholder('userId'),
+    key: sql.placeholder('key'),
+    collection: sql.placeholder('collection'),
+    recordScopeId: sql.placeholder('recordScopeId'),
+    recordId: sql.placeholder('recordId'),
+    revision: sql.placeholder('revision'),
+    version: sql.placeholder('version'),
+  }),
+);
 
 /**
  * Returns the row that an earlier request with the same key wrote. It carries the version and revision that request
@@ -51,8 +42,9 @@ export async function findOutcome(
 export async function loadReplayedRow<Table extends SyncedTable>(
   tx: Queryable,
   collection: Collection<Table>,
-  outcome: Outcome,
+  { userId, idempotencyKey }: UserContext,
 ): Promise<Row<Table>> {
+  const outcome = getFirstRow(await getOutcomeQuery(tx).execute({ userId, idempotencyKey }));
   if (outcome.collection !== collection.name) {
     throw new ValidationError(`Idempotency-Key ${outcome.key} was already used for collection ${outcome.collection}`);
   }
@@ -81,5 +73,5 @@ export function saveOutcome(
     revision: row.revision,
     version: row.version ?? null,
   };
-  write.deferQuery(getInsertQuery(write.tx), outcome);
+  write.deferStatement(insertStatement, outcome);
 }

@@ -1,6 +1,7 @@
 import { count, sql } from 'drizzle-orm';
+import { cacheByArgument } from '../database/cacheByArgument.ts';
 import type { Queryable } from '../database/database.ts';
-import { definePreparedQuery, memoize } from '../database/preparedQuery.ts';
+import { definePreparedQuery } from '../database/preparedQuery.ts';
 import type { Collection, ScopeType } from './collection.ts';
 import type { Cursor } from './cursor.ts';
 import type { scopes } from './tables.ts';
@@ -24,7 +25,7 @@ export function getKnownRevision(collection: Collection, cursor: Cursor): number
 }
 
 // Takes `scopeId`, and each collection's known revision under the collection's name.
-const definePlanQuery = memoize(({ scopeType, collections }: ScopeContents) => {
+const definePlanQuery = cacheByArgument(({ scopeType, collections }: ScopeContents) => {
   const firstRows = sql.raw(`order by revision limit ${PAGE_ROW_COUNT}`);
   const selects = collections.map(
     ({ name, table }) => sql`(select ${name}::text as name, revision from ${table}

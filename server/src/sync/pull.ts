@@ -5,7 +5,7 @@ import { readSnapshot } from '../database/transaction.ts';
 import type { UserContext } from '../dependencies.ts';
 import { NotFoundError } from '../http/errors.ts';
 import { findViewer, loadAccess, type Viewer } from './access.ts';
-import { selectRows, type Collection, type SyncedFields } from './collection.ts';
+import { selectVisibleRecords, type Collection, type SyncedFields } from './collection.ts';
 import { formatCursor, INITIAL_CURSOR, parseCursor, type Cursor } from './cursor.ts';
 import { getKnownRevision, planPage, type ScopeContents } from './pagePlan.ts';
 import { scopes } from './tables.ts';
@@ -43,8 +43,7 @@ async function selectPageEntry(
     gt(table.revision, getKnownRevision(collection, cursor)),
     lte(table.revision, lastRevision),
   );
-  const rows = await selectRows(tx, collection, isOnPage);
-  return [collection.name, rows.map((row) => collection.toRecord(row, viewer)).filter((record) => record !== null)];
+  return [collection.name, await selectVisibleRecords(tx, collection, isOnPage, viewer)];
 }
 
 /** Returns the next page of the records in `scopeId` that the caller may see, from one snapshot. */

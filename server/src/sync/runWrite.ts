@@ -1,40 +1,12 @@
-import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../database/database.ts';
-import { definePreparedQuery } from '../database/preparedQuery.ts';
 import { runTransaction } from '../database/transaction.ts';
 import type { Dependencies, UserContext } from '../dependencies.ts';
 import { loadAccess, requireVisibleRecord, type Access } from './access.ts';
 import type { Collection, Row, SyncedFields, SyncedTable } from './collection.ts';
-import { findOutcome, loadReplayedRow, saveOutcome } from './idempotency.ts';
-import { scopes } from './tables.ts';
+import { loadReplayedRow, saveOutcome } from './idempotency.ts';
+import { lockScopes, revertUnusedRevisions } from './scopeLocks.ts';
 import { Write } from './write.ts';
-
-const matchScope = eq(scopes.id, sql.placeholder('scopeId'));
-
-const getLockQuery = definePreparedQuery((db) =>
-  db.select().from(scopes).where(matchScope).for('no key update').prepare('lock_scope'),
-);
-
-const getIncrementQuery = definePreparedQuery((db) =>
-  db
-    .update(scopes)
-    .set({ revision: sql`${scopes.revision} + 1` })
-    .where(matchScope)
-    .prepare('increment_revision'),
-);
-
-/** Locks in id order, so that concurrent writes cannot deadlock and each scope's revisions commit in order. */
-async function lockScopes(tx: Queryable, scopeIds: string[]): Promise<Map<string, number>> {
-  const sortedIds = [...new Set(scopeIds)].sort();
-  const results = await Promise.all(sortedIds.map((scopeId) => getLockQuery(tx).execute({ scopeId })));
-  return new Map(results.flat().map(({ id, revision }) => [id, revision]));
-}
-
-function incrementRevisions(write: Write): void {
-  for (const scopeId of new Set(write.changes.map(({ row }) => row.scopeId))) {
-    write.deferQuery(getIncrementQuery(write.tx), { scopeId });
-  }
-}
+import { readDefaultChecks, type WriteCheckReader } from './writeChecks.ts';
 
 /** The statements of `readUnderLock` are sent behind the locks, so PostgreSQL starts them once it holds every lock. */
 async function runLockedWrite<State, Result>(
@@ -45,10 +17,11 @@ async function runLockedWrite<State, Result>(
 ): Promise<Result> {
   const { changes, result } = await runTransaction(dependencies.db, {
     readState: (tx) => Promise.all([lockScopes(tx, scopeIds), readUnderLock(tx)]),
-    work: async (transaction, [lockedRevisions, state]) => {
-      const write = new Write(dependencies, transaction, lockedRevisions);
+    work: async (transaction, [nextRevisions, state]) => {
+      const write = new Write(dependencies, transaction, nextRevisions);
       const result = await work(write, state);
-      incrementRevisions(write);
+      const changedScopeIds = new Set(write.changes.map(({ row }) => row.scopeId));
+      revertUnusedRevisions(transaction, [...nextRevisions.keys()], changedScopeIds);
       return { changes: write.changes, result };
     },
   });
@@ -69,23 +42,24 @@ export function runWrite<Result>(
   return runLockedWrite(dependencies, scopeIds, () => Promise.resolve(), work);
 }
 
-/** `writeRecord` for the most frequent writes: the query of `readUnderLock` costs no round trip of its own. */
-export function readAndWriteRecord<Table extends SyncedTable, ApiRecord extends SyncedFields, State>(
+/** `writeRecord` for the most frequent writes: `work` gets the result of a condition that needs no query of its own. */
+export function checkAndWriteRecord<Table extends SyncedTable, ApiRecord extends SyncedFields>(
   context: UserContext,
   collection: Collection<Table, ApiRecord>,
   scopeIds: string[],
-  readUnderLock: (tx: Queryable) => Promise<State>,
-  work: (write: Write, access: Access, state: State) => Promise<Row<Table>>,
+  readChecks: WriteCheckReader,
+  work: (write: Write, access: Access, isConditionMet: boolean) => Promise<Row<Table>>,
 ): Promise<ApiRecord> {
   return runLockedWrite(
     context,
     scopeIds,
-    (tx) => Promise.all([loadAccess(tx, context.userId), findOutcome(tx, context), readUnderLock(tx)]),
-    async (write, [access, outcome, state]) => {
-      if (outcome) {
-        return requireVisibleRecord(access, collection, await loadReplayedRow(write.tx, collection, outcome));
+    (tx) => readChecks(tx, context),
+    async (write, { classes, isReplay, isConditionMet }) => {
+      const access = { userId: context.userId, classes };
+      if (isReplay) {
+        return requireVisibleRecord(access, collection, await loadReplayedRow(write.tx, collection, context));
       }
-      const row = await work(write, access, state);
+      const row = await work(write, access, isConditionMet);
       saveOutcome(write, context, collection, row);
       const hasCreatedScope = !scopeIds.includes(row.scopeId);
       const currentAccess = hasCreatedScope ? await loadAccess(write.tx, context.userId) : access;
@@ -101,5 +75,5 @@ export function writeRecord<Table extends SyncedTable, ApiRecord extends SyncedF
   scopeIds: string[],
   work: (write: Write, access: Access) => Promise<Row<Table>>,
 ): Promise<ApiRecord> {
-  return readAndWriteRecord(context, collection, scopeIds, () => Promise.resolve(), work);
+  return checkAndWriteRecord(context, collection, scopeIds, readDefaultChecks, work);
 }

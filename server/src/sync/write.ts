@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { splitIntoBatches } from '../batches/batches.ts';
 import { getFirstRow, type Queryable } from '../database/database.ts';
-import { insertRow } from '../database/insertRow.ts';
-import type { PlaceholderValues, PreparedQuery } from '../database/preparedQuery.ts';
+import type { DeferredStatement } from '../database/deferredStatement.ts';
+import { getInsertStatements } from '../database/insertStatements.ts';
+import type { PlaceholderValues } from '../database/preparedQuery.ts';
 import type { Transaction } from '../database/transaction.ts';
 import type { Dependencies } from '../dependencies.ts';
 import type { Job } from '../jobs/job.ts';
@@ -26,7 +28,7 @@ export class Write {
   constructor(
     readonly dependencies: Dependencies,
     private readonly transaction: Transaction,
-    private readonly lockedRevisions: Map<string, number>,
+    private readonly nextRevisions: Map<string, number>,
   ) {
     this.now = dependencies.clock.now();
     this.tx = transaction.tx;
@@ -35,29 +37,38 @@ export class Write {
   /** Creates the scope of a new user, class or school and returns its id. */
   async createScope(): Promise<string> {
     const id = randomUUID();
-    await this.tx.insert(scopes).values({ id });
-    this.lockedRevisions.set(id, 0);
+    await this.tx.insert(scopes).values({ id, revision: 1 });
+    this.nextRevisions.set(id, 1);
     return id;
   }
 
   isLocked(scopeId: string): boolean {
-    return this.lockedRevisions.has(scopeId);
+    return this.nextRevisions.has(scopeId);
   }
 
   getNextRevision(scopeId: string): number {
-    const revision = this.lockedRevisions.get(scopeId);
+    const revision = this.nextRevisions.get(scopeId);
     if (revision === undefined) {
       throw new Error(`scopeId ${scopeId} is not locked by this write`);
     }
-    return revision + 1;
+    return revision;
   }
 
   async insert<Table extends SyncedTable>(collection: Collection<Table>, newRow: NewRow<Table>): Promise<Row<Table>> {
-    const row = await insertRow(this.tx, collection.table, {
-      ...newRow,
-      revision: this.getNextRevision(newRow.scopeId),
-    });
-    return getFirstRow(await this.trackChanges(collection, [row]));
+    const stampedRow = this.stampRow(newRow);
+    const { getReturningQuery } = getInsertStatements(collection.table, stampedRow);
+    const rows = await getReturningQuery(this.tx).execute(stampedRow);
+    return getFirstRow(await this.trackChanges(collection, rows));
+  }
+
+  /** `insert` as a deferred statement. Nothing is read back, so `row` must have each column as PostgreSQL returns it. */
+  async deferInsert<Table extends SyncedTable>(
+    collection: Collection<Table>,
+    row: Omit<Row<Table>, 'revision'> & { scopeId: string },
+  ): Promise<Row<Table>> {
+    const stampedRow = this.stampRow(row);
+    this.deferStatement(getInsertStatements(collection.table, stampedRow).deferredStatement, stampedRow);
+    return getFirstRow(await this.trackChanges(collection, [stampedRow]));
   }
 
   async insertMany<Table extends SyncedTable>(
@@ -65,10 +76,9 @@ export class Write {
     newRows: NewRow<Table>[],
   ): Promise<Row<Table>[]> {
     const table: SyncedTable = collection.table;
-    const stampedRows = newRows.map((newRow) => ({ ...newRow, revision: this.getNextRevision(newRow.scopeId) }));
+    const stampedRows = newRows.map((newRow) => this.stampRow(newRow));
     const rows: object[] = [];
-    for (let offset = 0; offset < stampedRows.length; offset += INSERT_BATCH_SIZE) {
-      const batch = stampedRows.slice(offset, offset + INSERT_BATCH_SIZE);
+    for (const batch of splitIntoBatches(stampedRows, INSERT_BATCH_SIZE)) {
       rows.push(...(await this.tx.insert(table).values(batch).returning()));
     }
     return this.trackChanges(collection, rows);
@@ -77,7 +87,7 @@ export class Write {
   /** Inserts or overwrites a row of a table with `keyedColumns`: the last write wins. */
   async upsert<Table extends SyncedTable>(collection: Collection<Table>, newRow: NewRow<Table>): Promise<Row<Table>> {
     const table: SyncedTable = collection.table;
-    const stampedRow = { ...newRow, revision: this.getNextRevision(newRow.scopeId) };
+    const stampedRow = this.stampRow(newRow);
     const rows = await this.tx
       .insert(table)
       .values(stampedRow)
@@ -104,13 +114,35 @@ export class Write {
     return this.trackChanges(collection, await this.updateRows(collection.table, scopeId, condition, patch));
   }
 
-  /** Runs a statement whose effect the write does not read in the round trip of the commit. */
-  deferQuery(query: PreparedQuery, values: PlaceholderValues): void {
-    this.transaction.deferQuery(query, values);
+  /** `updateWhere` for many scopes in one statement. */
+  async updateInScopes<Table extends SyncedTable>(
+    collection: Collection<Table>,
+    scopeIds: string[],
+    condition: SQL | undefined,
+    patch: RowPatch<Table>,
+  ): Promise<Row<Table>[]> {
+    const table: SyncedTable = collection.table;
+    const revisionsByScope = Object.fromEntries(scopeIds.map((scopeId) => [scopeId, this.getNextRevision(scopeId)]));
+    const revision = sql`(${JSON.stringify(revisionsByScope)}::jsonb -> ${table.scopeId}::text)::bigint`;
+    const rows = await this.tx
+      .update(table)
+      .set({ ...patch, revision })
+      .where(and(inArray(table.scopeId, scopeIds), condition))
+      .returning();
+    return this.trackChanges(collection, rows);
+  }
+
+  /** Runs `statement` in the round trip of the commit, so neither this write nor a trigger can read its effect. */
+  deferStatement(statement: DeferredStatement, values: PlaceholderValues): void {
+    this.transaction.deferStatement(statement, values);
   }
 
   enqueueJob<Payload extends object>(job: Job<Payload>, payload: Payload): Promise<void> {
     return enqueueJob(this.dependencies.jobQueue, this.tx, job, payload);
+  }
+
+  private stampRow<Values extends { scopeId: string }>(row: Values): Values & { revision: number } {
+    return { ...row, revision: this.getNextRevision(row.scopeId) };
   }
 
   private updateRows(

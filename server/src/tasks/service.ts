@@ -3,27 +3,27 @@ import type { UserContext } from '../dependencies.ts';
 import { requireSubjectsInClass } from '../subjects/service.ts';
 import { requireRole, requireVisibleRecord } from '../sync/access.ts';
 import { getRow } from '../sync/collection.ts';
-import { applyEdit, buildAuthorship, type Deletion } from '../sync/editable.ts';
-import { readAndWriteRecord, writeRecord } from '../sync/runWrite.ts';
+import { applyEdit, buildFirstVersion, type Deletion } from '../sync/editable.ts';
+import { checkAndWriteRecord, writeRecord } from '../sync/runWrite.ts';
 import { taskCollection, taskStatusCollection } from './collections.ts';
 import type { NewTask, Task, TaskPatch, TaskStatus } from './schemas.ts';
-import { isSubjectInClass } from './subjectLookup.ts';
+import { checkSubjectInClass } from './subjectCheck.ts';
 
 export function createTask(context: UserContext, input: NewTask): Promise<Task> {
   const { classId, subjectId } = input;
   const scopeId = input.visibility === 'private' ? context.userId : classId;
-  return readAndWriteRecord(
+  return checkAndWriteRecord(
     context,
     taskCollection,
     [classId, scopeId],
-    (tx) => isSubjectInClass(tx, classId, subjectId),
+    checkSubjectInClass({ classId, subjectId }),
     async (write, access, isKnownSubject) => {
       requireRole(access, classId, STUDENT_ROLES);
       if (!isKnownSubject) {
         // The full check raises the error that every route gives for an unknown subject.
         await requireSubjectsInClass(write.tx, classId, [subjectId]);
       }
-      return write.insert(taskCollection, { ...input, scopeId, ...buildAuthorship(context.userId, write.now) });
+      return write.deferInsert(taskCollection, { ...input, scopeId, ...buildFirstVersion(context.userId, write.now) });
     },
   );
 }

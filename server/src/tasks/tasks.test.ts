@@ -14,6 +14,12 @@ async function createClassWithTask(taskOverrides) {
 }
 
 describe('creating a task', () => {
+  it('answers with the record as it is stored', async () => {
+    const { id, admin, task } = await createClassWithTask();
+
+    expect((await pullClassChanges(admin, id)).tasks).toEqual([task]);
+  });
+
   it.each(['member', 'parent'])('shows it to the %s', async (role) => {
     const testClass = await createClassWithTask({ title: 'p. 42' });
 
