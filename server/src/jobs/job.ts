@@ -4,6 +4,8 @@ import type { Dependencies } from '../dependencies.ts';
 export interface Job<Payload extends object = object> {
   name: string;
   cron?: string;
+  /** Workers per process; 1 by default. A slow run delays only the later batches of its own worker. */
+  workerCount?: number;
   run(dependencies: Dependencies, payload: Payload): Promise<void>;
 }
 

@@ -4,10 +4,11 @@ import type { Logger } from 'pino';
 import type { Queryable } from '../database/database.ts';
 import type { Job } from './job.ts';
 
-const QUEUE_OPTIONS = { retryLimit: 10, retryDelay: 15, retryBackoff: true, deleteAfterSeconds: 60 * 60 };
+// With `notify`, a new job wakes its worker, so that idle workers need not poll.
+const QUEUE_OPTIONS = { retryLimit: 10, retryDelay: 15, retryBackoff: true, deleteAfterSeconds: 60 * 60, notify: true };
 
 export async function startJobQueue(connectionString: string, jobs: Job[], logger: Logger): Promise<PgBoss> {
-  const jobQueue = new PgBoss({ connectionString, max: 3 });
+  const jobQueue = new PgBoss({ connectionString, max: 3, useListenNotify: true });
   jobQueue.on('error', (error) => logger.error({ error }, 'Job queue error'));
   await jobQueue.start();
   for (const job of jobs) {

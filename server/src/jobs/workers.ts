@@ -4,9 +4,6 @@ import { SCHOOL_TIME_ZONE } from '../time/plainDate.ts';
 import type { Job, Sweep } from './job.ts';
 
 const WORK_OPTIONS = { batchSize: 10, burstWhenBatchFull: true, perJobResults: true } as const;
-const POLLING_INTERVAL_SECONDS = 0.5;
-// No user waits for a cron job, and each poll is a query.
-const CRON_POLLING_INTERVAL_SECONDS = 15;
 
 async function runJob(dependencies: Dependencies, job: Job, id: string, payload: object): Promise<JobResult> {
   try {
@@ -21,8 +18,7 @@ async function runJob(dependencies: Dependencies, job: Job, id: string, payload:
 export async function startJobWorkers(dependencies: Dependencies): Promise<void> {
   const { jobQueue, registry } = dependencies;
   for (const job of registry.jobs) {
-    const pollingIntervalSeconds = job.cron ? CRON_POLLING_INTERVAL_SECONDS : POLLING_INTERVAL_SECONDS;
-    const options = { ...WORK_OPTIONS, pollingIntervalSeconds };
+    const options = { ...WORK_OPTIONS, localConcurrency: job.workerCount ?? 1 };
     await jobQueue.work<object, void, typeof options>(job.name, options, (batch) =>
       Promise.all(batch.map(({ id, data }) => runJob(dependencies, job, id, data))),
     );

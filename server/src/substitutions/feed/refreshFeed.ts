@@ -67,6 +67,7 @@ async function hasSchoolTodayOrTomorrow({ db, clock }: Dependencies, schoolId: s
 
 export const refreshFeedJob: Job<{ schoolId: string; isScheduled: boolean }> = {
   name: 'refresh-substitution-feed',
+  workerCount: 3,
   async run(dependencies, { schoolId, isScheduled }) {
     if (!isScheduled || (await hasSchoolTodayOrTomorrow(dependencies, schoolId))) {
       await refreshSchoolFeed(dependencies, schoolId);
