@@ -1,4 +1,4 @@
-// The child process of the ParserProcess tests.
+// The child process of the ParserPool tests.
 import { ApiError } from '../src/http/errors.ts';
 import { serveParser } from '../src/parserProcess/serveParser.ts';
 

@@ -101,7 +101,7 @@ export async function importCalendar(
   requireRole(await loadAccess(db, userId), classId, EDITOR_ROLES[visibility]);
   await consumeAttempt(db, { key: `calendar-import:${userId}`, maxAttempts: MAX_IMPORT_ATTEMPTS });
   const options = await loadParseOptions(context, classId);
-  const calendar = await parseCalendarFile(await readFile(), options);
+  const calendar = await parseCalendarFile(await readFile(), options, userId);
   const placement = await loadPlacement(db, userId, { classId, visibility });
 
   if (dryRun === 'true') {

@@ -12,11 +12,13 @@ const OPTIONS = {
 const BERLIN_START = 'DTSTART;TZID=Europe/Berlin:20270324T140000';
 
 const readSample = (name) => readFileSync(new URL(`fixtures/${name}`, import.meta.url));
-const parseText = (text) => parseCalendarFile(Buffer.from(text), OPTIONS);
+const parseText = (text) => parseCalendarFile(Buffer.from(text), OPTIONS, 'user id');
 const parseEvent = (...lines) => parseText(buildIcs(['UID:event', ...lines]));
 
 async function parseSample(bytes) {
-  const occurrences = (await parseCalendarFile(bytes, OPTIONS)).occurrences.filter(({ isCancelled }) => !isCancelled);
+  const occurrences = (await parseCalendarFile(bytes, OPTIONS, 'user id')).occurrences.filter(
+    ({ isCancelled }) => !isCancelled,
+  );
   return {
     eventCount: new Set(occurrences.map(({ icsUid }) => icsUid)).size,
     occurrences: occurrences
@@ -43,7 +45,7 @@ describe('the samples', () => {
     ['America/Los_Angeles', 'exchange-all-day.ics'],
     ['Pacific/Kiritimati', 'wordpress-floating-time.ics'],
   ])("the host's time zone %s does not change %s", async (timeZone, name) => {
-    calendarParser.stop();
+    calendarParser.stopIdleProcesses();
     vi.stubEnv('TZ', timeZone);
     onTestFinished(() => void vi.unstubAllEnvs());
 

@@ -1,12 +1,12 @@
-import { ParserProcess } from '../parserProcess/parserProcess.ts';
+import { ParserPool } from '../parserProcess/parserPool.ts';
 import { IcsError, type ParsedCalendar, type ParseOptions, type ParserInput } from './parser/types.ts';
 
-export const calendarParser = new ParserProcess<ParserInput, ParsedCalendar>({
+export const calendarParser = new ParserPool<ParserInput, ParsedCalendar>({
   entryUrl: new URL('./parser/main', import.meta.url),
   timeoutMs: 10_000,
   createLimitError: () => new IcsError('ics_too_many_events'),
 });
 
-export function parseCalendarFile(bytes: Buffer, options: ParseOptions): Promise<ParsedCalendar> {
-  return calendarParser.parse({ bytes, options });
+export function parseCalendarFile(bytes: Buffer, options: ParseOptions, userId: string): Promise<ParsedCalendar> {
+  return calendarParser.parse({ bytes, options }, userId);
 }

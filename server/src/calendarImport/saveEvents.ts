@@ -1,4 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { splitIntoBatches } from '../batches/batches.ts';
 import { eventCollection } from '../events/collections.ts';
 import type { EventPlacement } from '../events/placement.ts';
 import { events, type EventRow } from '../events/tables.ts';
@@ -24,8 +25,7 @@ export async function saveEvents(
   const revision = write.getNextRevision(scopeId);
   const now = write.now.toISOString();
   const savedRows: EventRow[] = [];
-  for (let offset = 0; offset < savedEvents.length; offset += BATCH_SIZE) {
-    const batch = savedEvents.slice(offset, offset + BATCH_SIZE);
+  for (const batch of splitIntoBatches(savedEvents, BATCH_SIZE)) {
     await write.tx.execute(sql`
       insert into ${events} (
         id, title, description, location, all_day, start, "end", deleted, purged, ics_uid, ics_recurrence_id, import_id,

@@ -1,7 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { ApiError } from '../http/errors.ts';
 import { SCHOOL_TIME_ZONE } from '../time/plainDate.ts';
 import type { ParserResponse } from './serveParser.ts';
 
@@ -9,12 +8,10 @@ const HEAP_MEGABYTES = 512;
 // Starting the process takes longer than parsing most files, and an import follows its preview within seconds.
 const IDLE_TIMEOUT_MS = 60_000;
 
-interface ParserOptions {
+export interface ProcessOptions {
   /** The module that calls `serveParser`, without its extension, which is .ts in the source and .js in the build. */
   entryUrl: URL;
   timeoutMs: number;
-  /** Builds the error for an input that exceeds the timeout, the heap or the stack. */
-  createLimitError: () => ApiError;
 }
 
 function startChild(entryUrl: URL): ChildProcess {
@@ -46,33 +43,12 @@ function waitForResponse<Output>(child: ChildProcess): Promise<ParserResponse<Ou
   return response.finally(() => ['message', 'error', 'close'].forEach((event) => child.removeAllListeners(event)));
 }
 
-/**
- * Parses users' files in a child process, which has the school's time zone, cannot stall other requests and is ended
- * on a timeout. It parses one input at a time, so that each parser takes at most one core.
- */
+/** A child process that starts on demand, has the school's time zone and is ended on a timeout or when idle. */
 export class ParserProcess<Input extends object, Output> {
   private child: ChildProcess | undefined;
   private stopTimer: NodeJS.Timeout | undefined;
-  private lastRequest: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly options: ParserOptions) {}
-
-  /** Rejects with an ApiError of the same status, code and message if the parser throws one. */
-  async parse(input: Input): Promise<Output> {
-    const request = this.lastRequest.then(() => this.sendRequest(input));
-    this.lastRequest = Promise.allSettled([request]).then(() => undefined);
-    const response = await request;
-    switch (response.type) {
-      case 'output':
-        return response.output;
-      case 'apiError':
-        throw new ApiError(response.status, response.code, response.message);
-      case 'limitExceeded':
-        throw this.options.createLimitError();
-      case 'unexpectedError':
-        throw new Error('The parser threw an unexpected error', { cause: response.error });
-    }
-  }
+  constructor(private readonly options: ProcessOptions) {}
 
   /** Ends the child process. The next input starts a new one. */
   stop(): void {
@@ -86,7 +62,8 @@ export class ParserProcess<Input extends object, Output> {
     return this.stopTimer;
   }
 
-  private async sendRequest(input: Input): Promise<ParserResponse<Output>> {
+  /** The caller must wait for the response before it sends the next input. */
+  async sendRequest(input: Input): Promise<ParserResponse<Output>> {
     const child = this.child?.connected ? this.child : startChild(this.options.entryUrl);
     this.child = child;
     this.scheduleStop(this.options.timeoutMs);

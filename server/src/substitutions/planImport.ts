@@ -24,7 +24,7 @@ export async function importPlanFile(
   bytes: Buffer,
   query: PlanImportQuery,
 ): Promise<PlanPreview> {
-  const { plan } = await parsePlanFile(bytes, getSchoolDate(context.clock.now()));
+  const { plan } = await parsePlanFile(bytes, getSchoolDate(context.clock.now()), context.userId);
   if (!plan) {
     throw new PlanError(
       'plan_unrecognized',

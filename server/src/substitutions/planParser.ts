@@ -1,5 +1,5 @@
 import { ApiError } from '../http/errors.ts';
-import { ParserProcess } from '../parserProcess/parserProcess.ts';
+import { ParserPool } from '../parserProcess/parserPool.ts';
 import { createParseLimitError, PARSE_TIMEOUT_MS } from './limits.ts';
 import type { PlanPage } from './parsers/types.ts';
 import { PLAN_FAILURES, PlanError } from './planError.ts';
@@ -9,7 +9,7 @@ export interface PlanParserInput {
   referenceDate: string;
 }
 
-const planParser = new ParserProcess<PlanParserInput, PlanPage>({
+const planParser = new ParserPool<PlanParserInput, PlanPage>({
   entryUrl: new URL('./parserMain', import.meta.url),
   timeoutMs: PARSE_TIMEOUT_MS,
   createLimitError: createParseLimitError,
@@ -21,10 +21,10 @@ function restorePlanError(error: ApiError): ApiError {
   return code ? new PlanError(code, error.message) : error;
 }
 
-/** Runs `parsePlanPage` in a child process. */
-export async function parsePlanFile(bytes: Buffer, referenceDate: string): Promise<PlanPage> {
+/** Runs `parsePlanPage` in a child process. `sourceKey` is the uploader's id or the page's URL. */
+export async function parsePlanFile(bytes: Buffer, referenceDate: string, sourceKey: string): Promise<PlanPage> {
   try {
-    return await planParser.parse({ bytes, referenceDate });
+    return await planParser.parse({ bytes, referenceDate }, sourceKey);
   } catch (error) {
     throw error instanceof ApiError ? restorePlanError(error) : error;
   }

@@ -27,7 +27,7 @@ export async function previewTimetable(
   requestedClassName: string | undefined,
 ): Promise<TimetablePreview> {
   const className = requestedClassName ?? (await loadPlanSettings(db, classId)).className;
-  const { lessons, ...timetable } = await timetableParser.parse({ bytes, className });
+  const { lessons, ...timetable } = await timetableParser.parse({ bytes, className }, userId);
   requireSlotCountWithinLimit(lessons.length);
   const { locale } = await getRow(db, userCollection, userId);
   return { ...timetable, className, courses: buildCourses(lessons, await selectClassSubjects(db, classId), locale) };

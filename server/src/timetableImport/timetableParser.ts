@@ -1,4 +1,4 @@
-import { ParserProcess } from '../parserProcess/parserProcess.ts';
+import { ParserPool } from '../parserProcess/parserPool.ts';
 import { createParseLimitError, PARSE_TIMEOUT_MS } from '../substitutions/limits.ts';
 import type { ParsedTimetable } from './schemas.ts';
 
@@ -8,7 +8,7 @@ export interface TimetableParserInput {
 }
 
 /** Runs `parseTimetable` in a child process. */
-export const timetableParser = new ParserProcess<TimetableParserInput, ParsedTimetable>({
+export const timetableParser = new ParserPool<TimetableParserInput, ParsedTimetable>({
   entryUrl: new URL('./parserMain', import.meta.url),
   timeoutMs: PARSE_TIMEOUT_MS,
   createLimitError: createParseLimitError,

@@ -53,7 +53,7 @@ function rethrowAsPlanError(error: unknown): never {
 }
 
 async function parseResponse(url: string, response: OutboundResponse, now: Date): Promise<FetchedPage> {
-  const { plan, links } = await parsePlanFile(response.body, getSchoolDate(now));
+  const { plan, links } = await parsePlanFile(response.body, getSchoolDate(now), url);
   const absoluteLinks = links.flatMap((link) => {
     const href = URL.parse(link.href.replace(/#.*/, ''), response.url)?.href;
     return href ? [{ ...link, href }] : [];

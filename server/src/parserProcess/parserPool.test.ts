@@ -1,21 +1,44 @@
 import { setImmediate } from 'node:timers/promises';
-import { afterAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { ApiError } from '../http/errors.ts';
-import { ParserProcess } from './parserProcess.ts';
+import { ParserPool } from './parserPool.ts';
 
 const TIMEOUT_MS = 30_000;
 
-const parser = new ParserProcess({
+const parser = new ParserPool({
   entryUrl: new URL('../../test/echoParser', import.meta.url),
   timeoutMs: TIMEOUT_MS,
   createLimitError: () => new ApiError(422, 'too_large', 'The text exceeds a limit'),
 });
-afterAll(() => parser.stop());
+afterAll(() => parser.stopIdleProcesses());
 
-const parseText = (text) => parser.parse({ text });
+const parseText = (text, sourceKey = 'first user') => parser.parse({ text }, sourceKey);
 
 it('gives each of several parallel inputs its own output', async () => {
-  expect(await Promise.all(['a', 'b', 'c'].map(parseText))).toEqual(['a', 'b', 'c']);
+  const outputs = ['a', 'b', 'c'].map((text) => parseText(text));
+
+  expect(await Promise.all(outputs)).toEqual(['a', 'b', 'c']);
+});
+
+it('queues inputs while every process is busy', async () => {
+  const outputs = ['a', 'b', 'c', 'd', 'e', 'f'].map((text) => parseText(text, `user ${text}`));
+
+  expect(await Promise.all(outputs)).toEqual(['a', 'b', 'c', 'd', 'e', 'f']);
+});
+
+it("parses an input while another source's slow inputs outnumber the processes", async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  const slowOutcomes = Array.from({ length: 5 }, () => parseText('block').catch((error) => error));
+  onTestFinished(async () => {
+    for (const outcome of slowOutcomes) {
+      await setImmediate();
+      vi.advanceTimersByTime(TIMEOUT_MS);
+      await outcome;
+    }
+    vi.useRealTimers();
+  });
+
+  expect(await parseText('a', 'second user')).toBe('a');
 });
 
 it("passes on the parser's ApiError", async () => {
