@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, or, type SQL } from 'drizzle-orm';
 import { userCollection } from '../auth/collections.ts';
 import { membershipCollection } from '../classes/collections.ts';
 import { ROLES } from '../classes/roles.ts';
@@ -67,8 +67,11 @@ export async function authenticateToken(db: Queryable, token: string): Promise<C
 
 /** A token ends with its membership, so that rejoining does not revive it. */
 export const revokeOnLeaveTrigger = defineTrigger(membershipCollection, async ({ tx }, changes) => {
-  for (const { row } of changes.filter((change) => change.row.deleted)) {
-    await tx.delete(calendarSubscriptions).where(matchSubscription(row.userId, row.classId));
+  const conditions = changes
+    .filter(({ row }) => row.deleted)
+    .map(({ row }) => matchSubscription(row.userId, row.classId));
+  if (conditions.length > 0) {
+    await tx.delete(calendarSubscriptions).where(or(...conditions));
   }
 });
 

@@ -7,8 +7,8 @@ import { getRow } from '../sync/collection.ts';
 import { runWriteOnSelectedScopes } from '../sync/runWriteOnSelectedScopes.ts';
 import { scopes } from '../sync/tables.ts';
 import type { Write } from '../sync/write.ts';
-import { classCollection } from './collections.ts';
-import { selectClassMemberships, updateMembership } from './members.ts';
+import { classCollection, membershipCollection } from './collections.ts';
+import { selectClassMemberships } from './members.ts';
 
 /** The scopes that `eraseClass` writes to. */
 export async function selectErasureScopeIds(db: Queryable, classId: string, schoolId: string): Promise<string[]> {
@@ -19,9 +19,10 @@ export async function selectErasureScopeIds(db: Queryable, classId: string, scho
 /** Deletes the class's scope with all of its rows. The membership tombstones make every device drop its copy. */
 export async function eraseClass(write: Write, classId: string): Promise<void> {
   const schoolClass = await getRow(write.tx, classCollection, classId);
-  for (const membership of await selectClassMemberships(write.tx, classId)) {
-    await updateMembership(write, membership, { deleted: true });
-  }
+  const userIds = (await selectClassMemberships(write.tx, classId)).map(({ userId }) => userId);
+  await write.updateInScopes(membershipCollection, userIds, eq(membershipCollection.table.classId, classId), {
+    deleted: true,
+  });
   // Runs the triggers that remove the class's data outside its scope.
   await write.update(classCollection, schoolClass, { deleted: true });
   await write.tx.delete(scopes).where(eq(scopes.id, classId));

@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns/subDays';
-import { and, eq, inArray, lt, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lt, or, type SQL } from 'drizzle-orm';
 import { membershipCollection } from '../classes/collections.ts';
+import type { MembershipRow } from '../classes/tables.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { defineCronJob, type Job } from '../jobs/job.ts';
 import { selectScopeIds } from '../sync/collection.ts';
@@ -15,14 +16,14 @@ const TOMBSTONE_RETENTION_DAYS = 30;
 
 const isLive = eq(notifications.deleted, false);
 
-/** Leaves tombstones, so that the text also leaves the devices' caches. */
-async function retractUserNotifications(write: Write, userId: string, condition: SQL | undefined): Promise<void> {
-  await write.updateWhere(notificationCollection, userId, and(isLive, condition), { deleted: true, text: '' });
-}
+// A tombstone also removes the text from the devices' caches.
+const RETRACTED_FIELDS = { deleted: true, text: '' };
 
 async function retractNotifications(dependencies: Dependencies, condition: SQL): Promise<void> {
   for (const userId of await selectScopeIds(dependencies.db, notifications, and(isLive, condition))) {
-    await runWrite(dependencies, [userId], (write) => retractUserNotifications(write, userId, condition));
+    await runWrite(dependencies, [userId], (write) =>
+      write.updateWhere(notificationCollection, userId, and(isLive, condition), RETRACTED_FIELDS),
+    );
   }
 }
 
@@ -38,15 +39,20 @@ export async function enqueueRetraction(write: Write, targets: { id: string }[])
   }
 }
 
+function matchForbiddenNotifications({ userId, classId, role, deleted }: MembershipRow): SQL | undefined {
+  const lostKinds = CLASS_NOTIFICATION_KINDS.filter((kind) => deleted || !RECIPIENT_ROLES[kind].includes(role));
+  return and(
+    eq(notifications.scopeId, userId),
+    eq(notifications.classId, classId),
+    inArray(notifications.kind, lostKinds),
+  );
+}
+
 /** Retracts what a user may no longer see after leaving a class or changing role. */
 export const lostAccessTrigger = defineTrigger(membershipCollection, async (write, changes) => {
-  for (const { row } of changes) {
-    const lostKinds = CLASS_NOTIFICATION_KINDS.filter(
-      (kind) => row.deleted || !RECIPIENT_ROLES[kind].includes(row.role),
-    );
-    const isLost = and(eq(notifications.classId, row.classId), inArray(notifications.kind, lostKinds));
-    await retractUserNotifications(write, row.userId, isLost);
-  }
+  const userIds = changes.map(({ row }) => row.userId);
+  const isForbidden = or(...changes.map(({ row }) => matchForbiddenNotifications(row)));
+  await write.updateInScopes(notificationCollection, userIds, and(isLive, isForbidden), RETRACTED_FIELDS);
 });
 
 export const purgeNotificationsJob = defineCronJob('purge-notifications', '40 3 * * *', async (dependencies) => {
