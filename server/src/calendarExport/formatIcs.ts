@@ -1,10 +1,13 @@
 import { createHash } from 'node:crypto';
 import ical, { ICalEventTransparency, type ICalCalendarData, type ICalEventData } from 'ical-generator';
+import { mapBatches } from '../batches/batches.ts';
 import type { CalendarEntry } from './entries.ts';
 import type { ExportedCalendar } from './loadCalendar.ts';
 
 export const ICS_CONTENT_TYPE = 'text/calendar; charset=utf-8';
 
+const CALENDAR_END = 'END:VCALENDAR\r\n';
+const ENTRIES_PER_BATCH = 250;
 const REFRESH_INTERVAL_SECONDS = 60 * 60;
 const FORBIDDEN_CHARACTER = /(?![\n\t])[\p{Control}\p{Noncharacter_Code_Point}]/gu;
 
@@ -49,10 +52,16 @@ export function formatEntry(entry: CalendarEntry): string {
   return formatIcs({ events: [convertEntry(entry)] });
 }
 
-export function formatCalendar({ name, entries }: ExportedCalendar): string {
-  return formatIcs({
+function formatEventComponents(entries: CalendarEntry[]): string {
+  const text = formatIcs({ events: entries.map(convertEntry) });
+  return text.slice(text.indexOf('BEGIN:VEVENT'), -CALENDAR_END.length);
+}
+
+export async function formatCalendar({ name, entries }: ExportedCalendar): Promise<string> {
+  const emptyCalendar = formatIcs({
     name: removeForbiddenCharacters(name).replace(/\s+/g, ' '),
     ttl: REFRESH_INTERVAL_SECONDS,
-    events: entries.map(convertEntry),
   });
+  const eventComponents = await mapBatches(entries, ENTRIES_PER_BATCH, formatEventComponents);
+  return emptyCalendar.slice(0, -CALENDAR_END.length) + eventComponents.join('') + CALENDAR_END;
 }

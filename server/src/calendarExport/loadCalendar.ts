@@ -1,4 +1,4 @@
-import { and, eq, notInArray, or, inArray } from 'drizzle-orm';
+import { and, eq, or, inArray } from 'drizzle-orm';
 import { userCollection } from '../auth/collections.ts';
 import type { Locale } from '../auth/tables.ts';
 import { classCollection } from '../classes/collections.ts';
@@ -10,9 +10,10 @@ import { schoolFreeDayCollection } from '../schoolCalendar/collections.ts';
 import { loadSchoolCalendar } from '../schoolCalendar/service.ts';
 import { schoolFreeDays } from '../schoolCalendar/tables.ts';
 import { subjectSelectionCollection } from '../subjects/collections.ts';
-import { subjects } from '../subjects/tables.ts';
+import { selectClassSubjects } from '../subjects/service.ts';
 import type { ClassAccess } from '../sync/access.ts';
 import { getRow, selectRows, selectRowsById } from '../sync/collection.ts';
+import { taskCollection } from '../tasks/collections.ts';
 import { tasks } from '../tasks/tables.ts';
 import { convertEvent, convertHoliday, convertTask, type CalendarEntry } from './entries.ts';
 
@@ -37,19 +38,15 @@ async function loadTaskEntries(
   locale: Locale,
 ): Promise<CalendarEntry[]> {
   const [selection] = await selectRowsById(db, subjectSelectionCollection, userId, [classId]);
-  const rows = await db
-    .select({ task: tasks, subjectName: subjects.name })
-    .from(tasks)
-    .innerJoin(subjects, eq(subjects.id, tasks.subjectId))
-    .where(
-      and(
-        inArray(tasks.scopeId, [classId, userId]),
-        eq(tasks.classId, classId),
-        eq(tasks.deleted, false),
-        notInArray(tasks.subjectId, selection?.hiddenSubjectIds ?? []),
-      ),
-    );
-  return rows.map(({ task, subjectName }) => convertTask(task, subjectName, locale));
+  const hiddenSubjectIds = selection?.hiddenSubjectIds ?? [];
+  const takenSubjects = (await selectClassSubjects(db, classId)).filter(({ id }) => !hiddenSubjectIds.includes(id));
+  const subjectNamesById = new Map(takenSubjects.map(({ id, name }) => [id, name]));
+  const isOfClass = and(inArray(tasks.scopeId, [classId, userId]), eq(tasks.classId, classId));
+  const rows = await selectRows(db, taskCollection, and(isOfClass, eq(tasks.deleted, false)));
+  return rows.flatMap((task) => {
+    const subjectName = subjectNamesById.get(task.subjectId);
+    return subjectName === undefined ? [] : convertTask(task, subjectName, locale);
+  });
 }
 
 async function loadHolidayEntries(

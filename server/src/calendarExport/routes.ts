@@ -48,7 +48,7 @@ export const calendarExportRoutes: Route[] = [
         throw new NotFoundError('Calendar');
       }
       const calendar = await loadCalendar(context, access);
-      sendIcs(request, response, calculateEtag(calendar), () => formatCalendar(calendar));
+      await sendIcs(request, response, calculateEtag(calendar), () => formatCalendar(calendar));
     },
   }),
 ];

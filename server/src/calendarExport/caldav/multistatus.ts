@@ -7,6 +7,9 @@ import { findChild, type XmlContent, type XmlElement } from './xml.ts';
 // A response repeats the requested names for every resource. Apple's clients ask for about 2,000 characters.
 const MAX_TOTAL_NAME_LENGTH = 4000;
 
+/** Builds one `response` element on demand, so that a long multistatus can be built in batches. */
+export type ResponseBuilder = () => XmlContent;
+
 type PropertyName = Pick<XmlElement, 'name' | 'namespace'>;
 
 function formatStatus(status: number): string {

@@ -1,9 +1,14 @@
-import { describeMissingResource, describeResource, listRequestedProperties } from './multistatus.ts';
+import {
+  describeMissingResource,
+  describeResource,
+  listRequestedProperties,
+  type ResponseBuilder,
+} from './multistatus.ts';
 import { compileQueryFilter } from './queryFilter.ts';
 import { listChildren, type DavResource } from './resources.ts';
-import type { XmlContent, XmlElement } from './xml.ts';
+import type { XmlElement } from './xml.ts';
 
-type ReportResult = { responses: XmlContent[] } | { failedPrecondition: string };
+type ReportResult = { responseBuilders: ResponseBuilder[] } | { failedPrecondition: string };
 
 function runMultiget(tree: Map<string, DavResource>, body: XmlElement): ReportResult {
   const requestedProperties = listRequestedProperties(body);
@@ -11,11 +16,11 @@ function runMultiget(tree: Map<string, DavResource>, body: XmlElement): ReportRe
   const paths = body.children
     .filter(({ name }) => name === 'd:href')
     .map(({ text }) => text.replace(/^https?:\/\/[^/]+/, ''));
-  const responses = [...new Set(paths)].map((path) => {
+  const responseBuilders = [...new Set(paths)].map((path) => () => {
     const resource = tree.get(path);
     return resource?.entry ? describeResource(resource, requestedProperties) : describeMissingResource(path);
   });
-  return { responses };
+  return { responseBuilders };
 }
 
 function runQuery(candidates: DavResource[], body: XmlElement): ReportResult {
@@ -25,7 +30,7 @@ function runQuery(candidates: DavResource[], body: XmlElement): ReportResult {
     return { failedPrecondition: 'c:supported-filter' };
   }
   const matches = candidates.filter(({ entry }) => entry && matchesFilter(entry));
-  return { responses: matches.map((resource) => describeResource(resource, requestedProperties)) };
+  return { responseBuilders: matches.map((resource) => () => describeResource(resource, requestedProperties)) };
 }
 
 export function runReport(

@@ -1,4 +1,5 @@
 import { Router, type Request, type Response } from 'express';
+import { mapBatches } from '../../batches/batches.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { NotFoundError } from '../../http/errors.ts';
 import { readRawBody } from '../../http/requestInput.ts';
@@ -6,13 +7,19 @@ import { calculateEtag, formatCalendar, formatEntry } from '../formatIcs.ts';
 import { loadCalendar, type ExportedCalendar } from '../loadCalendar.ts';
 import { sendIcs } from '../sendIcs.ts';
 import { authenticateToken } from '../subscriptions.ts';
-import { describeResource, listRequestedProperties, rejectPropertyUpdate } from './multistatus.ts';
+import {
+  describeResource,
+  listRequestedProperties,
+  rejectPropertyUpdate,
+  type ResponseBuilder,
+} from './multistatus.ts';
 import { runReport } from './reports.ts';
 import { buildResourceTree, listChildren, ROOT_PATH } from './resources.ts';
-import { formatXml, parseXml, type XmlContent, type XmlElement } from './xml.ts';
+import { formatXmlDocument, formatXmlElements, parseXml, type XmlElement } from './xml.ts';
 
 // A multiget names each resource in about 130 bytes.
 const MAX_BODY_BYTES = 1024 * 1024;
+const RESPONSES_PER_BATCH = 250;
 const XML_METHODS = ['PROPFIND', 'PROPPATCH', 'REPORT'];
 const DAV_HEADERS = { DAV: '1, calendar-access', Allow: 'OPTIONS, GET, HEAD, PROPFIND, REPORT' };
 
@@ -22,26 +29,27 @@ function readBasicPassword(request: Request): string {
   return credentials.slice(credentials.indexOf(':') + 1);
 }
 
-function sendMultistatus(response: Response, responses: XmlContent[]): void {
-  response
-    .status(207)
-    .type('application/xml')
-    .send(formatXml('d:multistatus', { 'd:response': responses }));
+function sendXml(response: Response, status: number, rootName: string, childrenXml: string): void {
+  response.status(status).type('application/xml').send(formatXmlDocument(rootName, childrenXml));
+}
+
+async function sendMultistatus(response: Response, responseBuilders: ResponseBuilder[]): Promise<void> {
+  const xmlBatches = await mapBatches(responseBuilders, RESPONSES_PER_BATCH, (batch) =>
+    formatXmlElements({ 'd:response': batch.map((buildResponse) => buildResponse()) }),
+  );
+  sendXml(response, 207, 'd:multistatus', xmlBatches.join(''));
 }
 
 function sendFailedPrecondition(response: Response, name: string): void {
-  response
-    .status(403)
-    .type('application/xml')
-    .send(formatXml('d:error', { [name]: '' }));
+  sendXml(response, 403, 'd:error', formatXmlElements({ [name]: '' }));
 }
 
-function serveMethod(
+async function serveMethod(
   calendar: ExportedCalendar,
   body: XmlElement | undefined,
   request: Request,
   response: Response,
-): void {
+): Promise<void> {
   const tree = buildResourceTree(calendar);
   const path = request.baseUrl + request.path;
   const resource = tree.get(path) ?? tree.get(`${path}/`);
@@ -55,20 +63,20 @@ function serveMethod(
       const resources = request.get('Depth') === '0' ? [resource] : [resource, ...listChildren(tree, resource)];
       return sendMultistatus(
         response,
-        resources.map((member) => describeResource(member, requestedProperties)),
+        resources.map((member) => () => describeResource(member, requestedProperties)),
       );
     }
     case 'PROPPATCH':
-      return sendMultistatus(response, [rejectPropertyUpdate(resource, body)]);
+      return sendMultistatus(response, [() => rejectPropertyUpdate(resource, body)]);
     case 'REPORT': {
       const result = runReport(tree, resource, body);
-      return 'responses' in result
-        ? sendMultistatus(response, result.responses)
+      return 'responseBuilders' in result
+        ? sendMultistatus(response, result.responseBuilders)
         : sendFailedPrecondition(response, result.failedPrecondition);
     }
     default: {
       const { entry } = resource;
-      const formatBody = (): string => (entry ? formatEntry(entry) : formatCalendar(calendar));
+      const formatBody = (): string | Promise<string> => (entry ? formatEntry(entry) : formatCalendar(calendar));
       return sendIcs(request, response, calculateEtag(entry ?? calendar), formatBody);
     }
   }
@@ -99,7 +107,7 @@ export function createCaldavRouter(dependencies: Dependencies): Router {
       return;
     }
     const body = hasXmlBody ? parseXml(String(await readRawBody(request, response, MAX_BODY_BYTES))) : undefined;
-    serveMethod(await loadCalendar(dependencies, access), body, request, response);
+    await serveMethod(await loadCalendar(dependencies, access), body, request, response);
   });
   return router;
 }

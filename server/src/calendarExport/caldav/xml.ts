@@ -75,10 +75,12 @@ export function findChild(element: XmlElement | undefined, name: string): XmlEle
   return element?.children.find((child) => child.name === name);
 }
 
-export function formatXml(rootName: string, children: Exclude<XmlContent, string>): string {
-  const declarations = Object.entries(NAMESPACES).map(
-    ([prefix, namespace]) => [`@xmlns:${prefix}`, namespace] as const,
-  );
-  const root = { [rootName]: { ...Object.fromEntries(declarations), ...children } };
-  return `<?xml version="1.0" encoding="utf-8"?>\n${builder.build(root)}`;
+export function formatXmlElements(elementsByName: Exclude<XmlContent, string>): string {
+  return builder.build(elementsByName);
+}
+
+/** `childrenXml` must come from `formatXmlElements`, which escapes text. */
+export function formatXmlDocument(rootName: string, childrenXml: string): string {
+  const declarations = Object.entries(NAMESPACES).map(([prefix, namespace]) => `xmlns:${prefix}="${namespace}"`);
+  return `<?xml version="1.0" encoding="utf-8"?>\n<${rootName} ${declarations.join(' ')}>${childrenXml}</${rootName}>`;
 }
