@@ -20,13 +20,14 @@ export interface TabItem {
 export function useTabItems(): TabItem[] {
   const unreadCount = useUnreadChatCount();
   const openLetterCount = useOpenLetterCount();
-  const chatItems: TabItem[] = useIsStudent() ? [{ name: 'Chat', icon: MessageSquare, badgeCount: unreadCount }] : [];
+  const isStudent = useIsStudent();
+  const chatItems: TabItem[] = isStudent ? [{ name: 'Chat', icon: MessageSquare, badgeCount: unreadCount }] : [];
   return [
     { name: 'Overview', icon: Sunrise },
     { name: 'Timetable', icon: LayoutGrid },
     { name: 'Tasks', icon: SquareCheckBig },
     { name: 'Calendar', icon: CalendarDays },
     ...chatItems,
-    { name: 'More', icon: Ellipsis, badgeCount: openLetterCount },
+    { name: 'More', icon: Ellipsis, badgeCount: isStudent ? 0 : openLetterCount },
   ];
 }
