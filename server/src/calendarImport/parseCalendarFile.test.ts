@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { buildIcs } from '../../test/testCalendars.ts';
 import samples from './fixtures/expected.json' with { type: 'json' };
-import { calendarParser, parseCalendarFile } from './parseCalendarFile.ts';
+import { parseCalendarFile } from './parseCalendarFile.ts';
 
 const OPTIONS = {
   seriesRange: { startDate: samples.window.from, endDate: samples.window.to },
@@ -15,8 +15,8 @@ const readSample = (name) => readFileSync(new URL(`fixtures/${name}`, import.met
 const parseText = (text) => parseCalendarFile(Buffer.from(text), OPTIONS, 'user id');
 const parseEvent = (...lines) => parseText(buildIcs(['UID:event', ...lines]));
 
-async function parseSample(bytes) {
-  const occurrences = (await parseCalendarFile(bytes, OPTIONS, 'user id')).occurrences.filter(
+async function parseSample(bytes, parseFile = parseCalendarFile) {
+  const occurrences = (await parseFile(bytes, OPTIONS, 'user id')).occurrences.filter(
     ({ isCancelled }) => !isCancelled,
   );
   return {
@@ -45,11 +45,13 @@ describe('the samples', () => {
     ['America/Los_Angeles', 'exchange-all-day.ics'],
     ['Pacific/Kiritimati', 'wordpress-floating-time.ics'],
   ])("the host's time zone %s does not change %s", async (timeZone, name) => {
-    calendarParser.stopIdleProcesses();
     vi.stubEnv('TZ', timeZone);
     onTestFinished(() => void vi.unstubAllEnvs());
+    // A new instance of the module starts a new child process.
+    vi.resetModules();
+    const { parseCalendarFile: parseInNewProcess } = await import('./parseCalendarFile.ts');
 
-    expect(await parseSample(readSample(name))).toEqual(samples.files[name].expected);
+    expect(await parseSample(readSample(name), parseInNewProcess)).toEqual(samples.files[name].expected);
   });
 
   it.each([

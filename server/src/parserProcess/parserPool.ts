@@ -2,7 +2,7 @@ import { ApiError } from '../http/errors.ts';
 import { ParserProcess, type ProcessOptions } from './parserProcess.ts';
 import type { ParserResponse } from './serveParser.ts';
 
-const MAX_PROCESS_COUNT = 4;
+const MAX_PROCESS_COUNT = 2;
 
 interface PoolOptions extends ProcessOptions {
   /** Builds the error for an input that exceeds the timeout, the heap or the stack. */
@@ -35,11 +35,6 @@ export class ParserPool<Input extends object, Output> {
         this.lastRequestsBySource.delete(sourceKey);
       }
     }
-  }
-
-  /** The next input starts a new child process. */
-  stopIdleProcesses(): void {
-    this.idleProcesses.forEach((parserProcess) => parserProcess.stop());
   }
 
   private async acquireProcess(): Promise<ParserProcess<Input, Output>> {

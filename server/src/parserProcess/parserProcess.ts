@@ -51,7 +51,7 @@ export class ParserProcess<Input extends object, Output> {
   constructor(private readonly options: ProcessOptions) {}
 
   /** Ends the child process. The next input starts a new one. */
-  stop(): void {
+  private stop(): void {
     this.child?.kill();
     this.child = undefined;
   }
