@@ -27,13 +27,21 @@ export async function startListener({
     logger.warn({ error }, 'LISTEN connection failed');
   }
 
+  function handleNotification({ payload = '' }: pg.Notification): void {
+    try {
+      onPayload(payload);
+    } catch (error) {
+      logger.error({ error }, 'NOTIFY payload could not be handled');
+    }
+  }
+
   function scheduleReconnect(): void {
     reconnectTimer = setTimeout(() => void connectClient().then(onReconnect, logFailure), RECONNECT_DELAY_MS);
   }
 
   async function connectClient(): Promise<void> {
     client = new pg.Client({ connectionString, keepAlive: true });
-    client.on('notification', ({ payload = '' }) => onPayload(payload));
+    client.on('notification', handleNotification);
     client.on('error', logFailure);
     // `end` also follows a failed connection attempt.
     client.on('end', scheduleReconnect);

@@ -1,8 +1,5 @@
-import { destination as createDestination, pino, type DestinationStream, type Logger } from 'pino';
+import { pino, type DestinationStream, type Logger } from 'pino';
 import { findSqlState } from '../database/database.ts';
-
-// Collects the lines of many requests into one write. Pino also flushes when the process exits.
-const BUFFER_OPTIONS = { sync: false, minLength: 8192, periodicFlush: 1000 };
 
 export interface ErrorSummary {
   type: string;
@@ -25,5 +22,5 @@ function summarizeError(error: unknown): ErrorSummary {
 }
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { error: summarizeError } }, destination ?? createDestination(BUFFER_OPTIONS));
+  return pino({ level, serializers: { error: summarizeError } }, destination);
 }

@@ -18,7 +18,7 @@ const busEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('rowChanged'), scopeId: z.string(), collection: z.string(), id: z.string() }),
   z.object({ type: z.literal('scopeInvalidated'), scopeId: z.string() }),
 ]);
-const busEventsSchema = z.array(busEventSchema);
+const notificationSchema = z.object({ processId: z.string(), events: z.array(busEventSchema) });
 
 type BusEvent = z.infer<typeof busEventSchema>;
 
@@ -61,7 +61,7 @@ export async function startChangeBus(db: Database, connectionString: string, log
   async function flushNotifications(): Promise<void> {
     clearTimeout(notifyTimer);
     while (unsentEvents.length > 0) {
-      const payload = processId + JSON.stringify(unsentEvents.splice(0, EVENTS_PER_NOTIFICATION));
+      const payload = JSON.stringify({ processId, events: unsentEvents.splice(0, EVENTS_PER_NOTIFICATION) });
       // The write has committed, and the next heartbeat makes up for a lost notification.
       await db.$client
         .query('select pg_notify($1, $2)', [CHANNEL, payload])
@@ -75,12 +75,12 @@ export async function startChangeBus(db: Database, connectionString: string, log
     notifyTimer ??= setTimeout(() => void flushNotifications(), NOTIFY_DELAY_MS);
   }
 
-  /** `payload` is the sender's process id followed by its events as JSON. */
   function handlePayload(payload: string): void {
-    if (payload.startsWith(processId)) {
+    const notification = notificationSchema.parse(JSON.parse(payload));
+    if (notification.processId === processId) {
       return;
     }
-    for (const event of busEventsSchema.parse(JSON.parse(payload.slice(processId.length)))) {
+    for (const event of notification.events) {
       if (event.type === 'rowChanged') {
         events.emit('remoteChange', event);
       } else {
