@@ -4,6 +4,9 @@ import type { Logger } from 'pino';
 
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
+/** Builds the text of a query without a connection. */
+export const queryBuilder: NodePgDatabase = drizzle.mock(DRIZZLE_OPTIONS);
+
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The pool or an open transaction. */

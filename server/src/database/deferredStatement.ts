@@ -1,8 +1,8 @@
 import { fillPlaceholders, type Query } from 'drizzle-orm';
-import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 import { splitIntoBatches } from '../batches/batches.ts';
-import { DRIZZLE_OPTIONS } from './database.ts';
+import { queryBuilder } from './database.ts';
 import type { PlaceholderValues } from './preparedQuery.ts';
 
 // Bounds the number of combinations that a connection prepares.
@@ -18,7 +18,6 @@ export interface DeferredCall {
   values: PlaceholderValues;
 }
 
-const queryBuilder = drizzle.mock(DRIZZLE_OPTIONS);
 let statementCount = 0;
 
 export function defineDeferredStatement(buildQuery: (db: NodePgDatabase) => { toSQL(): Query }): DeferredStatement {

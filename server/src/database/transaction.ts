@@ -7,14 +7,14 @@ import type { PlaceholderValues } from './preparedQuery.ts';
 export interface Transaction {
   tx: Queryable;
   /**
-   * Runs `statement` last, in the round trip of COMMIT. No other statement of the transaction may depend on its effect
-   * or change the same row, not even a deferred one. If it fails, the transaction rolls back.
+   * Runs `statement` last, in the round trip of COMMIT. Deferred statements share one query, so they do not see each
+   * other's effects and no two may change the same row. If one fails, the transaction rolls back.
    */
   deferStatement(statement: DeferredStatement, values: PlaceholderValues): void;
 }
 
 interface TransactionSteps<State, Result> {
-  /** The statements that it starts before its first `await` share the round trip of BEGIN. It must not write. */
+  /** The statements that it starts before its first `await` share the round trip of BEGIN. */
   readState: (tx: Queryable) => Promise<State>;
   work: (transaction: Transaction, state: State) => Promise<Result>;
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { cacheByArgument } from '../database/cacheByArgument.ts';
 import type { Queryable } from '../database/database.ts';
 import { definePreparedQuery, matchAny, type PreparedQuery } from '../database/preparedQuery.ts';
-import { selectTableRows } from '../database/selectTableRows.ts';
+import { defineRowsQuery } from '../database/rowsQuery.ts';
 import { NotFoundError } from '../http/errors.ts';
 import type { Viewer } from './access.ts';
 
@@ -55,29 +55,21 @@ export function pickSyncedFields({ id, scopeId, revision, deleted }: SyncedField
 }
 
 /** Restores the row type, which Drizzle cannot infer for a table that is a type parameter. */
-export function castRows<Table extends SyncedTable>(rows: object[]): Row<Table>[] {
-  return rows as Row<Table>[];
+export function castRow<Table extends SyncedTable>(row: object): Row<Table> {
+  return row as Row<Table>;
 }
 
-export async function selectRows<Table extends SyncedTable>(
+export function castRows<Table extends SyncedTable>(rows: object[]): Row<Table>[] {
+  return rows.map(castRow<Table>);
+}
+
+export function selectRows<Table extends SyncedTable>(
   db: Queryable,
   collection: Collection<Table>,
   condition: SQL | undefined,
 ): Promise<Row<Table>[]> {
-  return castRows<Table>(await selectTableRows(db, collection.table, condition, (row) => row));
-}
-
-/** Returns what `viewer` may see of the rows that match `condition`. */
-export async function selectVisibleRecords(
-  db: Queryable,
-  collection: Collection,
-  condition: SQL | undefined,
-  viewer: Viewer,
-): Promise<SyncedFields[]> {
-  const records = await selectTableRows(db, collection.table, condition, (row) =>
-    collection.toRecord(row as Row, viewer),
-  );
-  return records.filter((record) => record !== null);
+  const runQuery = defineRowsQuery(collection.table, condition);
+  return runQuery(db, {}, castRow<Table>);
 }
 
 const defineLookupQueries = cacheByArgument((table: SyncedTable) => {

@@ -1,11 +1,13 @@
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, getTableName, gt, lte, sql } from 'drizzle-orm';
+import { cacheByArgument } from '../database/cacheByArgument.ts';
 import { getFirstRow, type Queryable } from '../database/database.ts';
 import { definePreparedQuery } from '../database/preparedQuery.ts';
+import { defineRowsQuery } from '../database/rowsQuery.ts';
 import { readSnapshot } from '../database/transaction.ts';
 import type { UserContext } from '../dependencies.ts';
 import { NotFoundError } from '../http/errors.ts';
 import { findViewer, loadAccess, type Viewer } from './access.ts';
-import { selectVisibleRecords, type Collection, type SyncedFields } from './collection.ts';
+import { castRow, type Collection, type SyncedFields, type SyncedTable } from './collection.ts';
 import { formatCursor, INITIAL_CURSOR, parseCursor, type Cursor } from './cursor.ts';
 import { getKnownRevision, planPage, type ScopeContents } from './pagePlan.ts';
 import { scopes } from './tables.ts';
@@ -31,19 +33,25 @@ const getScopeQuery = definePreparedQuery((db) =>
     .prepare('select_scope'),
 );
 
+const getPageQuery = cacheByArgument((table: SyncedTable) => {
+  const isOnPage = and(
+    eq(table.scopeId, sql.placeholder('scopeId')),
+    gt(table.revision, sql.placeholder('knownRevision')),
+    lte(table.revision, sql.placeholder('lastRevision')),
+  );
+  return defineRowsQuery(table, isOnPage, `select_${getTableName(table)}_page`);
+});
+
 async function selectPageEntry(
   tx: Queryable,
   viewer: Viewer,
   collection: Collection,
   { scopeId, cursor, lastRevision }: PageRange,
 ): Promise<[collectionName: string, records: SyncedFields[]]> {
-  const { table } = collection;
-  const isOnPage = and(
-    eq(table.scopeId, scopeId),
-    gt(table.revision, getKnownRevision(collection, cursor)),
-    lte(table.revision, lastRevision),
-  );
-  return [collection.name, await selectVisibleRecords(tx, collection, isOnPage, viewer)];
+  const selectPage = getPageQuery(collection.table);
+  const values = { scopeId, knownRevision: getKnownRevision(collection, cursor), lastRevision };
+  const records = await selectPage(tx, values, (row) => collection.toRecord(castRow(row), viewer));
+  return [collection.name, records.filter((record) => record !== null)];
 }
 
 /** Returns the next page of the records in `scopeId` that the caller may see, from one snapshot. */

@@ -4,7 +4,7 @@ import { createTestClass } from '../../test/testClasses.ts';
 import { startTestServer } from '../../test/testServer.ts';
 import { pullClassChanges } from '../../test/testSync.ts';
 import { createTestTask } from '../../test/testTasks.ts';
-import { selectTableRows } from './selectTableRows.ts';
+import { defineRowsQuery } from './rowsQuery.ts';
 
 const server = await startTestServer();
 const { db, registry } = server.dependencies;
@@ -12,7 +12,9 @@ const { db, registry } = server.dependencies;
 beforeAll(() => seedDemoClass(server.dependencies));
 
 it.each(registry.collections)("decodes the rows of $name like Drizzle's select", async ({ table }) => {
-  expect(await selectTableRows(db, table, undefined, (row) => row)).toEqual(await db.select().from(table));
+  const selectAll = defineRowsQuery(table);
+
+  expect(await selectAll(db, {}, (row) => row)).toEqual(await db.select().from(table));
 });
 
 it.each(['', 'a\tb', 'a\nb', '\\t', '"quoted"', 'null', 'Prüfung 🎒'])('keeps the text %j', async (details) => {

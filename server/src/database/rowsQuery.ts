@@ -1,7 +1,8 @@
-import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import { fillPlaceholders, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { cacheByArgument } from './cacheByArgument.ts';
-import type { Queryable } from './database.ts';
+import { queryBuilder, type Queryable } from './database.ts';
+import type { PlaceholderValues } from './preparedQuery.ts';
 
 /** Converts a column's value to text that is not empty and holds no tab, and back. */
 interface ColumnCodec {
@@ -57,23 +58,28 @@ const getRowCodec = cacheByArgument((table: PgTable) => {
   return { encodedRow: sql`concat_ws(chr(9), ${sql.join(encodedValues, sql`, `)})`, decodeRow };
 });
 
+/** Runs a query, and passes each row through `convertRow` while the next ones arrive. */
+type RowsQuery = <Result>(
+  db: Queryable,
+  values: PlaceholderValues,
+  convertRow: (row: object) => Result,
+) => Promise<Result[]>;
+
 /**
- * Passes the rows of `db.select().from(table).where(condition)` through `convertRow`, each while the next ones arrive.
+ * Declares the equivalent of `db.select().from(table).where(condition)`, as a prepared statement if it has a `name`.
  * A row travels as one tab-separated value, because the driver's and Drizzle's cost per cell dominates a large read.
  */
-export async function selectTableRows<Result>(
-  db: Queryable,
-  table: PgTable,
-  condition: SQL | undefined,
-  convertRow: (row: object) => Result,
-): Promise<Result[]> {
+export function defineRowsQuery(table: PgTable, condition?: SQL, name?: string): RowsQuery {
   const { encodedRow, decodeRow } = getRowCodec(table);
-  const query = db.select({ encodedRow }).from(table).where(condition).toSQL();
-  const { rows } = await db.$client.query<[Result]>({
-    text: query.sql,
-    values: query.params,
-    rowMode: 'array',
-    types: { getTypeParser: () => (text: string) => convertRow(decodeRow(text)) },
-  });
-  return rows.map(([result]) => result);
+  const query = queryBuilder.select({ encodedRow }).from(table).where(condition).toSQL();
+  return async (db, values, convertRow) => {
+    const { rows } = await db.$client.query<[ReturnType<typeof convertRow>]>({
+      name,
+      text: query.sql,
+      values: fillPlaceholders(query.params, values),
+      rowMode: 'array',
+      types: { getTypeParser: () => (text: string) => convertRow(decodeRow(text)) },
+    });
+    return rows.map(([result]) => result);
+  };
 }
