@@ -3,7 +3,8 @@ import { classCollection, membershipCollection } from '../classes/collections.ts
 import type { Dependencies } from '../dependencies.ts';
 import { findVisibleRecord } from './access.ts';
 import type { RowReference } from './changeBus.ts';
-import { findRow } from './collection.ts';
+import { findRow, type Collection } from './collection.ts';
+import { createRecordEncoder } from './recordEncoder.ts';
 import { CloseCode, refreshSubscribers, sendMessage, type Subscriber } from './subscriber.ts';
 import { isChangeOf, type Change } from './trigger.ts';
 
@@ -22,6 +23,10 @@ function changesAccess(change: Change, { classId, scopeIds }: Subscriber): boole
     return change.row.classId === classId;
   }
   return isChangeOf(change, classCollection) && !scopeIds.includes(change.row.schoolId);
+}
+
+function isSchoolCollection({ scopeTypes }: Collection): boolean {
+  return scopeTypes.every((scopeType) => scopeType === 'school');
 }
 
 /** Delivers the change bus's events to the sockets of this process. */
@@ -44,16 +49,30 @@ export function createBroadcaster(dependencies: Dependencies): Broadcaster {
     refreshInBatches(subscribersByScope.get(scopeId) ?? []).catch(logFailure);
   }
 
-  function broadcastChange(change: Change): void {
+  function sendChange(change: Change, targets: Iterable<Subscriber>): void {
     const { collection, row } = change;
-    for (const subscriber of subscribersByScope.get(row.scopeId) ?? []) {
+    const encodeRecord = createRecordEncoder(collection);
+    for (const subscriber of targets) {
       const record = findVisibleRecord(subscriber.access, collection, row);
       if (record) {
-        sendMessage(subscriber, { type: collection.eventType, collection: collection.name, record });
+        sendMessage(subscriber, encodeRecord(record));
       }
       if (changesAccess(change, subscriber)) {
         subscriber.socket.close(CloseCode.accessChanged);
       }
+    }
+  }
+
+  function broadcastChange(change: Change): void {
+    const { collection, row } = change;
+    const targets = [...(subscribersByScope.get(row.scopeId) ?? [])];
+    if (isSchoolCollection(collection)) {
+      // These rows hold admins' secrets, and a school role can have ended in a class other than the socket's.
+      refreshInBatches(targets)
+        .then(() => sendChange(change, targets))
+        .catch(logFailure);
+    } else {
+      sendChange(change, targets);
     }
     if (collection === membershipCollection) {
       // A role in one class also decides the school role on the user's other sockets.

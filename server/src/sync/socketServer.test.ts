@@ -6,6 +6,8 @@ import { startTestServer } from '../../test/testServer.ts';
 import { openTestSocket } from '../../test/testSync.ts';
 import { createTestTask } from '../../test/testTasks.ts';
 import { createTestUser } from '../../test/testUsers.ts';
+import { classCollection } from '../classes/collections.ts';
+import { runWrite } from './runWrite.ts';
 
 const server = await startTestServer();
 const secondInstance = await server.startSecondInstance();
@@ -56,6 +58,30 @@ it("does not send a classmate's private task", async () => {
   await createTestTask(testClass.admin, testClass, { visibility: 'private' });
 
   expect(await socket.collectMessages('task.changed')).toEqual([]);
+});
+
+it('sends each socket its own view of a record', async () => {
+  const { id, admin, member, parentInviteCode } = await createTestClass(server);
+  const sockets = [await openTestSocket(server, admin, id), await openTestSocket(server, member, id)];
+
+  await runWrite(server.dependencies, [id], (write) =>
+    write.updateWhere(classCollection, id, undefined, { name: '8b' }),
+  );
+
+  expect(await Promise.all(sockets.map((socket) => socket.waitForMessage('class.changed')))).toMatchObject([
+    { record: { parentInviteCode } },
+    { record: { parentInviteCode: null } },
+  ]);
+});
+
+it('keeps delivering after a malformed NOTIFY payload', async () => {
+  const testClass = await createTestClass(server);
+  const socket = await openTestSocket(secondInstance, testClass.member, testClass.id);
+  await server.dependencies.db.$client.query("notify ranzen_changes, 'not JSON'");
+
+  await createTestTask(testClass.admin, testClass, { title: 'p. 42' });
+
+  expect(await socket.waitForMessage('task.changed')).toMatchObject({ record: { title: 'p. 42' } });
 });
 
 it('closes with 4401 for an unknown token', async () => {

@@ -40,10 +40,14 @@ export function enforceBufferLimit(socket: WebSocket): void {
   }
 }
 
-export function sendMessage({ socket }: Subscriber, message: object): void {
+export function encodeMessage(message: object): Buffer {
+  return Buffer.from(JSON.stringify(message));
+}
+
+export function sendMessage({ socket }: Subscriber, encodedMessage: Buffer): void {
   enforceBufferLimit(socket);
   if (socket.readyState === socket.OPEN) {
-    socket.send(JSON.stringify(message));
+    socket.send(encodedMessage, { binary: false });
   }
 }
 
@@ -81,7 +85,7 @@ export async function refreshSubscribers(dependencies: Dependencies, subscribers
       const revisions = Object.fromEntries(
         subscriber.scopeIds.map((scopeId) => [scopeId, revisionsByScope.get(scopeId)]),
       );
-      sendMessage(subscriber, { type: 'heartbeat', revisions });
+      sendMessage(subscriber, encodeMessage({ type: 'heartbeat', revisions }));
     }
   }
 }
