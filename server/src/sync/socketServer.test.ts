@@ -61,10 +61,10 @@ it("does not send a classmate's private task", async () => {
 });
 
 it('sends each socket its own view of a record', async () => {
-  const { id, admin, member, parentInviteCode } = await createTestClass(server);
+  const { id, schoolId, admin, member, parentInviteCode } = await createTestClass(server);
   const sockets = [await openTestSocket(server, admin, id), await openTestSocket(server, member, id)];
 
-  await runWrite(server.dependencies, [id], (write) =>
+  await runWrite(server.dependencies, [id, schoolId], (write) =>
     write.updateWhere(classCollection, id, undefined, { name: '8b' }),
   );
 
