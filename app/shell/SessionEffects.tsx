@@ -5,6 +5,7 @@ import { usePendingInvite } from '../classes/usePendingInvite';
 import { useNotifications } from '../notifications/useNotifications';
 import { useLocaleUpload } from '../settings/useLocaleUpload';
 import { RejectedMutationHost } from '../sync/RejectedMutationHost';
+import { TabBarObserver } from './TabBarObserver';
 
 /** What runs for as long as a user is signed in, whichever screen is open. */
 export const SessionEffects = memo(function SessionEffects(): ReactElement {
@@ -16,6 +17,7 @@ export const SessionEffects = memo(function SessionEffects(): ReactElement {
     <>
       <ChatEffects />
       <RejectedMutationHost />
+      <TabBarObserver />
     </>
   );
 });

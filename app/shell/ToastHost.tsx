@@ -5,17 +5,20 @@ import { KeyboardStickyView } from '@/components/common/keyboard/keyboardViews';
 import { Banner } from '@/components/ui/Banner';
 import { FORM_MAX_WIDTH, SPACING } from '@/constants/layout';
 import { useServices } from '@/stores/services';
+import { useTabBarStore } from '@/stores/tabBar';
 import { hideToast, useToastStore } from '@/stores/toast';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
-// Clears the tab bar, the action bar and a row of filter chips.
-const BOTTOM_OFFSET = 184;
+const ACTION_BAR_OFFSET = 88;
+// Also clears the tab bar and a row of filter chips.
+const TAB_BAR_OFFSET = 184;
 
 export function ToastHost(): ReactElement | null {
   const { clock } = useServices();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const bottomOffset = useTabBarStore(({ isVisible }) => (isVisible ? TAB_BAR_OFFSET : ACTION_BAR_OFFSET));
 
   useEffect(
     () => toast && clock.startTimer(hideToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS),
@@ -31,7 +34,7 @@ export function ToastHost(): ReactElement | null {
     return null;
   }
   return (
-    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + bottomOffset }]}>
       <View style={styles.toast}>
         <Banner
           key={toast.message}
