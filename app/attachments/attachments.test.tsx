@@ -209,7 +209,6 @@ describe('opening', () => {
 });
 
 describe('a picture that fails to load offline', () => {
-  const HIDDEN_ELEMENTS = { includeHiddenElements: true };
   const listThumbnails = () => screen.container.queryAll(({ props }) => props.source?.[0]?.uri?.endsWith('/thumbnail'));
 
   async function renderFailedPicture() {
@@ -222,7 +221,7 @@ describe('a picture that fails to load offline', () => {
   it('shows its name', async () => {
     await renderFailedPicture();
 
-    expect(screen.getByText('board.jpg', HIDDEN_ELEMENTS)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^board\.jpg.*Only available online/ })).toBeOnTheScreen();
   });
 
   it('loads again when the connection returns', async () => {
