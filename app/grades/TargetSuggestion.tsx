@@ -6,14 +6,25 @@ import { Row } from '@/components/common/Row';
 import { Section } from '@/components/ui/Section';
 import { getReportFilter, type GradeReport, type SubjectResult } from '@/domain/grades/report';
 import { calculateRequiredGrade, suggestTarget } from '@/domain/grades/target';
+import { useToday } from '@/stores/time';
 import { useGradeFormat } from './useGradeFormat';
 
-/** Answers "What do I need?" for the next better average, and opens the calculator. `result` must have grades. */
-export function TargetSuggestion({ report, result }: { report: GradeReport; result: SubjectResult }): ReactElement {
+interface TargetSuggestionProps {
+  report: GradeReport;
+  /** Must have grades. */
+  result: SubjectResult;
+}
+
+/** Answers "What do I need?" for the next better average, and opens the calculator. Renders nothing for a past period. */
+export function TargetSuggestion({ report, result }: TargetSuggestionProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAverage, formatNumber, formatResult } = useGradeFormat();
-  const { scale } = report;
+  const today = useToday();
+  const { scale, period } = report;
+  if (period.endDate < today) {
+    return null;
+  }
   const target = suggestTarget(result.grades, scale);
   const { value, resultingAverage } = calculateRequiredGrade(result.grades, target, scale);
   const grade = formatResult({ value, scale });

@@ -59,6 +59,13 @@ describe('the list', () => {
     expect(await screen.findByRole('button', { name: /^Maths/ })).toHaveTextContent(/4\.00$/);
   });
 
+  it('suggests no target for a past school year', async () => {
+    await renderWithGrades('/grades', [{ date: '2026-06-01' }]);
+    await screen.findByText('School year 2025/26');
+
+    expect(screen.queryByText('What do I need?')).toBeNull();
+  });
+
   it("finds a subject by a grade's label", async () => {
     await renderWithGrades('/grades', [{ label: 'Fractions' }, { subject: 'German' }]);
 
