@@ -66,8 +66,8 @@ export function ClassPickerScreen(): ReactElement {
       isNarrow
     >
       <ScrollContent onRefresh={sync.synchronize}>
-        <ClassPickerContent hasClasses={hasClasses} />
         {!hasClasses && <PersonalRecordsSection />}
+        <ClassPickerContent hasClasses={hasClasses} />
       </ScrollContent>
     </Screen>
   );
