@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildSyncedFields, buildUser, CLASS_ID, USER_ID } from '@/test/builders';
 import { buildClass, buildMembership } from '@/test/classBuilders';
 import { buildLetter, buildReceipt, LETTER_ID } from '@/test/letterBuilders';
-import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
+import { actAndSettle, fillField, pressButton, renderApp } from '@/test/renderApp';
 import { createTestDevice } from '@/test/testDevice';
 
 const LETTER_PATH = `/letters/${LETTER_ID}`;

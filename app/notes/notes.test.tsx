@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { changeAppState } from '@/test/deviceEvents';
 import { buildNote } from '@/test/personalBuilders';
 import { actAndSettle, fillField, pressButton, renderApp } from '@/test/renderApp';
 import { createTestDevice } from '@/test/testDevice';
@@ -72,11 +72,10 @@ describe('saving', () => {
   });
 
   it('happens at once on leaving the app', async () => {
-    AppState.addEventListener.mockClear();
     const { listBodies } = await renderWithNote();
     await fillField('Text', 'New');
 
-    await actAndSettle(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+    await changeAppState('background');
 
     expect(listBodies()).toEqual(['New']);
   });

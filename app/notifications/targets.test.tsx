@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 import { buildTask, CLASS_ID } from '@/test/builders';
 import { buildClass, buildMembership } from '@/test/classBuilders';
+import { openLink } from '@/test/deviceEvents';
 import { actAndSettle, fillField, pressButton, renderApp } from '@/test/renderApp';
 import { createTestDevice } from '@/test/testDevice';
 
@@ -85,10 +85,8 @@ describe('a tap', () => {
 });
 
 it.each(['/tasks/new', '/letters/new'])('returns %s to its class after a link has opened another', async (path) => {
-  const addLinkListener = jest.spyOn(Linking, 'addEventListener');
   await renderApp(createDeviceWithOtherClass(), path);
-  const [, handleLink] = addLinkListener.mock.lastCall;
-  await actAndSettle(() => handleLink({ url: 'ranzen://open/class-9a/task?targetId=task-9a' }));
+  await openLink('ranzen://open/class-9a/task?targetId=task-9a');
   await screen.findByText('Details of 9a');
 
   await pressButton('Back');
