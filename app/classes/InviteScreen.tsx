@@ -11,13 +11,14 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { unwrapData } from '@/services/api/apiClient';
 import { hasErrorCode } from '@/services/api/errors';
+import type { Schemas } from '@/services/api/types';
 import { setPreferences } from '@/stores/preferences';
 import { usePublicApi } from '@/stores/services';
 import { useIsSignedIn } from '../navigation/conditions';
 import { getErrorMessage } from '../shell/errorMessages';
 import { OpenInAppButton } from '../shell/OpenInAppButton';
 import { useSheetAction } from '../shell/useSheetAction';
-import { useRequest } from '../shell/useRequest';
+import { useRequest, type RequestState } from '../shell/useRequest';
 import { useJoinClass } from './useJoinClass';
 
 function JoinButton({ code }: { code: string }): ReactElement {
@@ -48,16 +49,16 @@ function AuthButtons({ code }: { code: string }): ReactElement {
   );
 }
 
-function InviteContent({ code }: { code: string }): ReactElement {
+function InviteContent({
+  code,
+  request,
+}: {
+  code: string;
+  request: RequestState<Schemas['InvitePreview']>;
+}): ReactElement {
   const { t } = useTranslation();
-  const api = usePublicApi();
   const isSignedIn = useIsSignedIn();
-  const {
-    data: invite,
-    error,
-    isLoading,
-    retry,
-  } = useRequest(code, () => unwrapData(api.POST('/invite-previews', { body: { code } })));
+  const { data: invite, error, isLoading, retry } = request;
 
   if (isLoading) {
     return <LoadingState />;
@@ -94,8 +95,11 @@ function InviteContent({ code }: { code: string }): ReactElement {
 export function InviteScreen({ route }: StaticScreenProps<{ code: string }>): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const api = usePublicApi();
+  const { code } = route.params;
+  const request = useRequest(code, () => unwrapData(api.POST('/invite-previews', { body: { code } })));
 
-  function handleDecline(): void {
+  function handleClose(): void {
     setPreferences({ pendingInviteCode: null });
     goBack();
   }
@@ -103,8 +107,12 @@ export function InviteScreen({ route }: StaticScreenProps<{ code: string }>): Re
   return (
     <Screen isNarrow>
       <ScrollContent>
-        <InviteContent code={route.params.code} />
-        <Button variant="plain" label={t('classes.notNow')} onPress={handleDecline} isCompact />
+        <InviteContent code={code} request={request} />
+        {hasErrorCode(request.error, 'code_not_found') ? (
+          <Button label={t('shell.toStart')} onPress={handleClose} />
+        ) : (
+          <Button variant="plain" label={t('classes.notNow')} onPress={handleClose} isCompact />
+        )}
       </ScrollContent>
     </Screen>
   );
