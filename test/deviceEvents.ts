@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Linking, Platform, type AppStateStatus } from 'react-native';
-import { actAndSettle, pressButton } from './renderApp';
+import { actAndSettle } from './renderApp';
 
 /** Chooses `date` in the open picker: Android's dialog, or the sheet on iOS. */
 export async function choosePickerValue(date: Date): Promise<void> {
@@ -13,7 +13,11 @@ export async function choosePickerValue(date: Date): Promise<void> {
   for (const picker of screen.container.queryAll(({ type }) => type === 'DateTimePicker')) {
     await fireEvent(picker, 'valueChange', event, date);
   }
-  await pressButton('Done');
+  // The screen behind the picker's sheet can have a Done button too.
+  for (const doneButton of screen.getAllByRole('button', { name: 'Done' }).slice(-1)) {
+    await fireEvent.press(doneButton);
+  }
+  await actAndSettle();
 }
 
 export function changeAppState(appState: AppStateStatus): Promise<void> {

@@ -246,6 +246,19 @@ describe('the Overview', () => {
     expect(screen.queryByText('Today')).not.toBeOnTheScreen();
   });
 
+  it.each([
+    ['07:30', 1],
+    ['16:00', 0],
+  ])('without period times at %s shows %i Today rows', async (time, expectedCount) => {
+    const device = createTimetableDevice({ slots: TWO_LESSONS, now: `${MONDAY}T${time}:00` });
+    device.server.putRecord('periodSchedules', { ...buildSyncedFields(CLASS_ID, CLASS_ID), periods: [] });
+
+    await renderApp(device);
+    await screen.findByText('No lessons on Tuesday');
+
+    expect(screen.queryAllByText('periods 1 and 2')).toHaveLength(expectedCount);
+  });
+
   it('says in the Today row that the whole day is cancelled', async () => {
     await renderTimetable('/', { now: `${MONDAY}T07:00:00`, substitutions: [{}] });
 

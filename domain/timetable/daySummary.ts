@@ -12,6 +12,8 @@ export interface DaySummary {
 
 export type LessonPhase = 'upcoming' | 'running' | 'finished';
 
+const DEFAULT_END_HOUR = 16;
+
 function findLastLesson(lessons: Lesson[]): Lesson | undefined {
   return [...lessons].sort((first, second) => first.lastPeriod - second.lastPeriod).at(-1);
 }
@@ -59,4 +61,9 @@ export function findCurrentOrNextLesson(lessons: Lesson[], now: Date): Lesson | 
   const isDayCancelled = summarizeDay(lessons)?.deviations.includes('allCancelled');
   const candidates = isDayCancelled ? lessons : lessons.filter((lesson) => !isLessonCancelled(lesson));
   return candidates.find((lesson) => lesson.time && getLessonPhase(lesson, now) !== 'finished');
+}
+
+/** True for today's `lessons` until the usual end of school if none has a time. */
+export function isUntimedDayRunning(lessons: Lesson[], now: Date): boolean {
+  return lessons.length > 0 && lessons.every(({ time }) => !time) && now.getHours() < DEFAULT_END_HOUR;
 }

@@ -39,9 +39,10 @@ export function SlotSheet({ slot, isNew, onApply, onClose }: SlotSheetProps): Re
   const subjectOptions = useSubjectOptions(subject);
   const updateSubject = useUpdateSubject();
   // The first room and teacher that an admin enters for a subject usually apply to all of its lessons.
-  const [appliesToSubject, setAppliesToSubject] = useState(
-    subject !== undefined && !hasRoomOrTeacher(subject) && !hasRoomOrTeacher(slot),
-  );
+  const isFirstEntry = subject !== undefined && !hasRoomOrTeacher(subject) && !hasRoomOrTeacher(slot);
+  // Stored per subject, so that choosing another subject does not overwrite its room and teacher.
+  const [choicesBySubjectId, setChoicesBySubjectId] = useState<Record<string, boolean>>({});
+  const appliesToSubject = choicesBySubjectId[subjectField.field.value] ?? isFirstEntry;
 
   function applySlot(changedSlot: DraftSlot): void {
     onApply(changedSlot);
@@ -122,7 +123,7 @@ export function SlotSheet({ slot, isNew, onApply, onClose }: SlotSheetProps): Re
           label={t('timetable.slot.forSubject', { subject: subject.name })}
           description={t('timetable.slot.forSubjectHint')}
           isOn={appliesToSubject}
-          onChange={setAppliesToSubject}
+          onChange={(isOn) => setChoicesBySubjectId({ ...choicesBySubjectId, [subject.id]: isOn })}
         />
       )}
       <SlotPositionFields control={control} />

@@ -146,6 +146,16 @@ describe('the slot form', () => {
     expect(screen.getByRole('switch', { name: 'For all Maths lessons', checked })).toBeOnTheScreen();
   });
 
+  it('turns "For all lessons" off for another subject', async () => {
+    await renderEditor();
+    await openSlotForm();
+    await pressControl('switch', 'For all Maths lessons');
+
+    await selectOption('Subject', 'German');
+
+    expect(screen.getByRole('switch', { name: 'For all German lessons' })).not.toBeChecked();
+  });
+
   it('rejects an end before the start', async () => {
     await renderEditor();
     await openSlotForm();

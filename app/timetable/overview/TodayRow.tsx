@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,13 +7,23 @@ import { Icon } from '@/components/common/Icon';
 import { RowFrame } from '@/components/common/Row';
 import { VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { findCurrentOrNextLesson, getLessonPhase } from '@/domain/timetable/daySummary';
-import { countChanges, type Lesson } from '@/domain/timetable/lesson';
+import { findCurrentOrNextLesson, getLessonPhase, isUntimedDayRunning } from '@/domain/timetable/daySummary';
+import { countChanges, isLessonCancelled, type Lesson } from '@/domain/timetable/lesson';
 import type { PeriodTime } from '@/domain/timetable/periodTimes';
 import { useNow, useToday } from '@/stores/time';
 import { useLessons } from '@/stores/timetable';
-import { formatTime } from '../lessonText';
+import { formatPeriods, formatTime } from '../lessonText';
 import { useLessonSubject } from '../useLessonSubject';
+
+/** `activeLessons` must be in period order. */
+function describePeriodRange(t: TFunction, activeLessons: Lesson[]): string {
+  const [firstLesson] = activeLessons;
+  if (!firstLesson) {
+    return t('timetable.deviations.allCancelled');
+  }
+  const lastPeriod = Math.max(...activeLessons.map((lesson) => lesson.lastPeriod));
+  return formatPeriods(t, { firstPeriod: firstLesson.firstPeriod, lastPeriod });
+}
 
 function LessonStatus({ lesson, time }: { lesson: Lesson; time: PeriodTime }): ReactElement {
   const { t } = useTranslation();
@@ -48,17 +59,18 @@ export function TodayRow({ onPress }: { onPress: () => void }): ReactElement | n
   const lessons = useLessons(useToday());
   const lesson = findCurrentOrNextLesson(lessons, now);
   const changedLesson = lessons.find(({ change }) => change);
-  if (!lesson?.time) {
+  const activeLessons = lessons.filter((candidate) => !isLessonCancelled(candidate));
+  if (!lesson && !isUntimedDayRunning(lessons, now)) {
     return null;
   }
   return (
     <RowFrame label={null} onPress={onPress}>
       <Badge label={t('common.today')} />
       <VStack gap="none" fills>
-        {lesson.change?.kind === 'cancelled' ? (
-          <Text variant="secondary">{t('timetable.deviations.allCancelled')}</Text>
-        ) : (
+        {lesson?.time && activeLessons.length > 0 ? (
           <LessonStatus lesson={lesson} time={lesson.time} />
+        ) : (
+          <Text variant="secondary">{describePeriodRange(t, activeLessons)}</Text>
         )}
         {changedLesson && <ChangeStatus lesson={changedLesson} changeCount={countChanges(lessons)} />}
       </VStack>
