@@ -1,15 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/common/Button';
-import { ActionBar } from '@/components/ui/ActionBar';
-import { BackButton } from '@/components/ui/BackButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SearchField } from '@/components/ui/SearchField';
+import { SearchActionBar } from '@/components/ui/SearchActionBar';
 import type { GradeFilter } from '@/domain/grades/report';
 import { useGrades } from '@/stores/grades';
 import { useSession } from '@/stores/session';
@@ -25,19 +21,12 @@ export function GradesScreen({ route: { params = {} } }: StaticScreenProps<Grade
   const [query, setQuery] = useState('');
   const hasActiveClass = useHasActiveClass();
   const addAction = useAddGradeAction(params);
-  const footer = (
-    <ActionBar>
-      <BackButton />
-      <SearchField value={query} onChangeText={setQuery} />
-      {addAction && <IconButton {...addAction} variant="primary" icon={Plus} />}
-    </ActionBar>
-  );
   return (
     <Screen
       title={t('grades.title')}
       caption={t('grades.privacy')}
       headerAccessory={hasActiveClass && <ClassSwitcher />}
-      footer={footer}
+      footer={<SearchActionBar query={query} onQueryChange={setQuery} addAction={addAction} />}
     >
       <ScrollContent onRefresh={sync.synchronize}>
         {hasGrades ? (

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '@/components/common/Icon';
 import { Marker } from '@/components/common/Marker';
-import { RowFrame } from '@/components/common/Row';
+import { RowFrame, RowIcon } from '@/components/common/Row';
 import { VStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
-import { useHasLargeText } from '@/components/common/useLayout';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useDateFormat } from '@/locales/useDateFormat';
 import type { Schemas } from '@/services/api/types';
@@ -25,7 +23,6 @@ export const ReminderRow = memo(function ReminderRow({ reminder, dueAt }: Remind
   const { t } = useTranslation();
   const navigation = useNavigation();
   const theme = useTheme();
-  const hasLargeText = useHasLargeText();
   const formatDate = useDateFormat();
   const { formatFireDay } = useFireTimeFormat();
   const { target, category, icon, color } = useReminderAppearance(reminder);
@@ -43,7 +40,7 @@ export const ReminderRow = memo(function ReminderRow({ reminder, dueAt }: Remind
       onPress={() => navigation.navigate('EditReminder', { reminderId: reminder.id })}
       style={{ borderColor: isActive ? color : theme.divider }}
     >
-      {!hasLargeText && <Icon icon={icon} color={isActive ? color : theme.textMuted} size={24} />}
+      <RowIcon icon={icon} color={isActive ? color : theme.textMuted} />
       <VStack gap="none" fills>
         <Text weight="medium" tone={tone} isStruck={reminder.state === 'cancelled'} numberOfLines={3}>
           {title}

@@ -9,7 +9,7 @@ import { SearchField } from './SearchField';
 interface SearchActionBarProps {
   query: string;
   onQueryChange: (query: string) => void;
-  addAction: LabeledAction;
+  addAction?: LabeledAction;
 }
 
 /** The action bar of a list: Back, search and Add. */
@@ -18,7 +18,7 @@ export function SearchActionBar({ query, onQueryChange, addAction }: SearchActio
     <ActionBar>
       <BackButton />
       <SearchField value={query} onChangeText={onQueryChange} />
-      <IconButton {...addAction} variant="primary" icon={Plus} />
+      {addAction && <IconButton {...addAction} variant="primary" icon={Plus} />}
     </ActionBar>
   );
 }
