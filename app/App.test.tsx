@@ -90,6 +90,17 @@ it('makes room for the keyboard only once in a form', async () => {
   expect(keyboardViews).toHaveLength(1);
 });
 
+it('counts a banner above the chat when it makes room for the keyboard', async () => {
+  await renderApp(createTestDevice(), '/chat');
+  const ancestors = listAncestors(await screen.findByRole('button', { name: 'Send' }));
+  const stackScreenIndex = ancestors.findLastIndex(({ type }) => type === 'RNSScreen');
+  const contentView = ancestors.slice(0, stackScreenIndex).findLast(({ props }) => props.onLayout);
+
+  await actAndSettle(() => contentView.props.onLayout({ nativeEvent: { layout: { y: 110 } } }));
+
+  expect(ancestors.find(({ props }) => 'behavior' in props)).toHaveProp('keyboardVerticalOffset', 110);
+});
+
 describe('the safe area', () => {
   const getDefaultInsets = useSafeAreaInsets.getMockImplementation();
   const sumPadding = (element, side) =>

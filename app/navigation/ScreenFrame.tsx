@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ContentOffsetProvider } from '@/components/common/keyboard/ContentOffsetProvider';
 import { ErrorBoundary } from '@/components/ui/ErrorBoundary';
 import { PageBackground } from '@/components/ui/PageBackground';
 import { usePinnedClass } from '../shell/usePinnedClass';
@@ -18,7 +19,9 @@ export function ScreenFrame({ children }: { children: ReactNode }): ReactElement
     <ScreenVisibility>
       <PageBackground style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
         {isSignedIn && isFocused && <SyncBanner />}
-        <ErrorBoundary>{children}</ErrorBoundary>
+        <ContentOffsetProvider>
+          <ErrorBoundary>{children}</ErrorBoundary>
+        </ContentOffsetProvider>
       </PageBackground>
     </ScreenVisibility>
   );

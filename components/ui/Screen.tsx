@@ -3,6 +3,7 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FORM_MAX_WIDTH, SPACING } from '@/constants/layout';
+import { ContentOffsetContext } from '../common/keyboard/ContentOffsetProvider';
 import { KeyboardAvoidingView } from '../common/keyboard/keyboardViews';
 import { StickyFooter } from '../common/keyboard/StickyFooter';
 import { HStack, VStack } from '../common/Stack';
@@ -35,6 +36,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const contentOffset = use(ContentOffsetContext);
   const isWide = useIsWideLayout();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined && !isWide;
   const bottomInset = isAboveTabBar ? 0 : Math.max(insets.bottom, SPACING.sm);
@@ -43,8 +45,7 @@ export function Screen({
     <KeyboardAvoidingView
       enabled={!isForm}
       behavior="padding"
-      automaticOffset
-      keyboardVerticalOffset={-bottomInset}
+      keyboardVerticalOffset={contentOffset - bottomInset}
       style={styles.container}
     >
       <View
