@@ -1,7 +1,16 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AppState, Linking, Platform, type AppStateStatus } from 'react-native';
+import type { TestInstance } from 'test-renderer';
 import { actAndSettle } from './renderApp';
+
+/** Searches upwards from `element`, because the screen behind a sheet can have a Done button too. */
+function getNearestDoneButton(element: TestInstance | null): TestInstance {
+  if (!element) {
+    throw new Error('No ancestor of the picker contains a Done button');
+  }
+  return within(element).queryByRole('button', { name: 'Done' }) ?? getNearestDoneButton(element.parent);
+}
 
 /** Chooses `date` in the open picker: Android's dialog, or the sheet on iOS. */
 export async function choosePickerValue(date: Date): Promise<void> {
@@ -12,10 +21,7 @@ export async function choosePickerValue(date: Date): Promise<void> {
   }
   for (const picker of screen.container.queryAll(({ type }) => type === 'DateTimePicker')) {
     await fireEvent(picker, 'valueChange', event, date);
-  }
-  // The screen behind the picker's sheet can have a Done button too.
-  for (const doneButton of screen.getAllByRole('button', { name: 'Done' }).slice(-1)) {
-    await fireEvent.press(doneButton);
+    await fireEvent.press(getNearestDoneButton(picker));
   }
   await actAndSettle();
 }
