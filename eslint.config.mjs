@@ -65,6 +65,15 @@ export default defineConfig(
   { rules: { curly: 'error', eqeqeq: 'error', 'no-nested-ternary': 'error' } },
   // Playwright reads a fixture's dependencies from its parameter pattern, which can be empty.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
+  {
+    files: ['e2e/**/*.spec.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'getByText', message: 'Use getVisibleText: getByText also matches the hidden tabs.' },
+      ],
+    },
+  },
   forbidImports(['index.ts', 'app/**'], NON_PRODUCTION),
   forbidImports(['components/**'], [...NON_PRODUCTION, 'app/', 'stores/(?!theme$)']),
   forbidImports(['stores/**'], [...NON_PRODUCTION, 'app/', 'components/']),

@@ -29,7 +29,7 @@ test("deleting an account removes its name from a classmate's open app", async (
   const testClass = await createTestClass(server);
   await createTestTask(testClass.member, testClass);
   const classmatePage = await openApp(testClass.admin, '/tasks');
-  await expect(classmatePage.getByText('Maths · Jonas')).toBeVisible();
+  await expect(getVisibleText(classmatePage, 'Maths · Jonas')).toBeVisible();
   const page = await openApp(testClass.member, '/account/delete');
 
   await fillField(page, 'Password', testClass.member.password);
