@@ -21,7 +21,7 @@ const faultsArbitrary = fc.array(fc.oneof(fc.constant('none'), fc.constantFrom(.
 const stepArbitrary = fc.record({
   deviceIndex: fc.nat(2),
   actionName: fc.oneof(
-    fc.constantFrom('editTitle', 'synchronize', 'resolveRejection'),
+    fc.constantFrom('editTitle', 'synchronizeScopes', 'resolveRejection'),
     fc.constantFrom(...Object.keys(ACTIONS)),
   ),
   choice: fc.nat(100),
@@ -38,11 +38,11 @@ async function settleDevices(devices, testClass) {
   await Promise.all(devices.map(({ network }) => network.removeFaults()));
   for (const device of devices) {
     for (let roundCount = device.client.store.getState().mutations.length; roundCount > 0; roundCount--) {
-      await device.client.synchronize();
+      await device.client.synchronizeScopes();
       await ACTIONS.resolveRejection(device, testClass, DISCARD_CHOICE);
     }
   }
-  await Promise.all(devices.map(({ client }) => client.synchronize()));
+  await Promise.all(devices.map(({ client }) => client.synchronizeScopes()));
 }
 
 async function expectStateToEqualServer({ client, user }, classId) {

@@ -36,7 +36,7 @@ export function useCalendarImports(): CalendarImports {
   /** The response holds only counts, so the events arrive in a pull. */
   async function pullAfter<Result>(request: Promise<Result>): Promise<Result> {
     const result = await request;
-    await sync.synchronize();
+    await sync.synchronizeScopes();
     return result;
   }
 

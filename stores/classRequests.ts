@@ -47,7 +47,7 @@ export function useClassRequests(): ClassRequests {
     async removeLinkedClass(linkedClassId) {
       const path = { classId, linkedClassId };
       await api.DELETE('/classes/{classId}/linked-classes/{linkedClassId}', { params: { path } });
-      await sync.synchronize();
+      await sync.synchronizeScopes();
     },
     updateMember(userId, body) {
       const path = { classId, userId };
@@ -59,11 +59,11 @@ export function useClassRequests(): ClassRequests {
     },
     async removeMember(userId) {
       await api.DELETE('/classes/{classId}/members/{userId}', { params: { path: { classId, userId } } });
-      await sync.synchronize();
+      await sync.synchronizeScopes();
     },
     async deleteClass() {
       await api.DELETE('/classes/{classId}', { params });
-      await sync.synchronize();
+      await sync.synchronizeScopes();
     },
   };
 }

@@ -64,7 +64,7 @@ export function CalendarScreen({ route }: StaticScreenProps<{ date?: string } | 
     >
       <HStack gap="xl" fills style={styles.panes}>
         <VStack fills>
-          <ScrollContent onRefresh={sync.synchronize}>
+          <ScrollContent onRefresh={sync.synchronizeScopes}>
             {isWide ? grid : <SwipeToPage onPage={handlePage}>{grid}</SwipeToPage>}
             {/* In large text the legend would push the selected day's entries off the screen. */}
             {!hasLargeText && <Legend />}

@@ -89,7 +89,7 @@ export function ClassSettingsScreen(): ReactElement {
   );
   return (
     <Screen title={t('classSettings.title')} caption={t(`classSettings.ownRole.${role}`)} footer={footer} isNarrow>
-      <ScrollContent onRefresh={sync.synchronize}>
+      <ScrollContent onRefresh={sync.synchronizeScopes}>
         <ClassCard />
         <PeopleSection />
         {role !== 'parent' && <ResponsibilitiesSection />}

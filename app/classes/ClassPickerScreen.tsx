@@ -32,7 +32,7 @@ function ClassPickerContent({ hasClasses }: { hasClasses: boolean }): ReactEleme
   return isOnline ? (
     <LoadingState />
   ) : (
-    <ErrorState message={t('common.errors.network')} onRetry={() => void sync.synchronize()} />
+    <ErrorState message={t('common.errors.network')} onRetry={() => void sync.synchronizeScopes()} />
   );
 }
 
@@ -65,7 +65,7 @@ export function ClassPickerScreen(): ReactElement {
       footer={footer}
       isNarrow
     >
-      <ScrollContent onRefresh={sync.synchronize}>
+      <ScrollContent onRefresh={sync.synchronizeScopes}>
         {!hasClasses && <PersonalRecordsSection />}
         <ClassPickerContent hasClasses={hasClasses} />
       </ScrollContent>

@@ -28,7 +28,7 @@ export function CreateClassScreen(): ReactElement {
     const { id } = await unwrapData(
       api.POST('/classes', { body, params: { header: { 'Idempotency-Key': idempotencyKey } } }),
     );
-    await sync.synchronize();
+    await sync.synchronizeScopes();
     markSaved();
     openClass(id);
   });

@@ -11,7 +11,7 @@ export function useJoinClass(): (code: string) => Promise<void> {
       'memberships',
       unwrapData(api.POST('/memberships', { body: { code } })),
     );
-    await sync.synchronize();
+    await sync.synchronizeScopes();
     openClass(classId);
   };
 }

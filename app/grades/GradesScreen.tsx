@@ -28,7 +28,7 @@ export function GradesScreen({ route: { params = {} } }: StaticScreenProps<Grade
       headerAccessory={hasActiveClass && <ClassSwitcher />}
       footer={<SearchActionBar query={query} onQueryChange={setQuery} addAction={addAction} />}
     >
-      <ScrollContent onRefresh={sync.synchronize}>
+      <ScrollContent onRefresh={sync.synchronizeScopes}>
         {hasGrades ? (
           <GradeReportView filter={params} query={query.trim()} />
         ) : (

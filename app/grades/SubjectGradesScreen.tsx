@@ -38,7 +38,7 @@ export function SubjectGradesScreen({ route }: StaticScreenProps<GradeFilter & {
   );
   return (
     <Screen title={subject} caption={t('grades.privacy')} footer={footer}>
-      <ScrollContent onRefresh={sync.synchronize}>
+      <ScrollContent onRefresh={sync.synchronizeScopes}>
         {result && result.grades.length > 0 ? (
           <Columns>
             <>

@@ -32,7 +32,7 @@ export function HolidayList({ schoolYear }: { schoolYear: string }): ReactElemen
     return error ? <ErrorState message={getErrorMessage(error)} onRetry={retry} /> : <LoadingState />;
   }
   return (
-    <ScrollContent onRefresh={sync.synchronize}>
+    <ScrollContent onRefresh={sync.synchronizeScopes}>
       <Columns>
         <>
           {schoolYear === getSchoolYear(today) && <CountdownCard calendar={calendar} />}

@@ -52,7 +52,7 @@ export function NoteList({ query, selectedNoteId, onOpen, onAdd }: NoteListProps
       )}
       scrollResetKey={query}
       emptyState={emptyState}
-      onRefresh={sync.synchronize}
+      onRefresh={sync.synchronizeScopes}
     />
   );
 }

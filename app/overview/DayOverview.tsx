@@ -52,7 +52,7 @@ export const DayOverview = memo(function DayOverview({
     </>
   );
   return (
-    <ScrollContent onRefresh={sync.synchronize}>
+    <ScrollContent onRefresh={sync.synchronizeScopes}>
       <Columns>
         <>
           {!isToday && <TodayRow onPress={() => navigation.navigate('Today')} />}

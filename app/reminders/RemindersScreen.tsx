@@ -31,7 +31,7 @@ function ReminderList({ sections }: { sections: ListSection<Schemas['Reminder']>
         sectionKey === 'next' ? <NextReminderCard reminder={reminder} /> : <ReminderRow reminder={reminder} />
       }
       emptyState={<EmptyState icon={Bell} title={t('reminders.emptyTitle')} message={t('reminders.emptyMessage')} />}
-      onRefresh={sync.synchronize}
+      onRefresh={sync.synchronizeScopes}
     />
   );
 }

@@ -24,7 +24,7 @@ function subscribeToDevice(services: Services): () => void {
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     if (appState === 'active') {
       refreshTime(services.clock);
-      void useSessionStore.getState().session?.sync.synchronize();
+      void useSessionStore.getState().session?.sync.synchronizeScopes();
     }
   });
   const cleanupFunctions = [

@@ -76,7 +76,7 @@ export function SubjectsScreen(): ReactElement {
         )}
         scrollResetKey={query}
         emptyState={emptyState}
-        onRefresh={sync.synchronize}
+        onRefresh={sync.synchronizeScopes}
       />
     </Screen>
   );

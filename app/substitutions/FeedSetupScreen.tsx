@@ -60,7 +60,7 @@ export function FeedSetupScreen(): ReactElement {
   async function saveFeed(values: FeedFormValues): Promise<void> {
     const body = buildFeedInput(values, storedUsername);
     await unwrapData(api.PUT('/classes/{classId}/substitution-feed', { ...options, body }));
-    await sync.synchronize();
+    await sync.synchronizeScopes();
     closeWithMessage(t('substitutions.connectedToast'));
   }
 
@@ -75,7 +75,7 @@ export function FeedSetupScreen(): ReactElement {
     });
     if (isConfirmed) {
       await unwrapData(api.DELETE('/classes/{classId}/substitution-feed', options));
-      await sync.synchronize();
+      await sync.synchronizeScopes();
       closeWithMessage(t('substitutions.disconnectedToast'));
     }
   });

@@ -27,7 +27,7 @@ export function PlanActionBar(): ReactElement {
   const refreshAction = useAsyncAction(async () => {
     const options = { params: { path: { classId } }, ...slowRequestOptions };
     const { failure } = await unwrapData(api.POST('/classes/{classId}/substitution-feed/refresh', options));
-    await sync.synchronize();
+    await sync.synchronizeScopes();
     showToast({ message: t(failure ? 'substitutions.fetchFailed' : 'substitutions.refreshedToast') });
   });
 

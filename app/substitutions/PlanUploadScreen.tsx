@@ -33,7 +33,7 @@ export function PlanUploadScreen(): ReactElement {
 
   async function savePlan(file: PickedFile, className: string): Promise<void> {
     await uploadPlan(file, { className });
-    await sync.synchronize();
+    await sync.synchronizeScopes();
   }
 
   return (

@@ -32,7 +32,7 @@ export function SubstitutionPlanScreen(): ReactElement {
       footer={isAdmin ? <PlanActionBar /> : <BackBar />}
       isNarrow
     >
-      <ScrollContent onRefresh={sync.synchronize}>
+      <ScrollContent onRefresh={sync.synchronizeScopes}>
         <PlanStatus />
         {isAdmin && hasTimetable && (
           <Row

@@ -35,7 +35,7 @@ function WeekContent({ weekStart, onStep }: { weekStart: string; onStep: (weekOf
     <>
       <SetupRows />
       <WeekHeader weekStart={weekStart} markedDate={today} />
-      <ScrollContent onRefresh={sync.synchronize}>
+      <ScrollContent onRefresh={sync.synchronizeScopes}>
         <SwipeToPage onPage={onStep} style={styles.page}>
           <WeekGrid weekStart={weekStart} calendar={calendar} width={gridWidth} />
         </SwipeToPage>
@@ -68,7 +68,7 @@ export function TimetableScreen({ route }: StaticScreenProps<{ date?: string } |
       footer={!isEmpty && <WeekBar weekStart={weekStart} onStep={handleStep} onReset={() => showWeek()} />}
     >
       {isEmpty ? (
-        <ScrollContent onRefresh={sync.synchronize}>
+        <ScrollContent onRefresh={sync.synchronizeScopes}>
           <NoTimetableState />
         </ScrollContent>
       ) : (

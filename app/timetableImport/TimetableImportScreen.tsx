@@ -91,7 +91,7 @@ export function TimetableImportScreen(): ReactElement {
 
   async function saveTimetable({ courses, periodTimes }: Schemas['TimetablePreview']): Promise<void> {
     await api.POST('/classes/{classId}/timetable-imports', { params: { path }, body: { courses, periodTimes } });
-    await sync.synchronize();
+    await sync.synchronizeScopes();
   }
 
   return (

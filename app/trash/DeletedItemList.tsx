@@ -64,7 +64,7 @@ export function DeletedItemList({ items, getMemberName }: DeletedItemListProps):
           message={t('sync.recentlyDeletedEmptyMessage')}
         />
       }
-      onRefresh={sync.synchronize}
+      onRefresh={sync.synchronizeScopes}
     />
   );
 }

@@ -73,7 +73,7 @@ export const ACTIONS = {
     network.isOnline = !network.isOnline;
     client.handleNetworkChange(network.isOnline);
   },
-  synchronize: ({ client }) => client.synchronize(),
+  synchronizeScopes: ({ client }) => client.synchronizeScopes(),
   fireRetryTimers: ({ clock }) => clock.advanceTime(10_000),
   crash: (device, _testClass, choice) => device.restart(choice % MAX_WRITES_BEFORE_CRASH),
   evictCacheRow: (device, _testClass, choice) => device.restart(Infinity, choice),

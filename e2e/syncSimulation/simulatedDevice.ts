@@ -49,7 +49,7 @@ export class SimulatedDevice {
   /** Crashes after `writeCount` more storage writes, optionally loses one cache row, and starts again. */
   async restart(writeCount: number, evictedKeyIndex?: number): Promise<void> {
     this.process.remainingWriteCount = writeCount;
-    await this.client.synchronize();
+    await this.client.synchronizeScopes();
     this.process.remainingWriteCount = 0;
     await this.client.stop();
     if (evictedKeyIndex !== undefined) {

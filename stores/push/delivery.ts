@@ -75,7 +75,7 @@ export async function fetchNotifications(services: Services): Promise<void> {
   await restoreSession(services);
   const { session } = useSessionStore.getState();
   if (session) {
-    await session.sync.synchronize();
+    await session.sync.synchronizeScopes();
     await deliverNotifications(services, session);
   }
 }

@@ -78,7 +78,7 @@ it('clears a scope on a reset', async () => {
   const { client, server } = await startWithTask();
   stubReset(server);
 
-  await client.synchronize();
+  await client.synchronizeScopes();
 
   expect(listTasks(client)).toEqual([]);
 });
@@ -89,7 +89,7 @@ it('discards a response that was requested before a reset', async () => {
 
   await client.cacheResponse(
     'tasks',
-    client.synchronize().then(() => task),
+    client.synchronizeScopes().then(() => task),
   );
 
   expect(listTasks(client)).toEqual([]);
@@ -105,7 +105,7 @@ it.each([
   const { client, server, storage } = await startWithTask();
   revokeAccess(server);
 
-  await client.synchronize();
+  await client.synchronizeScopes();
   await flushPromises();
 
   expect([...storage.entries.keys()].filter((key) => key.includes(CLASS_ID))).toEqual([]);
@@ -122,7 +122,7 @@ it('stores no cursor for a scope that does not fit', async () => {
   const device = await startWithTask();
   device.storage.capacity = 20_000;
   device.server.putRecord('tasks', buildTask({ details: 'a'.repeat(20_000) }));
-  await device.client.synchronize();
+  await device.client.synchronizeScopes();
   await flushPromises();
 
   expect(getClassScope(await restartOffline(device))).toBeUndefined();

@@ -34,7 +34,7 @@ export interface SyncClient {
   /** Resolves once the client has stopped writing to storage. */
   stop(): Promise<void>;
   /** Reconnects, pulls every scope and sends the queue. Failures show as `isOnline: false`. */
-  synchronize: () => Promise<void>;
+  synchronizeScopes: () => Promise<void>;
   handleNetworkChange(isConnected: boolean): void;
   /** Resolves once the mutation is stored; rejects with StorageFullError. */
   enqueueMutation(input: MutationInput): Promise<void>;
@@ -137,12 +137,12 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
       await cache.load({ isLeader });
       if (isLeader) {
         sender.start();
-        void synchronize();
+        void synchronizeScopes();
       }
     });
   }
 
-  async function synchronize(): Promise<void> {
+  async function synchronizeScopes(): Promise<void> {
     subscriptions.connectSockets();
     await Promise.all([subscriptions.pullAll(), sender.flush()]);
   }
@@ -154,7 +154,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
 
   return {
     store,
-    synchronize,
+    synchronizeScopes,
     cacheResponse,
     cacheRecords: (collection, response) => trackResponse(collection, response, (records) => records),
     evictRecords: (collection, scopeId, ids) => cache.evictRecords(scopeId, collection, ids),
@@ -166,7 +166,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
         // A socket does not notice a lost network until its silence timeout.
         subscriptions.reconnectSockets();
       }
-      void synchronize();
+      void synchronizeScopes();
     },
     async start() {
       let leaderLoad: Promise<void> | undefined;

@@ -87,7 +87,7 @@ export function MembersScreen(): ReactElement {
         renderItem={(member) => <MemberRow member={member} onPress={isAdmin ? () => openMember(member) : undefined} />}
         scrollResetKey={query}
         emptyState={<NoSearchResults query={query} />}
-        onRefresh={sync.synchronize}
+        onRefresh={sync.synchronizeScopes}
       />
       {isAdmin && selectedMember && <MemberSheet member={selectedMember} onClose={() => setSelectedId(undefined)} />}
     </Screen>

@@ -16,7 +16,7 @@ export function PendingSchoolScreen({ title }: { title: string }): ReactElement 
       {isOnline ? (
         <LoadingState />
       ) : (
-        <ErrorState message={t('common.errors.network')} onRetry={() => void sync.synchronize()} />
+        <ErrorState message={t('common.errors.network')} onRetry={() => void sync.synchronizeScopes()} />
       )}
     </Screen>
   );

@@ -58,7 +58,7 @@ export function SchoolLinkScreen(): ReactElement {
   );
   return (
     <Screen title={t('classSettings.school.title')} caption={school.name} footer={footer} isNarrow>
-      <ScrollContent onRefresh={sync.synchronize}>
+      <ScrollContent onRefresh={sync.synchronizeScopes}>
         <SchoolCodeCard schoolName={school.name} code={school.schoolCode} />
         <RegenerateCodeRow
           confirmationMessage={t('classSettings.school.regenerateMessage')}

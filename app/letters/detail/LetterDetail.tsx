@@ -23,7 +23,7 @@ interface LetterDetailProps {
 function UncachedLetterState({ letterId }: { letterId: string }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { isLoading, retry } = useRequest(letterId, useSession().sync.synchronize);
+  const { isLoading, retry } = useRequest(letterId, useSession().sync.synchronizeScopes);
   if (isLoading) {
     return <LoadingState />;
   }

@@ -58,7 +58,7 @@ export function SentLetterDetail({ letter, backButton, onWithdrawn }: SentLetter
 
   return (
     <>
-      <ScrollContent onRefresh={sync.synchronize}>
+      <ScrollContent onRefresh={sync.synchronizeScopes}>
         <LetterContent letter={letter} />
         <RecipientList letter={letter} />
         <Section title={t('letters.withdrawHint')}>

@@ -51,7 +51,7 @@ export function ReceivedLetterList({ query, selectedId, onOpen }: LetterListProp
         )}
         scrollResetKey={query}
         emptyState={query === '' ? emptyState : <NoSearchResults query={query} />}
-        onRefresh={sync.synchronize}
+        onRefresh={sync.synchronizeScopes}
       />
     </VStack>
   );

@@ -55,7 +55,7 @@ export function SentLetterList({ query, selectedId, onOpen }: LetterListProps): 
         renderItem={(letter) => <SentLetterRow letter={letter} isSelected={letter.id === selectedId} onOpen={onOpen} />}
         scrollResetKey={query}
         emptyState={query === '' ? emptyState : <NoSearchResults query={query} />}
-        onRefresh={sync.synchronize}
+        onRefresh={sync.synchronizeScopes}
       />
     </VStack>
   );

@@ -20,7 +20,7 @@ export function UserDataScreen(): ReactElement {
   const { shareDownload } = useFileTransfers();
   const exportAction = useAsyncAction(async () => {
     // Queued changes belong in the export.
-    await sync.synchronize();
+    await sync.synchronizeScopes();
     await shareDownload('/me/export', 'ranzen-export.json');
   });
   return (

@@ -102,7 +102,7 @@ export const TaskList = memo(function TaskList({
       renderItem={renderTask}
       scrollResetKey={JSON.stringify(filter)}
       emptyState={<TaskListEmptyState filter={filter} onFilterChange={onFilterChange} />}
-      onRefresh={sync.synchronize}
+      onRefresh={sync.synchronizeScopes}
     />
   );
 });
