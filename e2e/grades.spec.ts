@@ -38,7 +38,7 @@ test.describe('the trend', () => {
   test('has an axis once the chart library has loaded', async ({ server, openApp }) => {
     const page = await openApp(await createUserWithTrend(server), '/grades');
 
-    await expect(page.getByRole('img', { name: SUMMARY }).getByText('2.5', { exact: true })).toBeVisible();
+    await expect(getVisibleText(page.getByRole('img', { name: SUMMARY }), '2.5', { exact: true })).toBeVisible();
   });
 
   test('is a sentence if the chart library fails to load', async ({ server, browser }) => {

@@ -18,10 +18,10 @@ const test = base.extend({
 test('attachments of a task', async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('admin'), '/tasks');
   await pressButton(page, /^S\. 42/);
-  await expect(page.locator('img')).toBeVisible();
+  await expect(page.locator('img').filter({ visible: true })).toBeVisible();
   await captureScreen(page, 'attachments-task');
   await pressButton(page, t('attachments.open', { name: 'Tafelbild Brüche.jpg' }));
-  await expect(page.getByAltText('Tafelbild Brüche.jpg')).toBeVisible();
+  await expect(page.getByAltText('Tafelbild Brüche.jpg').filter({ visible: true })).toBeVisible();
   await captureScreen(page, 'attachments-viewer');
   await page.mouse.dblclick(300, 400, { delay: 30 });
   await expect(page.getByRole('button', { name: t('attachments.zoomOut') })).toBeVisible();

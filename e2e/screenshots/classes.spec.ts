@@ -55,6 +55,6 @@ test('More', async ({ openApp, getDemoUser, captureScreen, t }) => {
 test("a parent's class switcher", async ({ openApp, getDemoUser, captureScreen, t }) => {
   const page = await openApp(await getDemoUser('parent'), '/more');
   await page.getByRole('button', { name: t('classes.switchClass', { name: '' }) }).click();
-  await expect(page.getByRole('dialog').getByText(/5a$/)).toBeVisible();
+  await expect(getVisibleText(page.getByRole('dialog'), /5a$/)).toBeVisible();
   await captureScreen(page, 'class-switcher');
 });

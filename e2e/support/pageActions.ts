@@ -2,8 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 import type { TestUser } from './testData';
 
 /** Unlike `getByText`, leaves out the hidden tabs, which mount in the background at a time of their own. */
-export function getVisibleText(page: Page, text: string | RegExp, options?: { exact: boolean }): Locator {
-  return page.getByText(text, options).filter({ visible: true });
+export function getVisibleText(root: Page | Locator, text: string | RegExp, options?: { exact: boolean }): Locator {
+  return root.getByText(text, options).filter({ visible: true });
 }
 
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {
