@@ -1,5 +1,5 @@
 import { buildTask } from '@/test/builders';
-import { createOpenTaskFilter, filterTasks, getExamPreviewEndDate } from './tasks';
+import { createOpenTaskFilter, getExamPreviewEndDate, indexTasks, queryTaskIndex } from './tasks';
 
 const VIEWER = { today: '2027-01-20', role: 'member', joinedDate: '2026-09-01', isDone: () => false };
 
@@ -24,7 +24,9 @@ it.each([
   ['a tombstone', {}, { deleted: true }, 0],
   ['a requested tombstone', { deleted: true }, { deleted: true }, 1],
 ])('decides whether a query matches %s', (_description, query, task, expectedCount) => {
-  expect(filterTasks([buildTask({ dueDate: '2027-01-20', ...task })], query)).toHaveLength(expectedCount);
+  const index = indexTasks([buildTask({ dueDate: '2027-01-20', ...task })]);
+
+  expect(queryTaskIndex(index, query)).toHaveLength(expectedCount);
 });
 
 it('previews exams for 7 days from today', () => {

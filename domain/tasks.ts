@@ -1,5 +1,6 @@
 import type { Schemas } from '@/services/api/types';
 import { compareText } from './compareText';
+import { groupItems } from './grouping';
 import { addPlainDays } from './plainDate';
 
 const OVERDUE_DAYS = 14;
@@ -23,14 +24,24 @@ export interface TaskQuery {
   deleted?: boolean;
 }
 
-export function filterTasks(tasks: readonly Task[], { type, startDate, endDate, deleted = false }: TaskQuery): Task[] {
-  return tasks.filter(
-    (task) =>
-      task.deleted === deleted &&
-      (type === undefined || task.type === type) &&
-      (startDate === undefined || task.dueDate >= startDate) &&
-      (endDate === undefined || task.dueDate <= endDate),
-  );
+/** Tasks by the month of their due date, so that a query skips the years of history. */
+export type TaskIndex = ReadonlyMap<string, Task[]>;
+
+function getYearAndMonth(date: string): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+export function indexTasks(tasks: readonly Task[]): TaskIndex {
+  return groupItems(tasks, ({ dueDate }) => getYearAndMonth(dueDate));
+}
+
+export function queryTaskIndex(index: TaskIndex, query: TaskQuery): Task[] {
+  const { type, startDate = '0000-01-01', endDate = '9999-12-31', deleted = false } = query;
+  return [...index]
+    .filter(([month]) => month >= getYearAndMonth(startDate) && month <= getYearAndMonth(endDate))
+    .flatMap(([, tasks]) => tasks)
+    .filter((task) => task.dueDate >= startDate && task.dueDate <= endDate)
+    .filter((task) => task.deleted === deleted && (type === undefined || task.type === type));
 }
 
 export function sortByDueDate(tasks: readonly Task[]): Task[] {

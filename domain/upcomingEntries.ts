@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { Schemas } from '@/services/api/types';
 import { compareText } from './compareText';
 import { addPlainDays, parsePlainDate } from './plainDate';
-import { filterTasks, sortByDueDate } from './tasks';
+import { sortByDueDate } from './tasks';
 
 const MAX_ENTRY_COUNT = 4;
 
@@ -18,11 +18,11 @@ function listFirstEvents(events: CalendarEvent[], allDay: boolean, earliestStart
 }
 
 /** The first exams and events that begin after `date`, in time order. */
-export function listUpcomingEntries(tasks: Schemas['Task'][], events: CalendarEvent[], date: string): Entry[] {
+export function listUpcomingEntries(exams: Schemas['Task'][], events: CalendarEvent[], date: string): Entry[] {
   const startDate = addPlainDays(date, 1);
   const getStartMs = (entry: Entry): number => parseISO('dueDate' in entry ? entry.dueDate : entry.start).getTime();
   return [
-    ...sortByDueDate(filterTasks(tasks, { type: 'exam', startDate })).slice(0, MAX_ENTRY_COUNT),
+    ...sortByDueDate(exams.filter(({ dueDate }) => dueDate >= startDate)).slice(0, MAX_ENTRY_COUNT),
     ...listFirstEvents(events, true, startDate),
     ...listFirstEvents(events, false, parsePlainDate(startDate).toISOString()),
   ]

@@ -1,6 +1,5 @@
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShallow } from 'zustand/react/shallow';
 import type { Schemas } from '@/services/api/types';
 import { usePreferences } from './preferences';
 import { useRecords, useRecordsById, useSyncState } from './records';
@@ -16,6 +15,9 @@ export interface UserClass {
   schoolClass: Schemas['SchoolClass'];
 }
 
+// Hundreds of components select the class on every store change, so they compare one shared object by identity.
+const userClassesByMembership = new WeakMap<Schemas['Membership'], UserClass>();
+
 export function selectUserClass(scopes: ScopesById, userId: string, classId: string | null): UserClass | undefined {
   if (classId === null || !scopes[classId]?.isComplete) {
     return undefined;
@@ -25,12 +27,15 @@ export function selectUserClass(scopes: ScopesById, userId: string, classId: str
   if (!membership || membership.deleted || !schoolClass) {
     return undefined;
   }
-  return { classId, role: membership.role, membership, schoolClass };
+  if (userClassesByMembership.get(membership)?.schoolClass !== schoolClass) {
+    userClassesByMembership.set(membership, { classId, role: membership.role, membership, schoolClass });
+  }
+  return userClassesByMembership.get(membership);
 }
 
 export function useUserClass(classId: string | null): UserClass | undefined {
   const { userId } = useSession();
-  return useSyncState(useShallow((state) => selectUserClass(state.scopes, userId, classId)));
+  return useSyncState((state) => selectUserClass(state.scopes, userId, classId));
 }
 
 /** For screens that exist only while a class is open. */

@@ -14,6 +14,7 @@ import { useRecords, useSyncState } from './records';
 import { useSession } from './session';
 import { memoizePerCollection, selectRecords, selectRecordsById } from './sync/selectors';
 import type { RecordsById, ScopesById } from './sync/types';
+import { selectIsTaskDone } from './tasks';
 import { useNow } from './time';
 
 type Reminder = Schemas['Reminder'];
@@ -34,10 +35,6 @@ function selectTargetItem(
     .find((item) => item !== undefined);
 }
 
-function selectIsDone(scopes: ScopesById, userId: string, targetId: string | null): boolean {
-  return targetId !== null && selectRecordsById(scopes, 'taskStatuses', userId)[targetId]?.done === true;
-}
-
 /** Anticipates the server's cancellation, so that a task that was finished or deleted offline does not fire. */
 function selectCancelReason(scopes: ScopesById, userId: string, reminder: Reminder): Reminder['cancelReason'] {
   if (reminder.state !== 'scheduled') {
@@ -46,7 +43,7 @@ function selectCancelReason(scopes: ScopesById, userId: string, reminder: Remind
   if (selectTargetItem(scopes, userId, reminder)?.deleted) {
     return 'targetDeleted';
   }
-  return selectIsDone(scopes, userId, reminder.targetId) ? 'targetDone' : null;
+  return selectIsTaskDone(scopes, userId, reminder.targetId) ? 'targetDone' : null;
 }
 
 function applyCancelReason(reminder: Reminder, cancelReason?: Reminder['cancelReason']): Reminder {
@@ -80,7 +77,7 @@ export function useReminders(): Reminder[] {
 function selectIsTargetFinished(scopes: ScopesById, userId: string, reminder: Reminder, today: string): boolean {
   const item = selectTargetItem(scopes, userId, reminder);
   const isObsolete = item !== undefined && isReminderObsolete(reminder, buildReminderTarget(item).date, today);
-  return isObsolete || selectIsDone(scopes, userId, reminder.targetId);
+  return isObsolete || selectIsTaskDone(scopes, userId, reminder.targetId);
 }
 
 /** The reminders that are due or fire by `date`, without those whose target is done or over. */
@@ -117,7 +114,7 @@ export function useHasReminder(targetId: string): boolean {
   return useSyncState(
     ({ scopes }) =>
       getScheduledTargetIds(selectRecordsById(scopes, 'reminders', userId)).has(targetId) &&
-      !selectIsDone(scopes, userId, targetId),
+      !selectIsTaskDone(scopes, userId, targetId),
   );
 }
 

@@ -1,7 +1,7 @@
 import memoizeOne from 'memoize-one';
 import { useCallback, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { filterTasks, type TaskQuery } from '@/domain/tasks';
+import { indexTasks, queryTaskIndex, type TaskIndex, type TaskQuery } from '@/domain/tasks';
 import type { Schemas } from '@/services/api/types';
 import { useActiveClass } from './classes';
 import { useQueuedWrites, type QueuedWrites } from './queuedWrites';
@@ -13,20 +13,22 @@ import type { RecordsById, ScopesById } from './sync/types';
 type Task = Schemas['Task'];
 
 // Memoized outside React, so that all mounted screens share one pass over the tasks per change.
-const listVisibleTasks = memoizeOne(
+const indexVisibleTasks = memoizeOne(
   (
     classId: string,
     sharedTasks: RecordsById<Task>,
     privateTasks: RecordsById<Task>,
     hiddenSubjectIds: string[] | undefined,
   ) =>
-    Object.values(sharedTasks)
-      .concat(Object.values(privateTasks))
-      .filter((task) => task.classId === classId && !hiddenSubjectIds?.includes(task.subjectId)),
+    indexTasks(
+      Object.values(sharedTasks)
+        .concat(Object.values(privateTasks))
+        .filter((task) => task.classId === classId && !hiddenSubjectIds?.includes(task.subjectId)),
+    ),
 );
 
-function selectVisibleTasks(scopes: ScopesById, userId: string, classId: string): Task[] {
-  return listVisibleTasks(
+function selectTaskIndex(scopes: ScopesById, userId: string, classId: string): TaskIndex {
+  return indexVisibleTasks(
     classId,
     selectRecordsById(scopes, 'tasks', classId),
     selectRecordsById(scopes, 'tasks', userId),
@@ -42,11 +44,11 @@ export function useTasks(query: TaskQuery = {}): Task[] {
   const { classId } = useActiveClass();
   const { userId } = useSession();
   const { type, startDate, endDate, deleted } = query;
-  const filterByQuery = useMemo(
-    () => memoizeOne((tasks: Task[]) => filterTasks(tasks, { type, startDate, endDate, deleted })),
+  const runQuery = useMemo(
+    () => memoizeOne((index: TaskIndex) => queryTaskIndex(index, { type, startDate, endDate, deleted })),
     [deleted, endDate, startDate, type],
   );
-  return useSyncState(useShallow(({ scopes }) => filterByQuery(selectVisibleTasks(scopes, userId, classId))));
+  return useSyncState(useShallow(({ scopes }) => runQuery(selectTaskIndex(scopes, userId, classId))));
 }
 
 /** Returns a task of the active class or its tombstone. */
@@ -57,18 +59,20 @@ export function useTask(taskId: string): Task | undefined {
   return privateTask?.classId === classId ? privateTask : sharedTask;
 }
 
+export function selectIsTaskDone(scopes: ScopesById, userId: string, taskId: string | null): boolean {
+  return taskId !== null && selectRecordsById(scopes, 'taskStatuses', userId)[taskId]?.done === true;
+}
+
 export function useIsTaskDone(taskId: string): boolean {
-  return useRecord('taskStatuses', useSession().userId, taskId)?.done ?? false;
+  const { userId } = useSession();
+  return useSyncState(({ scopes }) => selectIsTaskDone(scopes, userId, taskId));
 }
 
 /** Those of `taskIds` that the user has marked done. A change to another task's status causes no render. */
 export function useDoneTaskIds(taskIds: string[]): ReadonlySet<string> {
   const { userId } = useSession();
   const doneIds = useSyncState(
-    useShallow(({ scopes }) => {
-      const statuses = selectRecordsById(scopes, 'taskStatuses', userId);
-      return taskIds.filter((taskId) => statuses[taskId]?.done);
-    }),
+    useShallow(({ scopes }) => taskIds.filter((taskId) => selectIsTaskDone(scopes, userId, taskId))),
   );
   return useMemo(() => new Set(doneIds), [doneIds]);
 }

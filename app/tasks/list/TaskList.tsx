@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '@/components/ui/Section';
 import { SectionedList, type ListSection } from '@/components/ui/SectionedList';
@@ -14,7 +14,7 @@ import { ExamRow } from '../ExamRow';
 import { HomeworkRow } from '../HomeworkRow';
 import { SwipeableExam } from '../SwipeableExam';
 import { NextExamCard } from '../TaskCard';
-import { getSearchQuery, type TaskFilter } from './taskFilter';
+import { showsOpenTasks, type TaskFilter } from './taskFilter';
 import { DueDateHeader, ExamWeekHeader } from './TaskGroupHeader';
 import { TaskListEmptyState } from './TaskListEmptyState';
 import { useFilteredTasks } from './useFilteredTasks';
@@ -41,19 +41,19 @@ function buildExamSections(exams: Task[]): ListSection<Task>[] {
   return [{ key: NEXT_EXAM_SECTION, items: exams.slice(0, 1) }, ...weekSections];
 }
 
-export const TaskList = memo(function TaskList({
+const TaskSections = memo(function TaskSections({
+  tasks,
   filter,
   selectedTaskId,
   onOpen,
   onFilterChange,
-}: TaskListProps): ReactElement {
+}: TaskListProps & { tasks: Task[] }): ReactElement {
   const { t } = useTranslation();
   const { sync } = useSession();
   const today = useToday();
   const getMemberName = useMemberName();
   const setTaskDone = useSetTaskDone();
-  const tasks = useFilteredTasks(filter);
-  const isOpenList = filter.status === 'open' && getSearchQuery(filter) === '';
+  const isOpenList = showsOpenTasks(filter);
 
   const sections = useMemo(() => {
     if (isOpenList && filter.type === 'exam') {
@@ -106,3 +106,9 @@ export const TaskList = memo(function TaskList({
     />
   );
 });
+
+export function TaskList(props: TaskListProps): ReactElement {
+  // A checkbox shows its new state at once, and the list reorders afterwards.
+  const tasks = useDeferredValue(useFilteredTasks(props.filter));
+  return <TaskSections {...props} tasks={tasks} />;
+}

@@ -11,6 +11,10 @@ export interface TaskFilter {
 
 export const DEFAULT_TASK_FILTER: TaskFilter = { type: 'homework', status: 'open', subjectId: null, query: null };
 
+export function showsOpenTasks(filter: TaskFilter): boolean {
+  return filter.status === 'open' && getSearchQuery(filter) === '';
+}
+
 export function getSearchQuery({ query }: TaskFilter): string {
   return query?.trim() ?? '';
 }

@@ -4,7 +4,8 @@ import { sortByDueDate } from '@/domain/tasks';
 import type { Schemas } from '@/services/api/types';
 import { useSubjectsById } from '@/stores/subjects';
 import { useTasks } from '@/stores/tasks';
-import { getSearchQuery, type TaskFilter } from './taskFilter';
+import { useToday } from '@/stores/time';
+import { getSearchQuery, showsOpenTasks, type TaskFilter } from './taskFilter';
 import { useOpenTasks } from './useOpenTasks';
 
 type Task = Schemas['Task'];
@@ -13,7 +14,9 @@ type Task = Schemas['Task'];
 export function useFilteredTasks(filter: TaskFilter): Task[] {
   const { type, status, subjectId } = filter;
   const query = getSearchQuery(filter);
-  const allTasks = useTasks({ type });
+  const today = useToday();
+  // The open list does not read `allTasks`, so it spares the query the class's history.
+  const allTasks = useTasks({ type, startDate: showsOpenTasks(filter) ? today : undefined });
   const openTasks = useOpenTasks(type);
   const subjectsById = useSubjectsById();
   return useMemo(() => {
