@@ -1,19 +1,18 @@
 import type { Route } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsWideLayout } from '@/components/common/useLayout';
 import { SessionEffects } from '../shell/SessionEffects';
-import { useHasActiveClass, useIsSignedIn } from './conditions';
+import { useIsSignedIn } from './conditions';
 import { Sidebar } from './Sidebar';
+import { useHasSidebar } from './useHasSidebar';
 
 /** Holds the sidebar outside the stack, so that it stays beside every screen. */
 export function RootLayout({ routes, children }: { routes: Route<string>[]; children: ReactNode }): ReactElement {
-  const isWide = useIsWideLayout();
   const isSignedIn = useIsSignedIn();
-  const hasActiveClass = useHasActiveClass();
+  const hasSidebar = useHasSidebar();
   return (
     <View style={styles.layout}>
-      {isWide && hasActiveClass && <Sidebar routes={routes} />}
+      {hasSidebar && <Sidebar routes={routes} />}
       <View role="main" style={styles.content}>
         {children}
       </View>

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardStickyView } from '@/components/common/keyboard/keyboardViews';
 import { Banner } from '@/components/ui/Banner';
-import { FORM_MAX_WIDTH, SPACING } from '@/constants/layout';
+import { FORM_MAX_WIDTH, SIDEBAR_WIDTH, SPACING } from '@/constants/layout';
 import { useServices } from '@/stores/services';
 import { useTabBarStore } from '@/stores/tabBar';
 import { hideToast, useToastStore } from '@/stores/toast';
+import { useHasSidebar } from '../navigation/useHasSidebar';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
@@ -19,6 +20,7 @@ export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
   const bottomOffset = useTabBarStore(({ isVisible }) => (isVisible ? TAB_BAR_OFFSET : ACTION_BAR_OFFSET));
+  const marginLeft = useHasSidebar() ? SIDEBAR_WIDTH : 0;
 
   useEffect(
     () => toast && clock.startTimer(hideToast, toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS),
@@ -34,7 +36,7 @@ export function ToastHost(): ReactElement | null {
     return null;
   }
   return (
-    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + bottomOffset }]}>
+    <KeyboardStickyView style={[styles.container, { bottom: insets.bottom + bottomOffset, marginLeft }]}>
       <View style={styles.toast}>
         <Banner
           key={toast.message}
