@@ -12,6 +12,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { suppressClick } from '@/components/common/clickSuppression/suppressClick';
 import { Icon } from '@/components/common/Icon';
 import { HStack } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
@@ -64,6 +65,7 @@ export function SwipeToToggle({ isDone, onToggle, children }: SwipeToToggleProps
       offset.set(clamp(translationX, 0, MAX_OFFSET));
     },
     onDeactivate: ({ translationX, canceled }) => {
+      scheduleOnRN(suppressClick);
       if (!canceled && translationX >= TOGGLE_OFFSET) {
         scheduleOnRN(onToggle);
       }
@@ -82,8 +84,6 @@ export function SwipeToToggle({ isDone, onToggle, children }: SwipeToToggleProps
       <View collapsable={false} style={styles.container}>
         {isSwiping && <SwipeAction isDone={isDone} offset={offset} />}
         <Animated.View style={rowStyle}>{children}</Animated.View>
-        {/* Receives the click that a browser fires at the end of a mouse swipe, which would otherwise open the row. */}
-        {isSwiping && <View style={StyleSheet.absoluteFill} />}
       </View>
     </GestureDetector>
   );

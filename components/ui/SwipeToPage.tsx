@@ -1,9 +1,10 @@
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { DURATION_MS } from '@/constants/layout';
+import { suppressClick } from '../common/clickSuppression/suppressClick';
 
 const ACTIVATION_OFFSET = 16;
 const PAGE_OFFSET = 56;
@@ -19,12 +20,6 @@ interface SwipeToPageProps {
 export function SwipeToPage({ onPage, style, children }: SwipeToPageProps): ReactElement {
   const offset = useSharedValue(0);
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const [swipeCount, setSwipeCount] = useState(0);
-
-  function handleSwipe(pageOffset: number): void {
-    setSwipeCount((count) => count + 1);
-    onPage(pageOffset);
-  }
 
   const gesture = usePanGesture({
     activeOffsetX: [-ACTIVATION_OFFSET, ACTIVATION_OFFSET],
@@ -33,8 +28,9 @@ export function SwipeToPage({ onPage, style, children }: SwipeToPageProps): Reac
       offset.set(translationX * DRAG_RESISTANCE);
     },
     onDeactivate: ({ translationX, canceled }) => {
+      scheduleOnRN(suppressClick);
       if (!canceled && Math.abs(translationX) >= PAGE_OFFSET) {
-        scheduleOnRN(handleSwipe, -Math.sign(translationX));
+        scheduleOnRN(onPage, -Math.sign(translationX));
         // The new page settles in from the opposite side.
         offset.set(-offset.get());
       }
@@ -44,8 +40,7 @@ export function SwipeToPage({ onPage, style, children }: SwipeToPageProps): Reac
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <Animated.View collapsable={false} style={[style, contentStyle]}>
-        {/* A browser ends a mouse swipe with a click on the control where it began, unless that has unmounted. */}
-        <Fragment key={swipeCount}>{children}</Fragment>
+        {children}
       </Animated.View>
     </GestureDetector>
   );
