@@ -4,6 +4,8 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
+import { connect } from 'node:tls';
+import { expect } from '@playwright/test';
 import type { ServerUrls } from '@/services/serverUrls';
 
 /** The origins that the production export under test was built for. */
@@ -26,6 +28,15 @@ export interface Caddy {
   stop(): Promise<void>;
 }
 
+/** Caddy logs a new certificate before it serves it, so only a handshake proves that it is ready. */
+function waitForCertificate(port: number, servername: string): Promise<void> {
+  return expect(async () => {
+    const socket = connect({ host: '127.0.0.1', port, servername, rejectUnauthorized: false });
+    await once(socket, 'secureConnect');
+    socket.destroy();
+  }).toPass();
+}
+
 /** Serves the production web export and the API through deploy/Caddyfile. */
 export async function startCaddy(httpsPort: number, variables: Record<string, string>): Promise<Caddy> {
   const dataDirectory = await mkdtemp(join(tmpdir(), 'ranzen-caddy-'));
@@ -45,16 +56,12 @@ export async function startCaddy(httpsPort: number, variables: Record<string, st
   const child = spawn('caddy', ['run', '--adapter', 'caddyfile', '--config', '-'], { env });
   child.stdin.end(caddyfile);
   const logLines: string[] = [];
-  await new Promise<void>((resolveStart, reject) => {
-    let missingCertificateCount = Object.keys(DEPLOYMENT_URLS).length;
-    child.on('error', reject).on('exit', () => reject(new Error(`Caddy exited: ${logLines.at(-1)}`)));
-    createInterface(child.stderr).on('line', (line) => {
-      logLines.push(line);
-      if (line.includes('certificate obtained successfully') && --missingCertificateCount === 0) {
-        resolveStart();
-      }
-    });
-  });
+  createInterface(child.stderr).on('line', (line) => logLines.push(line));
+  const origins = [DEPLOYMENT_URLS.appUrl, DEPLOYMENT_URLS.apiUrl];
+  await Promise.race([
+    Promise.all(origins.map((origin) => waitForCertificate(httpsPort, new URL(origin).host))),
+    once(child, 'close').then(() => Promise.reject(new Error(`Caddy exited: ${logLines.at(-1)}`))),
+  ]);
   return {
     logLines,
     async stop() {
