@@ -1,4 +1,5 @@
-import { fileURLToPath } from 'node:url';
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 import type { Config } from '../src/config.ts';
 
 /** The configuration of the dev server, which tests override in part. */
@@ -15,6 +16,7 @@ export const DEV_CONFIG: Omit<Config, 'DATABASE_URL'> = {
   OPERATOR_NAME: 'Ranzen Demo e. V.',
   OPERATOR_POSTAL_ADDRESS: 'Musterstraße 1, 12345 Musterstadt',
   OPERATOR_EMAIL: 'operator@example.org',
-  FILE_DIRECTORY: fileURLToPath(new URL('../files', import.meta.url)),
+  // Outside the checkout, like the database that refers to these files and that every clone shares.
+  FILE_DIRECTORY: join(homedir(), '.ranzen', 'files'),
   FACEBOOK_GRAPH_VERSION: 'v26.0',
 };
