@@ -1,3 +1,4 @@
+import { includesDate } from '../dateRange';
 import { getSchoolYear } from '../schoolCalendar';
 
 const PERIOD_PARTS = ['year', 'first', 'second'] as const;
@@ -29,13 +30,9 @@ export function getSchoolYearPeriod(date: string): GradePeriod {
   return buildPeriod(getSchoolYear(date), 'year');
 }
 
-export function isDateInPeriod(date: string, { startDate, endDate }: GradePeriod): boolean {
-  return date >= startDate && date <= endDate;
-}
-
 export function getHalfYearPeriod(date: string): GradePeriod {
   const firstHalf = buildPeriod(getSchoolYear(date), 'first');
-  return isDateInPeriod(date, firstHalf) ? firstHalf : buildPeriod(firstHalf.schoolYear, 'second');
+  return includesDate(firstHalf, date) ? firstHalf : buildPeriod(firstHalf.schoolYear, 'second');
 }
 
 /** Every school year that contains one of `dates`, newest first, each followed by its halves. */

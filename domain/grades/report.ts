@@ -1,8 +1,9 @@
 import type { Schemas } from '@/services/api/types';
 import { compareText } from '../compareText';
+import { includesDate } from '../dateRange';
 import { groupItems } from '../grouping';
 import { calculateOverallAverage, calculateWeightedAverage, getSubjectKey } from './averages';
-import { getHalfYearPeriod, getSchoolYearPeriod, isDateInPeriod, listPeriods, type GradePeriod } from './periods';
+import { getHalfYearPeriod, getSchoolYearPeriod, listPeriods, type GradePeriod } from './periods';
 import { GRADE_SCALES, type GradeScale } from './scales';
 
 type Grade = Schemas['Grade'];
@@ -69,7 +70,7 @@ export function selectGrades(input: SelectionInput, filter: GradeFilter = {}): G
   const period =
     availablePeriods.find(({ key }) => key === filter.period) ?? getDefaultPeriod(latestDate, input.userScale);
 
-  const periodGrades = input.grades.filter(({ date }) => isDateInPeriod(date, period));
+  const periodGrades = input.grades.filter(({ date }) => includesDate(period, date));
   const usedScales = GRADE_SCALES.filter((scale) => periodGrades.some((grade) => grade.scale === scale));
   const defaultScale = usedScales.includes(input.userScale) ? input.userScale : usedScales[0];
   const scale = usedScales.find((usedScale) => usedScale === filter.scale) ?? defaultScale ?? input.userScale;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { getHalfYearPeriod, isDateInPeriod } from '@/domain/grades/periods';
+import { includesDate } from '@/domain/dateRange';
+import { getHalfYearPeriod } from '@/domain/grades/periods';
 import type { GradeFilter } from '@/domain/grades/report';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useGradeReport } from '@/stores/grades';
@@ -18,7 +19,7 @@ export function useFilteredGradeToast(filter: GradeFilter): (grade: GradeContent
   return ({ subject, date, scale }) => {
     const period = getHalfYearPeriod(date);
     const filterName = joinPhrases(
-      !isDateInPeriod(date, report.period) && formatPeriod(period),
+      !includesDate(report.period, date) && formatPeriod(period),
       report.grades.length > 0 && scale !== report.scale && t(`grades.scales.${scale}`),
     );
     if (filterName !== '') {
