@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Test } from 'supertest';
+import { z } from 'zod';
 import { reminderSchema, type Reminder } from '../src/reminders/schemas.ts';
 import type { Task } from '../src/tasks/schemas.ts';
 import { createTestClass, type TestClass } from './testClasses.ts';
 import { createTestEvent } from './testEvents.ts';
 import type { TestServer } from './testServer.ts';
+import { pullUserChanges } from './testSync.ts';
 import { createTestTask } from './testTasks.ts';
 import { createTestUser, type TestUser } from './testUsers.ts';
 
@@ -50,6 +52,11 @@ export async function createEventReminder(
   const { id: classId, admin, parent } = await createTestClass(server);
   const { id: eventId } = await createTestEvent(admin, classId, { title: 'Concert' });
   return { ...(await createReminder(parent, { targetType: 'event', targetId: eventId, fireAt })), admin, eventId };
+}
+
+export async function pullReminder(user: TestUser): Promise<Reminder | undefined> {
+  const { reminders } = z.object({ reminders: z.array(reminderSchema) }).parse(await pullUserChanges(user));
+  return reminders[0];
 }
 
 export async function fireRemindersAt(server: TestServer, instant: string): Promise<void> {

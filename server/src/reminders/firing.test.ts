@@ -9,6 +9,7 @@ import {
   FIRE_AT,
   fireRemindersAt,
   postReminder,
+  pullReminder,
 } from '../../test/testReminders.ts';
 import { startTestServer } from '../../test/testServer.ts';
 import { pullUserChanges } from '../../test/testSync.ts';
@@ -19,10 +20,6 @@ import { fireRemindersSweep } from './firing.ts';
 
 const pushGateway = createRecordingPushGateway(syncPushGateway);
 const server = await startTestServer({ pushGateway });
-
-async function pullReminder(user) {
-  return (await pullUserChanges(user)).reminders[0];
-}
 
 describe('firing', () => {
   it('names the class and the item', async () => {

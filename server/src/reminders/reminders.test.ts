@@ -9,6 +9,7 @@ import {
   FIRE_AT,
   fireRemindersAt,
   postReminder,
+  pullReminder,
 } from '../../test/testReminders.ts';
 import { startTestServer } from '../../test/testServer.ts';
 import { pullUserChanges } from '../../test/testSync.ts';
@@ -18,10 +19,6 @@ import { syncPushGateway } from '../notifications/pushGateway.ts';
 
 const pushGateway = createRecordingPushGateway(syncPushGateway);
 const server = await startTestServer({ pushGateway });
-
-async function pullReminder(user) {
-  return (await pullUserChanges(user)).reminders[0];
-}
 
 async function patchTask(admin, task, changes) {
   await admin.api
