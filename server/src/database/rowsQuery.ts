@@ -44,18 +44,20 @@ const getRowCodec = cacheByArgument((table: PgTable) => {
   const nullRow: Record<string, unknown> = Object.fromEntries(fields.map(({ name }) => [name, null]));
 
   function decodeRow(text: string): object {
-    const cells = text.split('\t');
     const row = { ...nullRow };
-    fields.forEach(({ name, decodeValue }, index) => {
-      const cell = cells[index];
-      if (cell) {
-        row[name] = decodeValue(cell);
+    let cellStart = 0;
+    for (const { name, decodeValue } of fields) {
+      const cellEnd = text.indexOf('\t', cellStart);
+      if (cellEnd > cellStart) {
+        row[name] = decodeValue(text.slice(cellStart, cellEnd));
       }
-    });
+      cellStart = cellEnd + 1;
+    }
     return row;
   }
 
-  return { encodedRow: sql`concat_ws(chr(9), ${sql.join(encodedValues, sql`, `)})`, decodeRow };
+  // The empty last argument ends every cell with a tab.
+  return { encodedRow: sql`concat_ws(chr(9), ${sql.join(encodedValues, sql`, `)}, '')`, decodeRow };
 });
 
 /** Runs a query, and passes each row through `convertRow` while the next ones arrive. */
