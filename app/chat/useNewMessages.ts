@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { listUnreadMessages } from '@/domain/chat';
 import type { Schemas } from '@/services/api/types';
 import { useChatReader } from '@/stores/chat';
@@ -11,8 +11,10 @@ import { useIsScreenVisible } from './useIsScreenVisible';
 export function useNewMessages(messages: Schemas['ChatMessage'][], isSending: boolean): Schemas['ChatMessage'][] {
   const { userId, joinedAt, lastReadSequence } = useChatReader();
   const isVisible = useIsScreenVisible();
+  // The next screen renders before the hidden list does.
+  const wasVisible = useDeferredValue(isVisible);
   const [markerSequence, setMarkerSequence] = useState(lastReadSequence);
-  if (!isVisible && markerSequence !== lastReadSequence) {
+  if (!isVisible && !wasVisible && markerSequence !== lastReadSequence) {
     setMarkerSequence(lastReadSequence);
   } else if (isVisible && isSending && markerSequence !== Infinity) {
     setMarkerSequence(Infinity);

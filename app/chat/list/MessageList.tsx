@@ -1,20 +1,18 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/common/Button';
 import { ListCell } from '@/components/ui/listCell/ListCell';
 import { ROW_GAP } from '@/constants/layout';
 import type { ChatEntry, MessageContent } from '@/domain/chatEntries';
-import { joinPhrases } from '@/locales/joinPhrases';
-import { loadChatPage, useUnreadChatCount } from '@/stores/chat';
+import { loadChatPage } from '@/stores/chat';
 import { useActiveClass, useMemberName } from '@/stores/classes';
 import { useIsOnline } from '@/stores/records';
 import { useSession } from '@/stores/session';
 import { useAsyncAction } from '../../shell/useAsyncAction';
 import { FailureNotice } from './FailureNotice';
 import { HistoryHeader } from './HistoryHeader';
+import { JumpButton } from './JumpButton';
 import { MessageBubble } from './MessageBubble';
 import { ReadMarkerEffect } from './ReadMarkerEffect';
 import { Separator } from './Separator';
@@ -31,7 +29,8 @@ const VIEWABILITY = { minimumViewTime: 0 };
 // Most visits never scroll, so opening the chat mounts little more than the visible messages.
 const DRAW_DISTANCE_AT_END = 100;
 const DRAW_DISTANCE_IN_HISTORY = 500;
-const JUMP_BUTTON_MIN_MESSAGE_COUNT = 3;
+// More than 1, because an incoming message is below the viewport until the list has scrolled.
+const HISTORY_MIN_MESSAGE_COUNT = 3;
 
 interface MessageListProps {
   entries: ChatEntry[];
@@ -54,7 +53,7 @@ export const MessageList = memo(function MessageList({
   const isOnline = useIsOnline();
   const getMemberName = useMemberName();
   const position = useReadingPosition(entries);
-  const unreadCount = useUnreadChatCount();
+  const isInHistory = position.messageCountBelow >= HISTORY_MIN_MESSAGE_COUNT;
   const listRef = useRef<FlashListRef<ChatEntry>>(null);
   const paging = useAsyncAction(() => loadChatPage(session, classId, previousPageCursor));
 
@@ -92,7 +91,7 @@ export const MessageList = memo(function MessageList({
         getItemType={({ type }) => type}
         renderItem={({ item }) => <View style={styles.entry}>{renderEntry(item)}</View>}
         CellRendererComponent={ListCell}
-        drawDistance={position.messageCountBelow === 0 ? DRAW_DISTANCE_AT_END : DRAW_DISTANCE_IN_HISTORY}
+        drawDistance={isInHistory ? DRAW_DISTANCE_IN_HISTORY : DRAW_DISTANCE_AT_END}
         ListHeaderComponent={<HistoryHeader paging={previousPageCursor === undefined ? undefined : paging} />}
         initialScrollIndex={position.initialScrollIndex}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
@@ -103,19 +102,9 @@ export const MessageList = memo(function MessageList({
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
-      {position.messageCountBelow >= JUMP_BUTTON_MIN_MESSAGE_COUNT && (
-        <View style={styles.jumpButton}>
-          <Button
-            variant="surface"
-            icon={ArrowDown}
-            label={joinPhrases(t('chat.jumpToLatest'), unreadCount > 0 && t('chat.newCount', { count: unreadCount }))}
-            onPress={() => listRef.current?.scrollToEnd({ animated: false })}
-            isCompact
-          />
-        </View>
-      )}
+      {isInHistory && <JumpButton onPress={() => listRef.current?.scrollToEnd({ animated: false })} />}
     </>
   );
 });
 
-const styles = StyleSheet.create({ entry: { paddingBottom: ROW_GAP }, jumpButton: { paddingVertical: ROW_GAP } });
+const styles = StyleSheet.create({ entry: { paddingBottom: ROW_GAP } });

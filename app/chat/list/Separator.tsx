@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionHeader } from '@/components/ui/Section';
 import type { SeparatorEntry } from '@/domain/chatEntries';
@@ -6,7 +6,7 @@ import { addPlainDays } from '@/domain/plainDate';
 import { useDateFormat } from '@/locales/useDateFormat';
 import { useToday } from '@/stores/time';
 
-export function Separator({ date, newCount }: SeparatorEntry): ReactElement {
+export const Separator = memo(function Separator({ date, newCount }: SeparatorEntry): ReactElement {
   const { t } = useTranslation();
   const formatDate = useDateFormat();
   const today = useToday();
@@ -27,4 +27,4 @@ export function Separator({ date, newCount }: SeparatorEntry): ReactElement {
 
   const note = newCount === undefined ? undefined : t('chat.newCount', { count: newCount });
   return <SectionHeader title={getTitle()} note={note} noteUrgency="warning" />;
-}
+});
