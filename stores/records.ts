@@ -1,12 +1,16 @@
-import { useMemo } from 'react';
-import { useStore } from 'zustand';
+import { createContext, use, useMemo } from 'react';
+import { useStore, type StoreApi } from 'zustand';
 import type { CollectionName, RecordOf, Schemas } from '@/services/api/types';
 import { useSession } from './session';
 import { selectRecordsById } from './sync/selectors';
 import type { RecordsById, SyncState } from './sync/types';
 
+/** Lets a part of the app decide when it is notified of changes to the session's store. */
+export const SyncStoreContext = createContext<StoreApi<SyncState> | undefined>(undefined);
+
 export function useSyncState<Selection>(selector: (state: SyncState) => Selection): Selection {
-  return useStore(useSession().sync.store, selector);
+  const { sync } = useSession();
+  return useStore(use(SyncStoreContext) ?? sync.store, selector);
 }
 
 export function useIsOnline(): boolean {

@@ -5,6 +5,7 @@ import { useActiveClass } from '@/stores/classes';
 import { useServices } from '@/stores/services';
 import { useLatch } from '../shell/useLatch';
 import { ScreenVisibility } from './ScreenVisibility';
+import { TabStoreProvider } from './TabStoreProvider';
 
 const PRELOAD_INTERVAL_MS = 500;
 
@@ -30,7 +31,9 @@ export function TabFrame({ children }: { children: ReactNode }): ReactElement {
   return (
     <PreloadedTab key={classId}>
       <ScreenVisibility>
-        <ErrorBoundary>{children}</ErrorBoundary>
+        <TabStoreProvider>
+          <ErrorBoundary>{children}</ErrorBoundary>
+        </TabStoreProvider>
       </ScreenVisibility>
     </PreloadedTab>
   );

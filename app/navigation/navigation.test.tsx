@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { actAndSettle, renderApp } from '@/test/renderApp';
+import { buildTask } from '@/test/builders';
+import { actAndSettle, pressControl, renderApp } from '@/test/renderApp';
 import { createTestDevice } from '@/test/testDevice';
 import { getSelectedLinkName } from './sidebarSelection';
 
@@ -19,6 +20,41 @@ describe('a tab that was not visited', () => {
     await actAndSettle(() => device.clock.advanceTime(5000));
 
     expect(queryTasksTab()).toBeOnTheScreen();
+  });
+});
+
+describe('a hidden tab', () => {
+  const queryTaskSummary = () => screen.queryByText(/^(1|Nothing) open$/, { includeHiddenElements: true });
+
+  async function finishTaskOnOverview() {
+    const device = createTestDevice();
+    device.server.putRecord('tasks', buildTask({ title: 'Page 42' }));
+    await renderApp(device);
+    await actAndSettle(() => device.clock.advanceTime(5000));
+    await pressControl('checkbox', 'Done: Page 42');
+    return device;
+  }
+
+  it('does not render a change together with the visible tab', async () => {
+    await finishTaskOnOverview();
+
+    expect(queryTaskSummary()).toHaveTextContent('1 open');
+  });
+
+  it('renders a change after 250 ms', async () => {
+    const { clock } = await finishTaskOnOverview();
+
+    await actAndSettle(() => clock.advanceTime(250));
+
+    expect(queryTaskSummary()).toHaveTextContent('Nothing open');
+  });
+
+  it('renders a change as soon as it is opened', async () => {
+    await finishTaskOnOverview();
+
+    await pressControl('tab', 'Tasks');
+
+    expect(queryTaskSummary()).toHaveTextContent('Nothing open');
   });
 });
 
