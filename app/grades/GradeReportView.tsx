@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import { useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsWideLayout } from '@/components/common/useLayout';
 import { Columns } from '@/components/ui/Columns';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { EmptyRow } from '@/components/ui/EmptyRow';
 import { NoSearchResults } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
@@ -16,13 +17,19 @@ import { SubjectResultRow } from './SubjectResultRow';
 import { TargetSuggestion } from './TargetSuggestion';
 import { TrendChart } from './trend/TrendChart';
 
-export function GradeReportView({ filter, query }: { filter: GradeFilter; query: string }): ReactElement {
+const FIRST_FRAME_ROW_COUNT = 6;
+
+export const GradeReportView = memo(function GradeReportView({
+  filter,
+  query,
+}: {
+  filter: GradeFilter;
+  query: string;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
   const report = useGradeReport(filter);
-  // False in the first frame, which a phone fills with the graded subjects.
-  const showsUngradedSubjects = useDeferredValue(true, false);
   const subjectsHeader = { title: t('grades.subjects'), note: t('grades.weightedAverage') };
 
   function openSubject({ name: subject, grades }: SubjectResult): void {
@@ -65,12 +72,19 @@ export function GradeReportView({ filter, query }: { filter: GradeFilter; query:
         {isWide && suggestion}
       </>
       <>
-        {gradedSubjects.length > 0 && <Section {...subjectsHeader}>{gradedSubjects.map(renderResult)}</Section>}
-        {!isWide && suggestion}
-        {showsUngradedSubjects && ungradedSubjects.length > 0 && (
-          <Section title={t('grades.ungradedSubjects')}>{ungradedSubjects.map(renderResult)}</Section>
+        {gradedSubjects.length > 0 && (
+          <Section {...subjectsHeader}>
+            {gradedSubjects.slice(0, FIRST_FRAME_ROW_COUNT).map(renderResult)}
+            <DeferredContent>{gradedSubjects.slice(FIRST_FRAME_ROW_COUNT).map(renderResult)}</DeferredContent>
+          </Section>
         )}
+        <DeferredContent>
+          {!isWide && suggestion}
+          {ungradedSubjects.length > 0 && (
+            <Section title={t('grades.ungradedSubjects')}>{ungradedSubjects.map(renderResult)}</Section>
+          )}
+        </DeferredContent>
       </>
     </Columns>
   );
-}
+});

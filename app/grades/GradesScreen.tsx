@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -14,11 +14,16 @@ import { useHasActiveClass } from '../navigation/conditions';
 import { GradeReportView } from './GradeReportView';
 import { useAddGradeAction } from './useAddGradeAction';
 
-export function GradesScreen({ route: { params = {} } }: StaticScreenProps<GradeFilter | undefined>): ReactElement {
+const DEFAULT_FILTER: GradeFilter = {};
+
+export function GradesScreen({
+  route: { params = DEFAULT_FILTER },
+}: StaticScreenProps<GradeFilter | undefined>): ReactElement {
   const { t } = useTranslation();
   const { sync } = useSession();
   const hasGrades = useGrades().length > 0;
   const [query, setQuery] = useState('');
+  const listQuery = useDeferredValue(query.trim());
   const hasActiveClass = useHasActiveClass();
   const addAction = useAddGradeAction(params);
   return (
@@ -30,7 +35,7 @@ export function GradesScreen({ route: { params = {} } }: StaticScreenProps<Grade
     >
       <ScrollContent onRefresh={sync.synchronizeScopes}>
         {hasGrades ? (
-          <GradeReportView filter={params} query={query.trim()} />
+          <GradeReportView filter={params} query={listQuery} />
         ) : (
           <EmptyState
             icon={GraduationCap}

@@ -2,6 +2,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Columns } from '@/components/ui/Columns';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { EmptyRow } from '@/components/ui/EmptyRow';
 import { ErrorState, LoadingState } from '@/components/ui/EmptyState';
 import { Hint } from '@/components/ui/Hint';
@@ -47,11 +48,11 @@ export function HolidayList({ schoolYear }: { schoolYear: string }): ReactElemen
             />
           )}
         </>
-        <>
+        <DeferredContent>
           <HolidaySection title={t('holidays.past')} holidays={holidays.filter(({ endDate }) => endDate < today)} />
           <Hint text={t(isAdmin ? 'holidays.adminHint' : 'holidays.readerHint')} />
           <Hint text={t('holidays.source')} />
-        </>
+        </DeferredContent>
       </Columns>
     </ScrollContent>
   );

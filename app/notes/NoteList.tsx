@@ -1,5 +1,5 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, NoSearchResults } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/Section';
@@ -18,7 +18,7 @@ interface NoteListProps {
   onAdd: () => void;
 }
 
-export function NoteList({ query, selectedNoteId, onOpen, onAdd }: NoteListProps): ReactElement {
+export const NoteList = memo(function NoteList({ query, selectedNoteId, onOpen, onAdd }: NoteListProps): ReactElement {
   const { t } = useTranslation();
   const { sync, userId } = useSession();
   const formatDate = useDateFormat();
@@ -55,4 +55,4 @@ export function NoteList({ query, selectedNoteId, onOpen, onAdd }: NoteListProps
       onRefresh={sync.synchronizeScopes}
     />
   );
-}
+});

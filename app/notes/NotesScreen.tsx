@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsWideLayout } from '@/components/common/useLayout';
 import { ListDetailLayout } from '@/components/ui/Columns';
@@ -25,18 +25,21 @@ export function NotesScreen({ route }: StaticScreenProps<Partial<NoteParams> | u
   const listQuery = useDeferredValue(query.trim());
   const selectedNoteId = isWide ? route.params?.noteId : undefined;
 
-  function openNote(noteId: string, mode?: NoteParams['mode']): void {
-    if (isWide) {
-      navigation.dispatch(CommonActions.setParams({ noteId, mode }));
-    } else {
-      navigation.navigate('Note', mode ? { noteId, mode } : { noteId });
-    }
-  }
+  const openNote = useCallback(
+    (noteId: string, mode?: NoteParams['mode']) => {
+      if (isWide) {
+        navigation.dispatch(CommonActions.setParams({ noteId, mode }));
+      } else {
+        navigation.navigate('Note', mode ? { noteId, mode } : { noteId });
+      }
+    },
+    [isWide, navigation],
+  );
 
-  function handleAdd(): void {
+  const handleAdd = useCallback(() => {
     setQuery('');
     openNote(createId(), 'new');
-  }
+  }, [createId, openNote]);
 
   const detail = selectedNoteId ? (
     <NoteEditor

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useIsWideLayout } from '@/components/common/useLayout';
 import { Columns } from '@/components/ui/Columns';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { joinPhrases } from '@/locales/joinPhrases';
 import type { Schemas } from '@/services/api/types';
@@ -68,10 +69,12 @@ export const DayOverview = memo(function DayOverview({
         </>
         <>
           <HomeworkSection date={date} />
-          <ExamsSection date={date} />
-          <EventsSection date={date} />
-          <OverviewRemindersSection date={date} />
-          {!isWide && messageSections}
+          <DeferredContent>
+            <ExamsSection date={date} />
+            <EventsSection date={date} />
+            <OverviewRemindersSection date={date} />
+            {!isWide && messageSections}
+          </DeferredContent>
         </>
         {showsWeek && <WeekSection date={date} />}
       </Columns>

@@ -13,7 +13,8 @@ import { showUndoToast } from '../../shell/undoToast';
 import { useAsyncAction } from '../../shell/useAsyncAction';
 import { useOpenedRecord } from '../../sync/useOpenedRecord';
 import { useGradeFormat } from '../useGradeFormat';
-import { GradeForm, type GradeContent } from './GradeForm';
+import { GradeForm } from './GradeForm';
+import type { GradeContent } from './gradeFormValues';
 import { useFilteredGradeToast } from './useFilteredGradeToast';
 
 export function EditGradeScreen({ route }: StaticScreenProps<GradeFilter & { gradeId: string }>): ReactElement {

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/Button';
-import { ErrorText } from '@/components/common/ErrorText';
 import { TextField } from '@/components/common/TextField';
 import { useGoBack } from '@/components/ui/BackButton';
 import { DateTimeField } from '@/components/ui/DateTimeField';
@@ -11,20 +10,14 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { Section } from '@/components/ui/Section';
 import { MAX_GRADE_LABEL_LENGTH } from '@/constants/limits';
 import { parseGradeValue, parseWeight } from '@/domain/grades/input';
-import type { Schemas } from '@/services/api/types';
-import { useOwnSubjects } from '@/stores/subjects';
 import { useAsyncAction } from '../../shell/useAsyncAction';
 import { useDiscardGuard } from '../../shell/useDiscardGuard';
 import { useFormSubmission } from '../../shell/useFormSubmission';
 import { NumberField, WEIGHT_PRESETS } from '../NumberField';
 import { ScaleControl } from '../ScaleControl';
-import { SubjectNameChips } from '../SubjectNameChips';
+import { parseValidatedValues, type GradeContent, type GradeFormValues } from './gradeFormValues';
+import { GradeSubjectField } from './GradeSubjectField';
 import { GradeValueField } from './GradeValueField';
-
-export type GradeContent = Pick<Schemas['Grade'], 'subject' | 'scale' | 'value' | 'weight' | 'date' | 'label'>;
-
-/** `value` and `weight` hold the text as typed. */
-type GradeFormValues = Omit<GradeContent, 'value' | 'weight'> & { value: string; weight: string };
 
 interface GradeFormProps {
   isNew: boolean;
@@ -33,23 +26,12 @@ interface GradeFormProps {
   onDelete?: () => Promise<void>;
 }
 
-function parseValidatedValues(values: GradeFormValues): GradeContent {
-  const value = parseGradeValue(values.value, values.scale);
-  const weight = parseWeight(values.weight);
-  if (value === undefined || weight === undefined) {
-    throw new Error(`value ${values.value} or weight ${values.weight} passed validation but cannot be parsed`);
-  }
-  return { ...values, value, weight, label: values.label.trim() };
-}
-
 export function GradeForm({ isNew, defaultValues, onSave, onDelete }: GradeFormProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const form = useForm({ defaultValues });
   const { control } = form;
   const [scale, date] = useWatch({ control, name: ['scale', 'date'] });
-  // A grade keeps its subject after that was renamed, archived or hidden.
-  const subjectNames = [...new Set([...useOwnSubjects().map(({ name }) => name), defaultValues.subject])];
 
   const markSaved = useDiscardGuard(form.formState.isDirty);
   async function closeAfter(write: Promise<void> | undefined): Promise<void> {
@@ -89,17 +71,7 @@ export function GradeForm({ isNew, defaultValues, onSave, onDelete }: GradeFormP
           <GradeValueField {...field} scale={scale} errorMessage={fieldState.error?.message} />
         )}
       />
-      <Controller
-        control={control}
-        name="subject"
-        rules={{ required: t('grades.subjectRequired') }}
-        render={({ field, fieldState }) => (
-          <Section title={t('grades.subject')}>
-            <ErrorText message={fieldState.error?.message} />
-            <SubjectNameChips names={subjectNames.filter(Boolean)} value={field.value} onChange={field.onChange} />
-          </Section>
-        )}
-      />
+      <GradeSubjectField control={control} initialSubject={defaultValues.subject} />
       <Section title={t('grades.details')}>
         <Controller
           control={control}

@@ -8,7 +8,8 @@ import { useSubjectsById } from '@/stores/subjects';
 import { useTask } from '@/stores/tasks';
 import { useToday } from '@/stores/time';
 import type { NewGradeParams } from '../useAddGradeAction';
-import { GradeForm, type GradeContent } from './GradeForm';
+import { GradeForm } from './GradeForm';
+import type { GradeContent } from './gradeFormValues';
 import { useFilteredGradeToast } from './useFilteredGradeToast';
 
 export function NewGradeScreen({ route }: StaticScreenProps<NewGradeParams | undefined>): ReactElement {

@@ -7,7 +7,7 @@ import { joinPhrases } from '@/locales/joinPhrases';
 import { useGradeReport } from '@/stores/grades';
 import { showToast } from '@/stores/toast';
 import { useGradeFormat } from '../useGradeFormat';
-import type { GradeContent } from './GradeForm';
+import type { GradeContent } from './gradeFormValues';
 
 /** Returns a function that says where a saved grade is listed, if `filter` leaves it out. */
 export function useFilteredGradeToast(filter: GradeFilter): (grade: GradeContent) => void {

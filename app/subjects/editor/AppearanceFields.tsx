@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -40,7 +40,11 @@ function Swatch({ label, icon, color, fillColor, isSelected, onPress }: SwatchPr
   );
 }
 
-export function AppearanceFields({ control }: { control: Control<SubjectFormValues> }): ReactElement {
+export const AppearanceFields = memo(function AppearanceFields({
+  control,
+}: {
+  control: Control<SubjectFormValues>;
+}): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const { field: colorField } = useController({ control, name: 'colorIndex' });
@@ -81,7 +85,7 @@ export function AppearanceFields({ control }: { control: Control<SubjectFormValu
       </Section>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { margin: -ROW_GAP / 2 },

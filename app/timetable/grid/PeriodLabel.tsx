@@ -1,10 +1,16 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { PeriodTime } from '@/domain/timetable/periodTimes';
 import { formatTime } from '../lessonText';
 import { gridStyles } from './gridLayout';
 import { GridText } from './GridText';
 
-export function PeriodLabel({ period, time }: { period: number; time: PeriodTime | undefined }): ReactElement {
+export const PeriodLabel = memo(function PeriodLabel({
+  period,
+  time,
+}: {
+  period: number;
+  time: PeriodTime | undefined;
+}): ReactElement {
   return (
     <>
       <GridText variant="secondary" weight="medium">
@@ -17,4 +23,4 @@ export function PeriodLabel({ period, time }: { period: number; time: PeriodTime
       )}
     </>
   );
-}
+});

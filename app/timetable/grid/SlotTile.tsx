@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSurfaceStyles } from '@/components/common/useSurfaceStyles';
 import { useSubjectStyle } from '@/components/ui/subjectStyle';
@@ -14,7 +14,13 @@ interface SlotTileProps {
 }
 
 /** A slot in the editor or the import preview. Parallel slots share the height of their cell. */
-export function SlotTile({ subject, title, details = '', isSelected, isSmall }: SlotTileProps): ReactElement {
+export const SlotTile = memo(function SlotTile({
+  subject,
+  title,
+  details = '',
+  isSelected,
+  isSmall,
+}: SlotTileProps): ReactElement {
   const { surface } = useSurfaceStyles();
   const { color, fillColor } = useSubjectStyle(subject);
   return (
@@ -30,7 +36,7 @@ export function SlotTile({ subject, title, details = '', isSelected, isSmall }: 
       {details !== '' && <GridText tone={isSelected ? 'onPrimary' : 'textMuted'}>{details}</GridText>}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 1 },

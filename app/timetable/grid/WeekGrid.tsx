@@ -66,13 +66,13 @@ export function WeekGrid({ weekStart, calendar, width }: WeekGridProps): ReactEl
           </View>
         ))}
       </View>
-      {/* Keyed by index, so that another week updates the cells instead of mounting new ones. */}
+      {/* Keyed by weekday, so that another week updates the cells instead of mounting new ones. */}
       {columns.map((column, columnIndex) =>
         column.type === 'free' ? (
           <FreeDays key={columnIndex} column={column} />
         ) : (
           <DayColumn
-            key={columnIndex}
+            key={formatDate(column.date, 'weekday')}
             date={column.date}
             weekdayName={formatDate(column.date, 'weekday')}
             lessons={column.lessons}
