@@ -39,9 +39,16 @@ export class ProducedVersions {
     // A replayed request reports `lastVersion` again.
     const isConsecutive = range !== undefined && (version === range.lastVersion || version === range.lastVersion + 1);
     const newRange = { recordId, firstVersion: isConsecutive ? range.firstVersion : version, lastVersion: version };
-    this.ranges = [...this.ranges.filter((other) => other !== range), newRange].slice(-MAX_RECORD_COUNT);
+    await this.saveRanges([...this.ranges.filter((other) => other !== range), newRange].slice(-MAX_RECORD_COUNT));
+  }
 
-    const json = JSON.stringify({ formatVersion: 1, ranges: this.ranges });
+  removeVersions(recordId: string): Promise<void> {
+    return this.saveRanges(this.ranges.filter((range) => range.recordId !== recordId));
+  }
+
+  private async saveRanges(ranges: VersionRange[]): Promise<void> {
+    this.ranges = ranges;
+    const json = JSON.stringify({ formatVersion: 1, ranges });
     try {
       await this.cacheWriter.writeWithEviction(() => this.storage.setItem(this.storageKey, json));
     } catch {

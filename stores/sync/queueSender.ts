@@ -116,10 +116,9 @@ export class QueueSender {
   /** Rejects when the mutation needs a retry. */
   private async sendMutation(mutation: Mutation): Promise<'dequeued' | 'kept'> {
     const { api, queue, producedVersions, cacheResponse } = this.options;
-    const request = buildRequest(
-      mutation,
-      producedVersions.advanceVersion(mutation.recordId, mutation.baseVersion ?? 0),
-    );
+    const { recordId, baseVersion = 0 } = mutation;
+    const version = producedVersions.advanceVersion(recordId, baseVersion);
+    const request = buildRequest(mutation, version);
     const result = await cacheResponse(mutation.collection, api.sendQueuedRequest(request)).catch((error: unknown) => {
       if (isRejection(error)) {
         return error;
@@ -132,12 +131,18 @@ export class QueueSender {
       return 'kept';
     }
     if (result instanceof ApiError) {
+      const serverVersion = result.currentRecord?.version ?? version;
+      if (version > baseVersion && version > serverVersion) {
+        // The server was restored from a backup that lacks the versions which this device produced.
+        await producedVersions.removeVersions(recordId);
+        return this.sendMutation(mutation);
+      }
       if (!result.currentRecord || !isAlreadyApplied(mutation, result.currentRecord)) {
         await queue.update(mutation.id, { rejectionCode: result.code });
         return 'kept';
       }
     } else if (result.version !== undefined) {
-      await producedVersions.addVersion(mutation.recordId, result.version);
+      await producedVersions.addVersion(recordId, result.version);
     }
     await queue.remove(mutation.id);
     return 'dequeued';
