@@ -28,3 +28,13 @@ it('applies a pending mutation again to a changed record', () => {
 
   expect(tasks.a).toMatchObject({ title: 'Edited', details: 'New details' });
 });
+
+it('applies a mutation that follows an already overlaid one', () => {
+  const scopes = buildScopes({ tasks: { a: buildTask({ id: 'a' }) } });
+  const mutation = buildMutation();
+  overlayMutations(scopes, [mutation]);
+
+  const result = overlayMutations(scopes, [mutation, { ...mutation, body: { details: 'New details' } }]);
+
+  expect(result[CLASS_ID].collections.tasks.a).toMatchObject({ title: 'Edited', details: 'New details' });
+});

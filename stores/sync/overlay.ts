@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { groupItems, type Group } from '@/domain/grouping';
 import type { SyncedRecord } from '@/services/api/types';
 import { isRejected } from './selectors';
 import type { Mutation, RecordsById, ScopesById } from './types';
@@ -19,28 +21,35 @@ function applyMutation(record: SyncedRecord | undefined, mutation: Mutation): Sy
 }
 
 // Every store change applies all pending mutations again, and copying a large collection is slow.
-const lastOverlays = new WeakMap<Mutation, { input: RecordsById | undefined; output: RecordsById }>();
+const lastOverlays = new WeakMap<Mutation, { inputs: unknown[]; output: RecordsById }>();
 
-function overlayCollection(recordsById: RecordsById | undefined, mutation: Mutation): RecordsById {
-  const lastOverlay = lastOverlays.get(mutation);
-  if (lastOverlay && lastOverlay.input === recordsById) {
+function overlayCollection(recordsById: RecordsById | undefined, mutations: Group<Mutation>): RecordsById {
+  const inputs = [recordsById, ...mutations];
+  const lastOverlay = lastOverlays.get(mutations[0]);
+  if (lastOverlay && shallow(lastOverlay.inputs, inputs)) {
     return lastOverlay.output;
   }
-  const record = applyMutation(recordsById?.[mutation.recordId], mutation);
-  const output = { ...recordsById, ...(record && { [record.id]: record }) };
-  lastOverlays.set(mutation, { input: recordsById, output });
+  const output = { ...recordsById };
+  for (const mutation of mutations) {
+    const record = applyMutation(output[mutation.recordId], mutation);
+    if (record) {
+      output[record.id] = record;
+    }
+  }
+  lastOverlays.set(mutations[0], { inputs, output });
   return output;
 }
 
 /** Returns `confirmedScopes` with the pending mutations applied. Untouched collections keep their identity. */
 export function overlayMutations(confirmedScopes: ScopesById, mutations: readonly Mutation[]): ScopesById {
   const scopes = { ...confirmedScopes };
-  for (const mutation of mutations) {
-    const scope = scopes[mutation.scopeId];
-    if (scope && !isRejected(mutation)) {
-      const recordsById = overlayCollection(scope.collections[mutation.collection], mutation);
-      const collections = { ...scope.collections, [mutation.collection]: recordsById };
-      scopes[mutation.scopeId] = { ...scope, collections };
+  const pendingMutations = mutations.filter((mutation) => !isRejected(mutation));
+  for (const group of groupItems(pendingMutations, ({ scopeId, collection }) => `${scopeId}/${collection}`).values()) {
+    const [{ scopeId, collection }] = group;
+    const scope = scopes[scopeId];
+    if (scope) {
+      const recordsById = overlayCollection(scope.collections[collection], group);
+      scopes[scopeId] = { ...scope, collections: { ...scope.collections, [collection]: recordsById } };
     }
   }
   return scopes;
