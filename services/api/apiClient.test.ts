@@ -1,5 +1,6 @@
 import { createFakeClock } from '@/dev/fakes/fakeClock';
 import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
+import { flushPromises } from '@/test/testSyncClient';
 import { createApiClient } from './apiClient';
 import { NetworkError } from './errors';
 
@@ -22,6 +23,21 @@ it('times out after 15 s', async () => {
   clock.advanceTime(15_000);
 
   await expect(call).rejects.toThrow(NetworkError);
+});
+
+it.each([
+  ['GET', 119_000, false],
+  ['GET', 120_000, true],
+  ['POST', 15_000, true],
+])('aborts the body of a %s after %i ms: %s', async (method, durationMs, expected) => {
+  const fetch = jest.fn(async () => ({ text: () => new Promise(() => {}) }));
+  const { api, clock } = createClient(fetch);
+  void api[method]('/health');
+  await flushPromises();
+
+  clock.advanceTime(durationMs);
+
+  expect(fetch.mock.lastCall[1].signal.aborted).toBe(expected);
 });
 
 it.each([

@@ -6,6 +6,8 @@ import type { paths } from './schema.generated';
 import type { SyncedRecord } from './types';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+// A full page of a pull takes about 40 s on a mobile plan that is throttled to 32 kbit/s.
+const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 export type Fetch = (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
 
@@ -51,12 +53,16 @@ export function parseApiError({ status, headers }: Response, body: string): ApiE
 export function createApiClient({ apiUrl, fetch, clock, token, onUnauthorized }: ApiClientOptions): ApiClient {
   const headers: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
 
-  /** The timeout covers reading the body, which can stall after the headers have arrived. */
+  /** A body can stall after the headers have arrived. That of a GET can be large, so it has a timeout of its own. */
   async function fetchWithTimeout(request: Request): Promise<{ response: Response; body: string }> {
     const controller = new AbortController();
-    const cancelTimer = clock.startTimer(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    let cancelTimer = clock.startTimer(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
       const response = await fetch(request, { signal: controller.signal });
+      if (request.method === 'GET') {
+        cancelTimer();
+        cancelTimer = clock.startTimer(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
+      }
       return { response, body: await response.text() };
     } catch (error) {
       throw new NetworkError(error);
