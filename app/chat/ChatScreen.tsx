@@ -1,24 +1,15 @@
-import { useNavigationState } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useUnreadChatCount } from '@/stores/chat';
 import { useActiveClass } from '@/stores/classes';
 import { useRecords } from '@/stores/records';
 import { ClassSwitcher } from '../classes/ClassSwitcher';
 import { Composer } from './composer/Composer';
-import { Conversation } from './Conversation';
+import { ConversationHost } from './ConversationHost';
 import { SafetySheet } from './safety/SafetySheet';
-import { useOutbox, type Outbox } from './useOutbox';
-
-/** With unread messages the conversation mounts anew for the next visit, so that it opens at the first of them. */
-function ConversationHost({ outbox }: { outbox: Outbox }): ReactElement | null {
-  const isSelectedTab = useNavigationState(({ routes, index }) => routes[index]?.name === 'Chat');
-  const hasUnreadMessages = useUnreadChatCount() > 0;
-  return useDeferredValue(isSelectedTab || !hasUnreadMessages) ? <Conversation outbox={outbox} /> : null;
-}
+import { useOutbox } from './useOutbox';
 
 export function ChatScreen(): ReactElement {
   const { t } = useTranslation();

@@ -7,8 +7,13 @@ function subscribeToAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** False while another screen covers this one, the app is in the background or its browser tab is hidden. */
+/** False while the app is in the background or its browser tab is hidden. */
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+}
+
+/** False outside the foreground, and while another screen covers this one. */
 export function useIsScreenVisible(): boolean {
-  const isInForeground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+  const isInForeground = useIsInForeground();
   return useIsFocused() && isInForeground;
 }

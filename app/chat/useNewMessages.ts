@@ -12,9 +12,9 @@ export function useNewMessages(messages: Schemas['ChatMessage'][], isSending: bo
   const { userId, joinedAt, lastReadSequence } = useChatReader();
   const isVisible = useIsScreenVisible();
   // The next screen renders before the hidden list does.
-  const wasVisible = useDeferredValue(isVisible);
+  const deferredIsVisible = useDeferredValue(isVisible);
   const [markerSequence, setMarkerSequence] = useState(lastReadSequence);
-  if (!isVisible && !wasVisible && markerSequence !== lastReadSequence) {
+  if (!isVisible && !deferredIsVisible && markerSequence !== lastReadSequence) {
     setMarkerSequence(lastReadSequence);
   } else if (isVisible && isSending && markerSequence !== Infinity) {
     setMarkerSequence(Infinity);
