@@ -1,6 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
 const INK_COLOR = '#1A0A6B';
+// AsyncStorage's default of 6 MB on Android holds only one class with many years of tasks.
+const ANDROID_STORAGE_LIMIT_MB = '64';
 
 const environment: Record<string, string | undefined> = process.env;
 const { API_URL, APP_URL, FACEBOOK_APP_ID, FACEBOOK_GRAPH_VERSION = 'v26.0' } = environment;
@@ -134,4 +137,11 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+export default withGradleProperties(config, (gradleConfig) => ({
+  ...gradleConfig,
+  modResults: AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+    gradleConfig.modResults,
+    'AsyncStorage_db_size_in_MB',
+    ANDROID_STORAGE_LIMIT_MB,
+  ),
+}));

@@ -1,16 +1,14 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
-import { getChatWindow, listEvictableIds, listUnreadMessages, type ChatReader, type ChatWindow } from '@/domain/chat';
+import { getChatWindow, listUnreadMessages, type ChatReader, type ChatWindow } from '@/domain/chat';
 import { unwrapData } from '@/services/api/apiClient';
 import type { Schemas } from '@/services/api/types';
 import { useActiveClass } from './classes';
 import { useIsSocketConnected } from './connection';
 import { useIsOnline, useRecord, useRecords, useRecordsById, useSyncState } from './records';
 import { useSession, type Session } from './session';
-import { selectRecordsById } from './sync/selectors';
 
 const PAGE_SIZE = 50;
-const CACHED_MESSAGE_COUNT = 300;
 /** Above this count, further unread messages may not be loaded. */
 export const MAX_EXACT_UNREAD_COUNT = 99;
 
@@ -36,18 +34,6 @@ export function loadChatPage(
     'chatMessages',
     page.then(({ messages, tombstones }) => [...tombstones, ...messages]),
   );
-}
-
-/** Keeps a busy chat from filling the device's storage. Paging brings evicted messages back. */
-export function evictOldMessages({ sync }: Session): void {
-  const { confirmedScopes } = sync.store.getState();
-  for (const scopeId of Object.keys(confirmedScopes)) {
-    const messages = Object.values(selectRecordsById(confirmedScopes, 'chatMessages', scopeId));
-    const evictableIds = listEvictableIds(messages, CACHED_MESSAGE_COUNT);
-    if (evictableIds.length > 0) {
-      sync.evictRecords('chatMessages', scopeId, evictableIds);
-    }
-  }
 }
 
 /** The active class's loaded messages, without those of hidden users. */

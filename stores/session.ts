@@ -4,7 +4,7 @@ import type { Schemas } from '@/services/api/types';
 import type { Credentials } from '@/services/credentials/types';
 import type { Services } from '@/services/services';
 import { CACHE_PREFIX, getUserPrefix, removeKeys } from '@/services/storage';
-import { setPreferences } from './preferences';
+import { setPreferences, usePreferences } from './preferences';
 import { clearNotifications } from './push/deliveryLog';
 import { createMutex } from './sync/concurrency';
 import { createSyncClient, type SyncClient } from './sync/syncClient';
@@ -41,7 +41,7 @@ async function openSession(services: Services, credentials: Credentials): Promis
     onUnauthorized: () => void expireSession(services, credentials.token),
   };
   const api = createApiClient(options);
-  const sync = createSyncClient({ ...options, api });
+  const sync = createSyncClient({ ...options, api, getActiveClassId: () => usePreferences.getState().activeClassId });
   await sync.start();
   useSessionStore.setState({ session: { ...credentials, api, sync }, hasExpired: false });
 }

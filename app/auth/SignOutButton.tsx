@@ -6,6 +6,7 @@ import { requestConfirmation } from '@/stores/dialog';
 import { useServices } from '@/stores/services';
 import { signOut, useSession } from '@/stores/session';
 import { useAsyncAction } from '../shell/useAsyncAction';
+import { hasDrafts } from '../shell/useDraft';
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
@@ -13,11 +14,13 @@ export function SignOutButton(): ReactElement {
   const session = useSession();
   const signOutAction = useAsyncAction(async () => {
     const unsentCount = session.sync.store.getState().mutations.length;
+    const losesDrafts = await hasDrafts(services.storage, session.userId);
+    const message = t('auth.signOutMessage', { count: unsentCount });
     const isConfirmed = await requestConfirmation({
       title: t('auth.signOutTitle'),
-      message: t('auth.signOutMessage', { count: unsentCount }),
+      message: losesDrafts ? `${message}\n\n${t('auth.signOutDraftWarning')}` : message,
       confirmLabel: t('auth.signOut'),
-      isDestructive: unsentCount > 0,
+      isDestructive: unsentCount > 0 || losesDrafts,
     });
     if (isConfirmed) {
       await signOut(services, session);

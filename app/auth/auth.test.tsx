@@ -139,4 +139,24 @@ describe('the session', () => {
 
     expect(screen.getByText(/1 change has not been sent yet/)).toBeOnTheScreen();
   });
+
+  it('warns about a chat draft before signing out', async () => {
+    await renderApp(createTestDevice(), '/chat');
+    await fillField('Message to 7b', 'Who has my pen?');
+
+    await pressControl('tab', 'More');
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/Signing out deletes it/)).toBeOnTheScreen();
+  });
+
+  it('does not warn about a letter that was left empty', async () => {
+    await renderApp(createTestDevice(), '/letters/new');
+    await pressButton('Back');
+
+    await pressControl('tab', 'More');
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/They stay in your account\.$/)).toBeOnTheScreen();
+  });
 });

@@ -3,7 +3,6 @@ import { isAfterReadMarker, listUnreadMessages } from '@/domain/chat';
 import { unwrapData } from '@/services/api/apiClient';
 import {
   clearReadMarkers,
-  evictOldMessages,
   loadChatPage,
   MAX_EXACT_UNREAD_COUNT,
   useChatReader,
@@ -55,12 +54,9 @@ function ActiveChatEffects(): null {
   return null;
 }
 
-/** Keeps the unread count and the cached messages current, whichever screen is open. */
+/** Keeps the unread count current, whichever screen is open. */
 export function ChatEffects(): ReactElement | null {
   const session = useSession();
-  useEffect(() => {
-    evictOldMessages(session);
-    return clearReadMarkers;
-  }, [session]);
+  useEffect(() => clearReadMarkers, [session]);
   return useIsStudent() ? <ActiveChatEffects /> : null;
 }

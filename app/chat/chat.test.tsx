@@ -6,6 +6,8 @@ import { createChatDevice, FIELD_LABEL, renderChat, sendFailingMessage, sendMess
 import { buildChatMessage } from '@/test/chatBuilders';
 import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
 
+const listStoredMessages = ({ storage }) => [...storage.entries.values()].join().match(/"Message \d+"/g);
+
 async function restartApp(device, path = '/chat') {
   await screen.unmount();
   await renderApp(device, path);
@@ -55,7 +57,16 @@ describe('the history', () => {
 
     await restartApp(device, '/more');
 
-    expect([...device.storage.entries.values()].join().match(/"Message \d+"/g)).toHaveLength(300);
+    expect(listStoredMessages(device)).toHaveLength(300);
+  });
+
+  it('keeps 300 messages on the device when the app stays open past midnight', async () => {
+    const device = createChatDevice(Array.from({ length: 320 }, () => ({})));
+    await renderApp(device, '/more');
+
+    await actAndSettle(() => device.clock.advanceTime(24 * 60 * 60 * 1000));
+
+    expect(listStoredMessages(device)).toHaveLength(300);
   });
 
   it('opens a link', async () => {

@@ -8,9 +8,9 @@ import { useServices } from '@/stores/services';
 import { useSession } from '@/stores/session';
 import { createMutex } from '@/stores/sync/concurrency';
 import { showErrorToast } from '../shell/errorMessages';
-import { useDraft } from '../shell/useDraft';
+import { useDraft, type DraftType } from '../shell/useDraft';
 
-const NO_MESSAGES: MessageContent[] = [];
+const OUTBOX_DRAFT: DraftType<MessageContent[]> = { emptyValue: [], isEmpty: (messages) => messages.length === 0 };
 
 export type ComposedMessage = Pick<MessageContent, 'text' | 'attachment'>;
 
@@ -27,7 +27,7 @@ export function useOutbox(): Outbox {
   const { clock, createId } = useServices();
   const { classId } = useActiveClass();
   const messagesById = useRecordsById('chatMessages', classId);
-  const { value: storedMessages, setValue: storeMessages } = useDraft(`chatOutbox/${classId}`, NO_MESSAGES);
+  const { value: storedMessages, setValue: storeMessages } = useDraft(`chatOutbox/${classId}`, OUTBOX_DRAFT);
   const [sendingIds, setSendingIds] = useState<string[]>([]);
   const [runInOrder] = useState(createMutex);
 

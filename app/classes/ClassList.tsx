@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import School from 'lucide-react-native/icons/school';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,10 +12,20 @@ import { Text } from '@/components/common/Text';
 import { joinPhrases } from '@/locales/joinPhrases';
 import { useMemberships, useSchool, useUserClass } from '@/stores/classes';
 import { useParentSummary } from '@/stores/letters';
+import { useIsOnline } from '@/stores/records';
 
 interface ClassListProps {
   selectedClassId?: string;
   onSelect: (classId: string) => void;
+}
+
+function UnloadedClassRow(): ReactElement {
+  const { t } = useTranslation();
+  return useIsOnline() ? (
+    <Row icon={School} title={t('common.loading')} trailing={<Spinner />} />
+  ) : (
+    <Row icon={CloudOff} title={t('classes.notStoredTitle')} subtitle={t('classes.notStoredMessage')} />
+  );
 }
 
 function ClassRow({ classId, selectedClassId, onSelect }: ClassListProps & { classId: string }): ReactElement {
@@ -23,7 +34,7 @@ function ClassRow({ classId, selectedClassId, onSelect }: ClassListProps & { cla
   const school = useSchool(userClass?.schoolClass.schoolId ?? '');
   const { childLabel, openLetterCount } = useParentSummary(classId);
   if (!userClass) {
-    return <Row icon={School} title={t('common.loading')} trailing={<Spinner />} />;
+    return <UnloadedClassRow />;
   }
   const { schoolClass, role } = userClass;
   const title = joinPhrases(childLabel, schoolClass.name);

@@ -17,6 +17,18 @@ const findWrite = ({ server }) =>
   server.requests.find(({ method, path }) => method !== 'GET' && /^\/(classes|memberships)/.test(path));
 
 describe('the class picker', () => {
+  it('says offline that a class is not stored', async () => {
+    const device = createTestDevice();
+    await renderApp(device);
+    await screen.unmount();
+    device.storage.entries.delete(`cache/scopes/${CLASS_ID}/cursor`);
+    device.server.setReachable(false);
+
+    await renderApp(device);
+
+    expect(await screen.findByText('A class is not on this device')).toBeOnTheScreen();
+  });
+
   it('invites a user without a class to create or join one', async () => {
     await renderApp(createTestDevice({ role: null }));
 

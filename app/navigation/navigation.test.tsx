@@ -26,7 +26,7 @@ describe('a tab that was not visited', () => {
 describe('a hidden tab', () => {
   const queryTaskSummary = () => screen.queryByText(/^(1|Nothing) open$/, { includeHiddenElements: true });
 
-  async function finishTaskOnOverview() {
+  async function setTaskDoneOnOverview() {
     const device = createTestDevice();
     device.server.putRecord('tasks', buildTask({ title: 'Page 42' }));
     await renderApp(device);
@@ -36,13 +36,13 @@ describe('a hidden tab', () => {
   }
 
   it('does not render a change together with the visible tab', async () => {
-    await finishTaskOnOverview();
+    await setTaskDoneOnOverview();
 
     expect(queryTaskSummary()).toHaveTextContent('1 open');
   });
 
   it('renders a change after 250 ms', async () => {
-    const { clock } = await finishTaskOnOverview();
+    const { clock } = await setTaskDoneOnOverview();
 
     await actAndSettle(() => clock.advanceTime(250));
 
@@ -50,7 +50,7 @@ describe('a hidden tab', () => {
   });
 
   it('renders a change as soon as it is opened', async () => {
-    await finishTaskOnOverview();
+    await setTaskDoneOnOverview();
 
     await pressControl('tab', 'Tasks');
 

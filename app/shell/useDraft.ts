@@ -1,8 +1,7 @@
 import { useCallback, useState } from 'react';
-import { getUserPrefix, readJson } from '@/services/storage';
+import { getUserPrefix, listKeys, readJson, readJsonValues, type KeyValueStorage } from '@/services/storage';
 import { useServices } from '@/stores/services';
 import { useSession } from '@/stores/session';
-import { StorageFullError } from '@/stores/sync/cacheWriter';
 import { showErrorToast } from './errorMessages';
 import { useRequest } from './useRequest';
 
@@ -12,19 +11,34 @@ export interface Draft<Value> {
   isLoading: boolean;
 }
 
+export interface DraftType<Value> {
+  emptyValue: Value;
+  isEmpty: (value: Value) => boolean;
+}
+
+function getDraftPrefix(userId: string): string {
+  return `${getUserPrefix(userId)}drafts/`;
+}
+
+export async function hasDrafts(storage: KeyValueStorage, userId: string): Promise<boolean> {
+  const values = await readJsonValues(storage, await listKeys(storage, getDraftPrefix(userId)));
+  return values.some((value) => value !== null);
+}
+
 /** State that stays on this device until sign-out. `name` must not change while the component is mounted. */
-export function useDraft<Value>(name: string, emptyValue: Value): Draft<Value> {
+export function useDraft<Value>(name: string, { emptyValue, isEmpty }: DraftType<Value>): Draft<Value> {
   const { storage } = useServices();
-  const key = `${getUserPrefix(useSession().userId)}drafts/${name}`;
-  const { data: storedValue, isLoading } = useRequest(key, () => readJson<Value>(storage, key));
+  const { sync, userId } = useSession();
+  const key = getDraftPrefix(userId) + name;
+  const { data: storedValue, isLoading } = useRequest(key, () => readJson<Value | null>(storage, key));
   const [editedValue, setEditedValue] = useState<Value>();
 
   const setValue = useCallback(
     (value: Value) => {
       setEditedValue(value);
-      storage.setItem(key, JSON.stringify(value)).catch((error) => showErrorToast(new StorageFullError(error)));
+      sync.storeItem(key, JSON.stringify(isEmpty(value) ? null : value)).catch(showErrorToast);
     },
-    [storage, key],
+    [isEmpty, key, sync],
   );
 
   return { value: editedValue ?? storedValue ?? emptyValue, setValue, isLoading };

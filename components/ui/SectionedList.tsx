@@ -30,7 +30,7 @@ const SCROLL_ANCHORING = { disabled: true };
 // FlashList's default on phones. In a browser it would mount rows twice as far outside the viewport.
 const DRAW_DISTANCE = 250;
 // FlashList fills the first viewport in batches, with a layout pass after each. Its default is 2 rows.
-const OVERRIDE_PROPS = { initialDrawBatchSize: 4 };
+const INITIAL_DRAW_OPTIONS = { initialDrawBatchSize: 4 };
 
 function flattenSection<Item extends { id: string }>({ key, header, items }: ListSection<Item>): Entry<Item>[] {
   const entries = items.map((item): Entry<Item> => ({ type: 'item', key: `${key}/${item.id}`, item, sectionKey: key }));
@@ -59,7 +59,7 @@ export function SectionedList<Item extends { id: string }>({
       CellRendererComponent={ListCell}
       data={entries}
       drawDistance={DRAW_DISTANCE}
-      overrideProps={OVERRIDE_PROPS}
+      overrideProps={INITIAL_DRAW_OPTIONS}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       renderItem={({ item: entry }) => (

@@ -40,6 +40,8 @@ export const auth = {
   mailSent: 'Die E-Mail ist unterwegs',
   signOut: 'Abmelden',
   signOutTitle: 'Abmelden?',
+  signOutDraftWarning:
+    'Du hast eine Nachricht oder einen Brief noch nicht gesendet. Beim Abmelden wird der Text gelöscht.',
   signOutMessage_zero: 'Deine Klassen werden von diesem Gerät entfernt. In deinem Konto bleiben sie erhalten.',
   signOutMessage_one: '1 Änderung ist noch nicht gesendet. Wenn du dich jetzt abmeldest, geht sie verloren.',
   signOutMessage_other:

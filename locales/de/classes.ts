@@ -15,6 +15,8 @@ export const classes = {
   joinCaption: 'Frag jemanden aus der Klasse nach dem Code',
   joinHint: 'Du hast einen QR-Code? Richte die Kamera deines Handys darauf.',
   switchClass: 'Klasse wechseln, gerade {{name}}',
+  notStoredTitle: 'Eine Klasse fehlt auf diesem Gerät',
+  notStoredMessage: 'Sie wird geladen, sobald du online bist.',
   openLetterCount_one: '1 offener Elternbrief',
   openLetterCount_other: '{{count}} offene Elternbriefe',
   name: 'Klasse',

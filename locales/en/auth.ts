@@ -39,6 +39,7 @@ export const auth = {
   mailSent: 'The e-mail is on its way',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
+  signOutDraftWarning: 'You have a message or letter that is not sent yet. Signing out deletes it.',
   signOutMessage_zero: 'Your classes are removed from this device. They stay in your account.',
   signOutMessage_one: '1 change has not been sent yet. If you sign out now, it is lost.',
   signOutMessage_other: '{{count}} changes have not been sent yet. If you sign out now, they are lost.',

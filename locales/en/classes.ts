@@ -12,6 +12,8 @@ export const classes = {
   joinCaption: 'Ask someone in the class for the code',
   joinHint: 'Got a QR code instead? Point your phone’s camera at it.',
   switchClass: 'Switch class, now {{name}}',
+  notStoredTitle: 'A class is not on this device',
+  notStoredMessage: 'It loads as soon as you are online.',
   openLetterCount_one: '1 open letter',
   openLetterCount_other: '{{count}} open letters',
   name: 'Class',

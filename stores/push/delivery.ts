@@ -1,5 +1,7 @@
+import { formatPlainDate } from '@/domain/plainDate';
 import type { Schemas } from '@/services/api/types';
 import type { Services } from '@/services/services';
+import { evictOldRecords } from '../cacheEviction';
 import { restoreSession, useSessionStore, type Session } from '../session';
 import { selectReminders } from '../reminders';
 import { selectRecords } from '../sync/selectors';
@@ -52,7 +54,7 @@ async function deliverFromCache(
     .sort((first, second) => first.revision - second.revision);
 
   notifications.forEach(({ deduplicationKey, sentAt }) => log.set(deduplicationKey, sentAt));
-  await saveDeliveryLog(storage, log);
+  await saveDeliveryLog(sync, log);
   for (const notification of notifications) {
     const isShown = isGranted && (await pushGateway.show(notification));
     if (!isShown) {
@@ -76,6 +78,7 @@ export async function fetchNotifications(services: Services): Promise<void> {
   const { session } = useSessionStore.getState();
   if (session) {
     await session.sync.synchronizeScopes();
+    evictOldRecords(session.sync, formatPlainDate(services.clock.now()));
     await deliverNotifications(services, session);
   }
 }

@@ -3,6 +3,7 @@ import type { Clock } from '@/services/clock';
 import type { PushGateway } from '@/services/push/types';
 import { CACHE_PREFIX, readJson, type KeyValueStorage } from '@/services/storage';
 import { createMutex } from '../sync/concurrency';
+import type { SyncClient } from '../sync/syncClient';
 
 const STORAGE_KEY = `${CACHE_PREFIX}push/1/deliveryLog`;
 // Longer than the 7 days that a notification lives at most.
@@ -20,8 +21,8 @@ export async function loadDeliveryLog(storage: KeyValueStorage, clock: Clock): P
   return new Map(entries.filter(([, instant]) => instant > cutoff));
 }
 
-export function saveDeliveryLog(storage: KeyValueStorage, log: DeliveryLog): Promise<void> {
-  return storage.setItem(STORAGE_KEY, JSON.stringify([...log]));
+export function saveDeliveryLog(sync: SyncClient, log: DeliveryLog): Promise<void> {
+  return sync.storeItem(STORAGE_KEY, JSON.stringify([...log]));
 }
 
 /** Call it after the session has closed. A failure is logged, because it must not prevent the sign-out. */

@@ -19,7 +19,8 @@ export class CacheWriter {
 
   constructor(
     private readonly storage: KeyValueStorage,
-    private readonly userId: string,
+    /** The ids of the scopes to evict last, the most needed one at the end. */
+    private readonly listScopesInUse: () => (string | null)[],
     private readonly getScopes: () => ScopesById,
   ) {}
 
@@ -34,8 +35,9 @@ export class CacheWriter {
     }
   });
 
-  /** Call when memory equals storage. Only the leader tab enables its writer. */
-  enable(): void {
+  /** Call when memory equals storage, except for `unstoredScopeIds`. Only the leader tab enables its writer. */
+  enable(unstoredScopeIds: string[]): void {
+    unstoredScopeIds.forEach((scopeId) => this.evictedScopeIds.add(scopeId));
     this.changedShardsByScope.clear();
     this.clearedScopeIds.clear();
     this.isEnabled = true;
@@ -89,11 +91,15 @@ export class CacheWriter {
     }
   }
 
-  /** The largest scope goes first, and the user's own last: without it no class opens offline. */
+  /** The largest scope that is not in use goes first. */
   private async selectScopeToEvict(): Promise<string | undefined> {
     const scopeIds = await listStoredScopeIds(this.storage);
-    scopeIds.sort((first, second) => this.countRecords(second) - this.countRecords(first));
-    return scopeIds.find((scopeId) => scopeId !== this.userId) ?? scopeIds[0];
+    const getPriority = (scopeId: string): number => this.listScopesInUse().indexOf(scopeId);
+    scopeIds.sort(
+      (first, second) =>
+        getPriority(first) - getPriority(second) || this.countRecords(second) - this.countRecords(first),
+    );
+    return scopeIds[0];
   }
 
   private countRecords(scopeId: string): number {

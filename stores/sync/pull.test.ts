@@ -83,6 +83,44 @@ it('clears a scope on a reset', async () => {
   expect(listTasks(client)).toEqual([]);
 });
 
+it('keeps a scope complete while the further pages of a reset load', async () => {
+  const { client, server } = await startWithTask();
+  server.stubRoute('GET', CLASS_CHANGES, ({ query }) =>
+    query.get('since') === RESET_PAGE.cursor ? new Promise(() => {}) : { ...RESET_PAGE, hasMore: true },
+  );
+
+  void client.synchronizeScopes();
+  await flushPromises();
+
+  expect(getClassScope(client).isComplete).toBe(true);
+});
+
+it('replaces a scope with all pages of a reset', async () => {
+  const { client, server } = await startWithTask();
+  const pages = [
+    { ...RESET_PAGE, hasMore: true, tasks: [buildTask({ id: 'b' })] },
+    { ...RESET_PAGE, reset: false, tasks: [buildTask({ id: 'c' })] },
+  ];
+  server.stubRoute('GET', CLASS_CHANGES, () => pages.shift() ?? { ...RESET_PAGE, reset: false });
+
+  await client.synchronizeScopes();
+
+  expect(listTasks(client)).toMatchObject([{ id: 'b' }, { id: 'c' }]);
+});
+
+it('keeps a class that storage lacks when its tab becomes the leader', async () => {
+  const device = createTestDevice();
+  const requestLeadership = jest.fn(() => () => {});
+  const client = await startSyncClient(device, { tabs: { ...device.services.tabs, requestLeadership } });
+  device.server.setReachable(false);
+
+  const [grantLeadership] = requestLeadership.mock.lastCall;
+  grantLeadership();
+  await flushPromises();
+
+  expect(getClassScope(client).isComplete).toBe(true);
+});
+
 it('discards a response that was requested before a reset', async () => {
   const { client, server, task } = await startWithTask();
   stubReset(server);

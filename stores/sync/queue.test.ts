@@ -1,5 +1,6 @@
 import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
-import { buildTask } from '@/test/builders';
+import { buildTask, CLASS_ID } from '@/test/builders';
+import { buildClass, buildMembership } from '@/test/classBuilders';
 import { createTestDevice } from '@/test/testDevice';
 import {
   buildDoneStatus,
@@ -122,6 +123,16 @@ describe('versions', () => {
     expect(listServerTitles(device.server)).toEqual(['Second']);
   });
 
+  it('does not advance across an own edit that a restored backup lacks', async () => {
+    const { client, server } = await startWithTask();
+    await enqueueMutations(client, buildTaskUpdate('a', 1, { title: 'After the backup' }));
+    server.putRecord('tasks', buildTask({ id: 'a', title: 'Original', version: 1 }));
+
+    await enqueueMutations(client, buildTaskUpdate('a', 1, { title: 'After the restore' }));
+
+    expect(listServerTitles(server)).toEqual(['After the restore']);
+  });
+
   it("does not advance across a classmate's edit", async () => {
     const { client, server } = await startWithTask();
     server.putRecord('tasks', buildTask({ id: 'a', title: 'Classmate', version: 2 }));
@@ -218,6 +229,28 @@ describe('full storage', () => {
     await device.client.stop();
 
     expect(getMutations(await startSyncClient(device))).toMatchObject([{ recordId: 'b' }]);
+  });
+
+  it('evicts the cache to store a draft', async () => {
+    const { client, storage } = await startWithTask();
+    storage.capacity = 1500;
+
+    await client.storeItem('draft', 'Dear parents');
+
+    expect(storage.entries.get('draft')).toBe('Dear parents');
+  });
+
+  it('evicts a smaller class before the active one', async () => {
+    const device = createTestDevice();
+    const { server, storage } = device;
+    server.putRecord('classes', buildClass({ id: 'class-5a' }));
+    server.putRecord('memberships', buildMembership({ classId: 'class-5a' }));
+    const client = await startSyncClient(device, { getActiveClassId: () => CLASS_ID });
+    storage.capacity = [...storage.entries.values()].join('').length;
+
+    await client.storeItem('draft', 'Dear parents');
+
+    expect(storage.entries.has(`cache/scopes/${CLASS_ID}/cursor`)).toBe(true);
   });
 
   it('rejects a mutation that cannot be stored', async () => {

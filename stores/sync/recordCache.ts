@@ -14,17 +14,22 @@ export class RecordCache {
 
   constructor(
     private readonly storage: KeyValueStorage,
-    userId: string,
+    listScopesInUse: () => (string | null)[],
     private readonly onChange: () => void,
   ) {
-    this.writer = new CacheWriter(storage, userId, () => this.scopes);
+    this.writer = new CacheWriter(storage, listScopesInUse, () => this.scopes);
   }
 
   async load({ isLeader }: { isLeader: boolean }): Promise<void> {
-    this.scopes = await readScopes(this.storage);
+    const storedScopes = await readScopes(this.storage);
+    // A tab that becomes the leader keeps the scopes that storage lacks, or its open screens would close.
+    const unstoredScopes = Object.fromEntries(
+      Object.entries(this.scopes).filter(([id, { isComplete }]) => isComplete && !storedScopes[id]?.isComplete),
+    );
+    this.scopes = { ...storedScopes, ...unstoredScopes };
     this.epoch += 1;
     if (isLeader) {
-      this.writer.enable();
+      this.writer.enable(Object.keys(unstoredScopes));
     }
     this.onChange();
   }

@@ -40,18 +40,25 @@ export function createScopePuller(
   let isStopped = false;
   const backoff = createBackoff(clock, () => void pull());
 
+  /** After a reset it fetches every page, because a partly loaded class would close its screens and editors. */
+  async function fetchPages(since: string, isReset = false): Promise<ChangesPage[]> {
+    const page = await fetchChanges(api, scope, since);
+    const needsNextPage = (isReset || page.reset) && page.hasMore && !isStopped;
+    return needsNextPage ? [page, ...(await fetchPages(page.cursor, true))] : [page];
+  }
+
   /** Resolves to whether another page must be fetched. */
   async function pullPage(): Promise<boolean> {
     const { epoch } = cache;
-    const page = await fetchChanges(api, scope, cache.getScope(scope.id).cursor);
+    const pages = await fetchPages(cache.getScope(scope.id).cursor);
     if (isStopped || epoch !== cache.epoch) {
       return true;
     }
-    cache.applyPage(scope.id, page);
-    if (page.reset) {
+    pages.forEach((page) => cache.applyPage(scope.id, page));
+    if (pages.some(({ reset }) => reset)) {
       onAccessChange();
     }
-    return page.hasMore;
+    return pages.every(({ hasMore }) => hasMore);
   }
 
   function handleFailure(error: unknown): void {

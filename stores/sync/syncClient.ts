@@ -25,6 +25,8 @@ export interface SyncClientOptions {
   tabs: TabCoordinator;
   createId: () => string;
   onUnauthorized: () => void;
+  /** When storage is full, other classes are evicted before this one. */
+  getActiveClassId?: () => string | null;
 }
 
 export interface SyncClient {
@@ -45,8 +47,10 @@ export interface SyncClient {
   cacheResponse<Item extends SyncedRecord>(collection: CollectionName, response: Promise<Item>): Promise<Item>;
   /** Caches records of one scope that a route returns outside the pull, such as a page of history. */
   cacheRecords<Item extends SyncedRecord>(collection: CollectionName, response: Promise<Item[]>): Promise<Item[]>;
-  /** Removes records from the cache that a route can page in again. */
+  /** Removes records from the cache that are obsolete, or that a route can page in again. */
   evictRecords(collection: CollectionName, scopeId: string, ids: string[]): void;
+  /** Writes to storage in call order, and evicts cached scopes if it is full. Rejects with StorageFullError. */
+  storeItem(key: string, value: string): Promise<void>;
 }
 
 export const INITIAL_SYNC_STATE: SyncState = {
@@ -60,7 +64,9 @@ export const INITIAL_SYNC_STATE: SyncState = {
 export function createSyncClient(options: SyncClientOptions): SyncClient {
   const { userId, storage, tabs } = options;
   const store = createStore<SyncState>(() => INITIAL_SYNC_STATE);
-  const cache = new RecordCache(storage, userId, () => {
+  // Without the user's own scope no class opens offline.
+  const listScopesInUse = (): (string | null)[] => [options.getActiveClassId?.() ?? null, userId];
+  const cache = new RecordCache(storage, listScopesInUse, () => {
     subscriptions.reconcile();
     publishRecords();
   });
@@ -158,6 +164,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
     cacheResponse,
     cacheRecords: (collection, response) => trackResponse(collection, response, (records) => records),
     evictRecords: (collection, scopeId, ids) => cache.evictRecords(scopeId, collection, ids),
+    storeItem: (key, value) => runExclusively(() => cache.writer.writeWithEviction(() => storage.setItem(key, value))),
     enqueueMutation: (input) => sendAfter(queue.enqueue(input)),
     discardMutation: (mutationId) => sendAfter(queue.remove(mutationId)),
     reapplyMutation: (mutation, currentRecord) => sendAfter(queue.rebase(mutation, currentRecord)),

@@ -20,9 +20,11 @@ import { useSession } from '@/stores/session';
 import { AttachButton } from '../../attachments/AttachButton';
 import { AttachmentDraftList } from '../../attachments/AttachmentDraftList';
 import { useAttachmentDraft } from '../../attachments/useAttachmentDraft';
-import { useDraft } from '../../shell/useDraft';
+import { useDraft, type DraftType } from '../../shell/useDraft';
 import type { ComposedMessage } from '../useOutbox';
 import { getPlatformInputProps } from './platformInputProps';
+
+const TEXT_DRAFT: DraftType<string> = { emptyValue: '', isEmpty: (text) => text.trim() === '' };
 
 const MAX_INPUT_HEIGHT = 132;
 
@@ -33,7 +35,7 @@ export function Composer({ onSend }: { onSend: (message: ComposedMessage) => voi
   const isOnline = useIsOnline();
   const isConnected = useIsChatConnected();
   const isMuted = useIsMuted(useSession().userId);
-  const textDraft = useDraft(`chat/${classId}`, '');
+  const textDraft = useDraft(`chat/${classId}`, TEXT_DRAFT);
   const attachmentDraft = useAttachmentDraft({ maxCount: 1 });
 
   const text = textDraft.value.trim();

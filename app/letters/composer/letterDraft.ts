@@ -9,6 +9,10 @@ export interface LetterDraft extends LetterContent {
 
 export const EMPTY_LETTER_DRAFT: LetterDraft = { title: '', body: '', needsConfirm: true, attachment: null };
 
+export function isLetterEmpty({ title, body, attachment }: LetterContent): boolean {
+  return title.trim() === '' && body.trim() === '' && attachment === null;
+}
+
 export function hasSameContent(first: LetterContent, second: LetterContent): boolean {
   return (
     first.title === second.title &&
