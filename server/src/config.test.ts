@@ -18,11 +18,21 @@ it('treats an empty variable as unset', () => {
 });
 
 it.each([
+  ['DATABASE_URL', 'postgres:///ranzen?host=/var/run/postgresql&user=ranzen'],
+  ['DATABASE_URL', 'postgres://db.example.org/ranzen?sslmode=verify-full'],
+  ['S3_ENDPOINT', 'http://127.0.0.1:8333'],
+])('accepts %s="%s"', (name, value) => {
+  expect(parseConfig({ ...ENVIRONMENT, [name]: value })[name]).toBe(value);
+});
+
+it.each([
   ['ENCRYPTION_KEY', ''],
   ['ENCRYPTION_KEY', 'c2hvcnQ='],
   ['APP_URL', 'http://app.example.org'],
   ['API_URL', 'http://api.example.org'],
   ['DATABASE_URL', 'postgres://db.example.org/ranzen'],
+  ['DATABASE_URL', 'postgres:///ranzen?host=db.example.org'],
+  ['S3_ENDPOINT', 'http://s3.example.org'],
 ])('rejects %s="%s" by name', (name, value) => {
   expect(() => parseConfig({ ...ENVIRONMENT, [name]: value })).toThrow(name);
 });

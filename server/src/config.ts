@@ -1,6 +1,7 @@
+import pg from 'pg';
 import { z } from 'zod';
 
-const LOCAL_HOSTNAMES = ['', 'localhost', '127.0.0.1', '[::1]'];
+const LOCAL_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]', '::1'];
 const ENCRYPTION_KEY_BYTES = 32;
 
 const originSchema = z
@@ -32,7 +33,10 @@ const configSchema = z.object({
   OPERATOR_POSTAL_ADDRESS: z.string(),
   OPERATOR_EMAIL: z.email(),
   FILE_DIRECTORY: z.string().default('files'),
-  S3_ENDPOINT: z.url().optional(),
+  S3_ENDPOINT: z
+    .url({ abort: true })
+    .refine((url) => url.startsWith('https://') || isLocalUrl(url), 'must be an https:// URL unless it is local')
+    .optional(),
   S3_REGION: z.string().optional(),
   S3_BUCKET: z.string().optional(),
   S3_ACCESS_KEY_ID: z.string().optional(),
@@ -50,7 +54,10 @@ export function isLocalUrl(url: string): boolean {
 }
 
 function isLocalOrVerifiedTls(databaseUrl: string): boolean {
-  return isLocalUrl(databaseUrl) || new URL(databaseUrl).searchParams.get('sslmode') === 'verify-full';
+  // The `host` parameter and PGHOST can name another host than the URL's own.
+  const { host } = new pg.Client(databaseUrl);
+  const isLocal = host.startsWith('/') || LOCAL_HOSTNAMES.includes(host);
+  return isLocal || new URL(databaseUrl).searchParams.get('sslmode') === 'verify-full';
 }
 
 /** Validates the environment. An empty variable counts as unset. */
