@@ -7,6 +7,13 @@ export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 /** Builds the text of a query without a connection. */
 export const queryBuilder: NodePgDatabase = drizzle.mock(DRIZZLE_OPTIONS);
 
+/** The keep-alive probes detect a host that has vanished without closing its connections. */
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
+
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The pool or an open transaction. */
@@ -18,15 +25,20 @@ export type Queryable = Pick<
 export function connectDatabase(connectionString: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString,
-    connectionTimeoutMillis: 10_000,
+    ...CONNECTION_OPTIONS,
     // Keeps idle connections open, because a new one has to prepare and plan every statement again.
     idleTimeoutMillis: 5 * 60_000,
     // Sends a connection's statements without waiting for the results of earlier ones.
     pipeline: true,
   });
+  const logConnectionError = (error: unknown): void => logger.warn({ error }, 'Database connection lost');
   // Without these listeners a dropped connection, idle or checked out, terminates the process.
   pool.on('error', (error) => logger.debug({ error }, 'Idle database connection removed from the pool'));
-  pool.on('connect', (client) => client.on('error', (error) => logger.warn({ error }, 'Database connection lost')));
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  // Otherwise a machine that loses power during a write keeps its scope locked for hours.
+  pool.on('connect', (client) => {
+    client.query("set idle_in_transaction_session_timeout = '30s'").catch(logConnectionError);
+  });
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { CONNECTION_OPTIONS } from './database.ts';
 
 const RECONNECT_DELAY_MS = 1000;
 
@@ -40,13 +41,19 @@ export async function startListener({
   }
 
   async function connectClient(): Promise<void> {
-    client = new pg.Client({ connectionString, keepAlive: true });
+    client = new pg.Client({ connectionString, ...CONNECTION_OPTIONS });
     client.on('notification', handleNotification);
     client.on('error', logFailure);
     // `end` also follows a failed connection attempt.
     client.on('end', scheduleReconnect);
     await client.connect();
-    await client.query(`listen ${pg.escapeIdentifier(channel)}`);
+    try {
+      await client.query(`listen ${pg.escapeIdentifier(channel)}`);
+    } catch (error) {
+      // A standby rejects LISTEN until it is promoted. Ending the connection schedules the next attempt.
+      await client.end();
+      throw error;
+    }
   }
 
   await connectClient();
