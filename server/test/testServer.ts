@@ -36,7 +36,7 @@ async function runEnqueuedJobs(dependencies: Dependencies): Promise<void> {
   const { jobQueue, registry } = dependencies;
   let hasRunJob = false;
   for (const job of registry.jobs) {
-    for (const { id, data } of await jobQueue.fetch<object>(job.name, { batchSize: 1000 })) {
+    for (const { id, data } of await jobQueue.fetch<object>(job.name, { batchSize: 1000, ignoreStartAfter: true })) {
       await job.run(dependencies, data);
       await jobQueue.complete(job.name, id);
       hasRunJob = true;

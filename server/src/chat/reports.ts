@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { secondsInDay, secondsInHour } from 'date-fns/constants';
 import { subDays } from 'date-fns/subDays';
 import { lt } from 'drizzle-orm';
 import { setFileRetention } from '../attachments/cleanup.ts';
@@ -17,6 +18,13 @@ import { chatReports } from './tables.ts';
 
 const MAX_REPORTS_PER_WINDOW = 20;
 const REPORT_RETENTION_DAYS = 90;
+// The mail is the only way in which the operator learns of a report, so it is retried for as long as the report exists.
+const HOURLY_RETRY_OPTIONS = {
+  retryBackoff: true,
+  retryDelayMax: secondsInHour,
+  retryLimit: REPORT_RETENTION_DAYS * 24,
+  retentionSeconds: REPORT_RETENTION_DAYS * secondsInDay,
+};
 
 /** Keeps the message and its file, and mails the text to the operator. No class admin can see a report. */
 export async function reportChatMessage(context: UserContext, messageId: string, reason: ReportReason): Promise<void> {
@@ -43,7 +51,7 @@ export async function reportChatMessage(context: UserContext, messageId: string,
     if (attachment) {
       await setFileRetention(write.tx, attachment.id, addDays(write.now, REPORT_RETENTION_DAYS));
     }
-    await write.enqueueJob(sendReportMailJob, { reportId: newReport.id });
+    await write.enqueueJob(sendReportMailJob, { reportId: newReport.id }, HOURLY_RETRY_OPTIONS);
   });
 }
 

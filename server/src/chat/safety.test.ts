@@ -164,6 +164,20 @@ describe('a report', () => {
     ]);
   });
 
+  it('is mailed after 50 failed attempts', async () => {
+    const { jobQueue } = server.dependencies;
+    const { message } = await reportAdminMessage();
+    for (let attemptIndex = 0; attemptIndex < 50; attemptIndex++) {
+      const jobs = await jobQueue.fetch('send-chat-report-mail', { batchSize: 1000, ignoreStartAfter: true });
+      await jobQueue.fail(
+        'send-chat-report-mail',
+        jobs.map(({ id }) => id),
+      );
+    }
+
+    expect(await deliverReportMails(message)).toHaveLength(1);
+  });
+
   it('keeps the text after the author deletes the message', async () => {
     const { admin, message } = await reportAdminMessage();
 

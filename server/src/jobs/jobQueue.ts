@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { fromDrizzle, PgBoss } from 'pg-boss';
+import { fromDrizzle, PgBoss, type SendOptions } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Queryable } from '../database/database.ts';
 import type { Job } from './job.ts';
@@ -23,6 +23,7 @@ export async function enqueueJob<Payload extends object>(
   tx: Queryable,
   job: Job<Payload>,
   payload: Payload,
+  options?: SendOptions,
 ): Promise<void> {
-  await jobQueue.send(job.name, payload, { db: fromDrizzle(tx, sql) });
+  await jobQueue.send(job.name, payload, { ...options, db: fromDrizzle(tx, sql) });
 }

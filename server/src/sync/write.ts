@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { SendOptions } from 'pg-boss';
 import { splitIntoBatches } from '../batches/batches.ts';
 import { getFirstRow, type Queryable } from '../database/database.ts';
 import type { DeferredStatement } from '../database/deferredStatement.ts';
@@ -137,8 +138,8 @@ export class Write {
     this.transaction.deferStatement(statement, values);
   }
 
-  enqueueJob<Payload extends object>(job: Job<Payload>, payload: Payload): Promise<void> {
-    return enqueueJob(this.dependencies.jobQueue, this.tx, job, payload);
+  enqueueJob<Payload extends object>(job: Job<Payload>, payload: Payload, options?: SendOptions): Promise<void> {
+    return enqueueJob(this.dependencies.jobQueue, this.tx, job, payload, options);
   }
 
   private stampRow<Values extends { scopeId: string }>(row: Values): Values & { revision: number } {

@@ -13,6 +13,10 @@ import { substitutionFeeds, type FeedRow } from '../tables.ts';
 import { findFeed, selectCachedPages, selectFeedClasses, storeFetchedFeed } from './feedRows.ts';
 import { fetchFeed } from './fetchFeed.ts';
 
+// Simultaneous refreshes would take every database connection from the requests.
+const REFRESH_SPACING_SECONDS = 1;
+const MAX_REFRESH_DELAY_SECONDS = 600;
+
 /** Skips `work` if an admin or another fetch has written `feed` since it was read. */
 function writeUnlessOutdated(
   dependencies: Dependencies,
@@ -79,8 +83,10 @@ export const scheduleFeedsJob = defineCronJob(
   'schedule-substitution-feeds',
   '*/15 * * * *',
   async ({ db, jobQueue }) => {
-    for (const schoolId of await selectScopeIds(db, substitutionFeeds, eq(substitutionFeeds.deleted, false))) {
-      await enqueueJob(jobQueue, db, refreshFeedJob, { schoolId, isScheduled: true });
+    const schoolIds = await selectScopeIds(db, substitutionFeeds, eq(substitutionFeeds.deleted, false));
+    for (const [index, schoolId] of schoolIds.sort().entries()) {
+      const startAfter = (index * REFRESH_SPACING_SECONDS) % MAX_REFRESH_DELAY_SECONDS;
+      await enqueueJob(jobQueue, db, refreshFeedJob, { schoolId, isScheduled: true }, { startAfter });
     }
   },
 );
