@@ -1,13 +1,14 @@
 import { and, eq, lt } from 'drizzle-orm';
 import { defineCronJob } from '../jobs/job.ts';
 import { selectScopeIds } from '../sync/collection.ts';
+import { PURGED_FIELDS } from '../sync/purge.ts';
 import { runWrite } from '../sync/runWrite.ts';
 import { addPlainDays, getSchoolDate } from '../time/plainDate.ts';
 import { substitutionCollection } from './collections.ts';
 import { substitutions } from './tables.ts';
 
 const RETENTION_DAYS = 90;
-const ERASED_FIELDS = { deleted: true, purged: true, teacher: '', originalTeacher: '', room: '', note: '' };
+const ERASED_FIELDS = { ...PURGED_FIELDS, teacher: '', originalTeacher: '', room: '', note: '' };
 
 export function getOldestRetainedDate(now: Date): string {
   return addPlainDays(getSchoolDate(now), -RETENTION_DAYS);

@@ -8,6 +8,8 @@ import type { RowPatch } from './write.ts';
 
 const DELETED_RETENTION_DAYS = 30;
 
+export const PURGED_FIELDS = { deleted: true, purged: true, createdBy: null, updatedBy: null };
+
 /** Declares a nightly job that overwrites the content of expired tombstones with `erasedFields`. */
 export function definePurgeJob<Table extends EditableTable>(
   collection: Collection<Table>,
@@ -19,7 +21,7 @@ export function definePurgeJob<Table extends EditableTable>(
     const isExpired = and(eq(table.deleted, true), eq(table.purged, false), lt(table.updatedAt, cutoff));
     for (const scopeId of await selectScopeIds(dependencies.db, table, isExpired)) {
       await runWrite(dependencies, [scopeId], (write) =>
-        write.updateWhere(collection, scopeId, isExpired, { ...erasedFields, purged: true }),
+        write.updateWhere(collection, scopeId, isExpired, { ...erasedFields, ...PURGED_FIELDS }),
       );
     }
   });

@@ -143,6 +143,16 @@ describe('deleting a task', () => {
 
     expect((await pullClassChanges(admin, id)).tasks).toMatchObject([{ deleted: true, title: expectedTitle }]);
   });
+
+  it('leaves no authors on a purged tombstone', async () => {
+    const { id, admin, taskPath } = await createClassWithTask();
+    await admin.api.delete(taskPath).query({ version: 1 });
+    server.setTime('2027-02-08T10:00:00Z');
+
+    await server.runPeriodicWork('purge-tasks');
+
+    expect((await pullClassChanges(admin, id)).tasks).toMatchObject([{ createdBy: null, updatedBy: null }]);
+  });
 });
 
 describe('a private task', () => {

@@ -7,7 +7,7 @@ import { runWrite } from '../sync/runWrite.ts';
 import type { Write } from '../sync/write.ts';
 import { timetableSlotCollection } from './collections.ts';
 import { slotFieldsSchema, type SlotEdit, type TimetableSlot } from './schemas.ts';
-import { requireSlotCountWithinLimit, requireValidSlotTimes, selectClassSlots } from './slots.ts';
+import { DELETED_SLOT_FIELDS, requireSlotCountWithinLimit, requireValidSlotTimes, selectClassSlots } from './slots.ts';
 import type { TimetableSlotRow } from './tables.ts';
 
 const CONTENT_FIELDS = slotFieldsSchema.keyof().options;
@@ -27,7 +27,8 @@ async function updateSlot(write: Write, slot: TimetableSlotRow, edit: SlotEdit):
   if (slot.deleted || edit.version !== slot.version) {
     throw new VersionConflictError(slot);
   }
-  return write.update(timetableSlotCollection, slot, { ...edit, version: slot.version + 1 });
+  const fields = edit.deleted ? DELETED_SLOT_FIELDS : edit;
+  return write.update(timetableSlotCollection, slot, { ...fields, version: slot.version + 1 });
 }
 
 /** Creates, changes and deletes slots in one transaction, so that the class never sees half an edit. */

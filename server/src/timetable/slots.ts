@@ -8,6 +8,9 @@ import { timetableSlotCollection } from './collections.ts';
 import { MAX_SLOTS_PER_CLASS, type SlotFields } from './schemas.ts';
 import { timetableSlots, type TimetableSlotRow } from './tables.ts';
 
+/** A deleted slot cannot be restored, so its tombstone keeps no names. */
+export const DELETED_SLOT_FIELDS = { deleted: true, room: '', teacher: '' };
+
 export function selectClassSlots(db: Queryable, classId: string): Promise<TimetableSlotRow[]> {
   return db
     .select()
@@ -39,7 +42,7 @@ export async function replaceClassSlots(
   requireSlotCountWithinLimit(slots.length);
   slots.forEach(requireValidSlotTimes);
   await requireSubjectsInClass(write.tx, classId, [...new Set(slots.map(({ subjectId }) => subjectId))]);
-  await write.updateWhere(timetableSlotCollection, classId, eq(timetableSlots.deleted, false), { deleted: true });
+  await write.updateWhere(timetableSlotCollection, classId, eq(timetableSlots.deleted, false), DELETED_SLOT_FIELDS);
   return write.insertMany(
     timetableSlotCollection,
     slots.map((slot) => ({ ...slot, id: randomUUID(), scopeId: classId, classId })),

@@ -58,6 +58,15 @@ describe('slots', () => {
     expect(await listSlots(testClass)).toEqual([]);
   });
 
+  it("erases a deleted slot's teacher", async () => {
+    const { testClass, slot } = await createClassWithSlot();
+    await sendEdits(testClass, [{ ...slot, version: 1, teacher: 'Falk' }]).expect(200);
+
+    await sendEdits(testClass, [{ ...slot, version: 2, deleted: true }]).expect(200);
+
+    expect((await pullClassChanges(testClass.member, testClass.id)).timetableSlots).toMatchObject([{ teacher: '' }]);
+  });
+
   it('writes nothing twice when a request is repeated', async () => {
     const { testClass, slot } = await createClassWithSlot();
     const edits = [{ ...slot, version: 1, room: 'B 12' }, buildEdit(testClass, { period: 2 })];
