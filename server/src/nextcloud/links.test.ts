@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startLoopbackServer } from '../../dev/loopbackServer.ts';
 import { linkTestNextcloud, startTestNextcloud } from '../../test/testNextcloud.ts';
@@ -139,6 +140,17 @@ describe('unlinking', () => {
     await user.api.delete('/nextcloud/link').expect(200);
 
     expect(nextcloud.isPasswordRevoked).toBe(true);
+  });
+
+  it('erases a link whose password cannot be decrypted', async () => {
+    const { user } = await createLinkedUser();
+    const encryptedAppPassword = Buffer.alloc(40).toString('base64');
+    await server.dependencies.db
+      .update(nextcloudLinks)
+      .set({ encryptedAppPassword })
+      .where(eq(nextcloudLinks.id, user.id));
+
+    await user.api.delete('/nextcloud/link').expect(200);
   });
 
   it('erases the link while Nextcloud is unreachable', async () => {

@@ -83,15 +83,16 @@ export function updateLink(context: UserContext, patch: Partial<NextcloudLinkRow
   );
 }
 
-/** Succeeds while Nextcloud is unreachable, because the caller deletes our copy of the password either way. */
-export async function revokeAppPassword(dependencies: Dependencies, link: NextcloudLinkRow | undefined): Promise<void> {
-  if (!link?.encryptedAppPassword) {
-    return;
-  }
+async function sendRevocation(dependencies: Dependencies, link: NextcloudLinkRow): Promise<void> {
   const request = buildOcsRequest(decryptCredentials(dependencies, link), 'v2.php/core/apppassword');
-  await Promise.allSettled([
-    sendNextcloudRequest(dependencies, { ...request, method: 'DELETE', timeoutMs: REVOCATION_TIMEOUT_MS }),
-  ]);
+  await sendNextcloudRequest(dependencies, { ...request, method: 'DELETE', timeoutMs: REVOCATION_TIMEOUT_MS });
+}
+
+/** Never rejects, because the caller deletes our copy of the password either way. */
+export async function revokeAppPassword(dependencies: Dependencies, link: NextcloudLinkRow | undefined): Promise<void> {
+  if (link?.encryptedAppPassword) {
+    await Promise.allSettled([sendRevocation(dependencies, link)]);
+  }
 }
 
 export async function unlinkAccount(context: UserContext): Promise<NextcloudLink> {
