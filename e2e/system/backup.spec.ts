@@ -6,7 +6,7 @@ import { runProgram } from './runProgram';
 import { test as base } from './systemFixtures';
 
 const test = base.extend({
-  /** A server on the restored backup of a class with one task and a signed-in phone. */
+  /** A server on the restored backup of a class with one task, a signed-in phone and a calendar subscription. */
   restoredSystem: async ({ cluster, databaseUrl, startServer }, provide, testInfo) => {
     const testClass = await createTestClass(await startServer());
     await createTestTask(testClass.admin, testClass, { title: 'Before' });
@@ -14,11 +14,14 @@ const test = base.extend({
       params: { path: { installationId: randomUUID() } },
       body: { platform: 'ios' },
     });
+    const { data: subscription } = await testClass.admin.api.PUT('/classes/{classId}/calendar-subscription', {
+      params: { path: { classId: testClass.classId } },
+    });
     const backupPath = testInfo.outputPath('ranzen.dump');
     const restoredUrl = await cluster.createDatabase(randomUUID());
     await runProgram('deploy/backup', [databaseUrl, backupPath]);
     await runProgram('deploy/restore', [restoredUrl, backupPath]);
-    await provide({ testClass, server: await startServer({ databaseUrl: restoredUrl }) });
+    await provide({ testClass, subscription, server: await startServer({ databaseUrl: restoredUrl }) });
   },
 });
 
@@ -35,6 +38,12 @@ test('a restored backup serves old and new writes', async ({ restoredSystem: { t
 
 test('a restored backup has no sessions', async ({ restoredSystem: { testClass, server } }) => {
   await expect(createTestApi(server, testClass.admin.token).GET('/me/changes')).rejects.toMatchObject({ status: 401 });
+});
+
+test('a restored backup has no calendar subscriptions', async ({ restoredSystem: { subscription, server } }) => {
+  const response = await fetch(server.apiUrl + new URL(subscription.icsUrl).pathname);
+
+  expect(response.status).toBe(404);
 });
 
 test('a failed backup keeps the previous file', async ({ databaseUrl }, testInfo) => {
