@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { blockApi, getVisibleText, signIn } from './support/pageActions';
+import { blockApi, getVisibleText, pressButton, signIn } from './support/pageActions';
 import { createTestApi, createTestClass, createTestTask, pullUserChanges } from './support/testData';
 
 async function openClassWithHomework(server, openApp) {
@@ -92,4 +92,18 @@ test('a second tab takes over the queue when the first closes', async ({ server,
   await secondTab.context().setOffline(false);
 
   await expect.poll(pullStatuses).toMatchObject([{ done: true }]);
+});
+
+test('signing out offline also signs out a second tab', async ({ server, openApp }) => {
+  const { page } = await openClassWithHomework(server, openApp);
+  const secondTab = await page.context().newPage();
+  await secondTab.goto('/');
+  await expect(getCheckbox(secondTab)).toBeVisible();
+  await page.context().setOffline(true);
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await pressButton(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(secondTab.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
 });

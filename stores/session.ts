@@ -77,7 +77,7 @@ function expireSession(services: Services, token: string): Promise<void> {
 export function restoreSession(services: Services): Promise<void> {
   return runExclusively(async () => {
     const credentials = await services.credentialStorage.load();
-    if (credentials && credentials.token === useSessionStore.getState().session?.token) {
+    if (credentials?.token === useSessionStore.getState().session?.token) {
       return;
     }
     await closeSession({ hasExpired: false });
@@ -98,7 +98,6 @@ export function startSession(services: Services, { token, user }: Schemas['AuthR
     await removeKeys(services.storage, CACHE_PREFIX);
     await services.credentialStorage.save(credentials);
     await openSession(services, credentials);
-    services.tabs.publish('sessionChanged');
   });
 }
 
@@ -109,7 +108,6 @@ export function clearSession(services: Services, userId: string): Promise<void> 
     setPreferences({ activeClassId: null });
     await removeSessionData(services);
     await removeKeys(services.storage, getUserPrefix(userId));
-    services.tabs.publish('sessionChanged');
   });
 }
 

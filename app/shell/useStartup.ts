@@ -6,6 +6,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { AppState } from 'react-native';
+import { CREDENTIALS_KEY } from '@/services/credentials/types';
 import type { Services } from '@/services/services';
 import { loadPreferences, persistPreferences } from '@/stores/preferences';
 import { loadResources } from '@/stores/resources';
@@ -34,7 +35,7 @@ function subscribeToDevice(services: Services): () => void {
     services.network.subscribe((isConnected) =>
       useSessionStore.getState().session?.sync.handleNetworkChange(isConnected),
     ),
-    services.tabs.subscribe('sessionChanged', () => void restoreSession(services)),
+    services.tabs.subscribeToStorage(CREDENTIALS_KEY, () => void restoreSession(services)),
   ];
   return () => cleanupFunctions.forEach((cleanUp) => cleanUp());
 }

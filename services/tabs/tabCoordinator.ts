@@ -8,7 +8,6 @@ export function createTabCoordinator(): TabCoordinator {
       return () => {};
     },
     waitForElection: () => Promise.resolve(),
-    publish: () => {},
-    subscribe: () => () => {},
+    subscribeToStorage: () => () => {},
   };
 }

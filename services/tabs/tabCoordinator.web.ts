@@ -1,10 +1,8 @@
 import type { TabCoordinator } from './types';
 
-const CHANNEL_NAME = 'ranzen';
 const LEADER_LOCK_NAME = 'ranzen-leader';
 
 export function createTabCoordinator(): TabCoordinator {
-  const channel = new BroadcastChannel(CHANNEL_NAME);
   return {
     requestLeadership(onAcquired) {
       const claim = new AbortController();
@@ -19,15 +17,15 @@ export function createTabCoordinator(): TabCoordinator {
     },
     // The lock manager handles requests and queries in order.
     waitForElection: () => navigator.locks.query(),
-    publish: (topic) => channel.postMessage(topic),
-    subscribe(topic, listener) {
-      function handleMessage(event: MessageEvent): void {
-        if (event.data === topic) {
+    // A BroadcastChannel message could arrive before the change that it announces.
+    subscribeToStorage(keyPrefix, listener) {
+      function handleStorage({ key }: StorageEvent): void {
+        if (key?.startsWith(keyPrefix)) {
           listener();
         }
       }
-      channel.addEventListener('message', handleMessage);
-      return () => channel.removeEventListener('message', handleMessage);
+      window.addEventListener('storage', handleStorage);
+      return () => window.removeEventListener('storage', handleStorage);
     },
   };
 }

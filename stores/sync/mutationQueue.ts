@@ -1,7 +1,6 @@
 import type { SyncedRecord } from '@/services/api/types';
 import type { Clock } from '@/services/clock';
 import { getUserPrefix, listKeys, readJsonValues, type KeyValueStorage } from '@/services/storage';
-import type { TabCoordinator } from '@/services/tabs/types';
 import type { CacheWriter } from './cacheWriter';
 import { createMutex } from './concurrency';
 import { isSameRecord } from './selectors';
@@ -11,7 +10,6 @@ interface MutationQueueOptions {
   userId: string;
   storage: KeyValueStorage;
   clock: Clock;
-  tabs: TabCoordinator;
   createId: () => string;
   cacheWriter: CacheWriter;
   onChange: () => void;
@@ -20,8 +18,8 @@ interface MutationQueueOptions {
 /** The user's unsent writes. Each has its own storage key, so tabs never overwrite each other's. */
 export class MutationQueue {
   mutations: readonly Mutation[] = [];
+  readonly keyPrefix: string;
   private readonly runExclusively = createMutex();
-  private readonly keyPrefix: string;
 
   constructor(private readonly options: MutationQueueOptions) {
     this.keyPrefix = `${getUserPrefix(options.userId)}queue/`;
@@ -70,7 +68,6 @@ export class MutationQueue {
     return this.runExclusively(async () => {
       await this.options.storage.removeItem(this.keyPrefix + id);
       this.setMutations(this.mutations.filter((mutation) => mutation.id !== id));
-      this.options.tabs.publish('queueChanged');
     });
   }
 
@@ -79,10 +76,9 @@ export class MutationQueue {
   }
 
   private async storeMutation(mutation: Mutation): Promise<void> {
-    const { cacheWriter, storage, tabs } = this.options;
+    const { cacheWriter, storage } = this.options;
     await cacheWriter.writeWithEviction(() => storage.setItem(this.keyPrefix + mutation.id, JSON.stringify(mutation)));
     this.setMutations([...this.mutations.filter(({ id }) => id !== mutation.id), mutation]);
-    tabs.publish('queueChanged');
   }
 
   private setMutations(mutations: Mutation[]): void {

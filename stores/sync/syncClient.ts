@@ -178,7 +178,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
     async start() {
       let leaderLoad: Promise<void> | undefined;
       cleanupFunctions = [
-        tabs.subscribe('queueChanged', () => void sendAfter(queue.load())),
+        tabs.subscribeToStorage(queue.keyPrefix, () => void sendAfter(queue.load())),
         tabs.requestLeadership(() => void (leaderLoad = loadFromStorage(true))),
       ];
       await tabs.waitForElection();
