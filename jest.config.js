@@ -16,7 +16,6 @@ const PLATFORM_DIRECTORIES = ['app', 'components', 'services'];
 
 const sharedOptions = {
   testMatch: ['**/*.test.ts?(x)'],
-  transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['expo/internal/babel-preset'] }] },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
 };
 

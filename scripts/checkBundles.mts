@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 const NON_PRODUCTION_SOURCE = /^\/?(dev|test|e2e|server)\//;
 const KNOWN_SOURCE = /^\/?app\/App\.tsx$/;
+const EXPORT_DIRECTORIES = { ios: '.cache/native', android: '.cache/native', web: 'dist' };
 
 interface SourceMap {
   sources?: string[];
@@ -15,16 +16,15 @@ function listSources({ sources = [], sections = [] }: SourceMap): string[] {
   return [...sources, ...sections.flatMap(({ map }) => listSources(map))];
 }
 
-function listBundledSources(platform: string): string[] {
-  const directory = join('dist/_expo/static/js', platform);
+function listBundledSources(directory: string): string[] {
   const sourceMapNames = readdirSync(directory).filter((name) => name.endsWith('.map'));
   return sourceMapNames.flatMap((name) =>
     listSources(JSON.parse(readFileSync(join(directory, name), 'utf8')) as SourceMap),
   );
 }
 
-for (const platform of ['ios', 'android', 'web']) {
-  const sources = listBundledSources(platform);
+for (const [platform, exportDirectory] of Object.entries(EXPORT_DIRECTORIES)) {
+  const sources = listBundledSources(join(exportDirectory, '_expo/static/js', platform));
   if (!sources.some((source) => KNOWN_SOURCE.test(source))) {
     throw new Error(`The ${platform} source map lacks app/App.tsx, so its paths are not relative to the project root`);
   }
