@@ -44,6 +44,18 @@ test('the space key toggles a checkbox', async ({ server, openApp }) => {
   await expect(page.getByRole('checkbox')).toBeChecked();
 });
 
+test('going back returns the focus to the row that was opened', async ({ server, openApp }) => {
+  const testClass = await createTestClass(server);
+  await createTestTask(testClass.admin, testClass);
+  const page = await openApp(testClass.member, '/', WIDE_WINDOW);
+  const taskRow = page.getByRole('button', { name: /^p\. 42/ });
+  await pressByKeyboard(taskRow, 'Enter');
+
+  await pressByKeyboard(page.getByRole('button', { name: 'Back', exact: true }), 'Enter');
+
+  await expect(taskRow).toBeFocused();
+});
+
 test('the escape key closes a sheet', async ({ server, openApp }) => {
   const page = await openApp((await createTestClass(server)).member, '/', WIDE_WINDOW);
   await page.getByRole('button', { name: /^Switch class/ }).press('Enter');

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { CSSProperties, ReactNode } from 'react';
+import { useEffect, useRef, type CSSProperties, type FocusEvent, type ReactNode } from 'react';
 
 const VISIBLE_STYLE: CSSProperties = {
   position: 'absolute',
@@ -16,5 +16,24 @@ const HIDDEN_STYLE: CSSProperties = { ...VISIBLE_STYLE, visibility: 'hidden' };
 
 /** A browser stacks the mounted screens, so an unfocused one would show through and take keyboard focus. */
 export function ScreenVisibility({ children }: { children: ReactNode }): ReactNode {
-  return <div style={useIsFocused() ? VISIBLE_STYLE : HIDDEN_STYLE}>{children}</div>;
+  const isFocused = useIsFocused();
+  const lastFocusedRef = useRef<HTMLElement>(null);
+
+  // Closing the screen above drops the keyboard focus, and the Tab key would start again at the top.
+  useEffect(() => {
+    if (isFocused && document.activeElement === document.body) {
+      lastFocusedRef.current?.focus({ preventScroll: true });
+    }
+  }, [isFocused]);
+
+  function handleFocus({ target }: FocusEvent<HTMLElement>): void {
+    // Focusing a text field again would open the on-screen keyboard.
+    lastFocusedRef.current = target.matches('input, textarea') ? null : target;
+  }
+
+  return (
+    <div style={isFocused ? VISIBLE_STYLE : HIDDEN_STYLE} onFocus={handleFocus}>
+      {children}
+    </div>
+  );
 }
