@@ -1,9 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
+import { createMemoryStorage } from '@/dev/fakes/memoryStorage';
+import { CACHE_PREFIX, removeKeys } from '@/services/storage';
+import { buildTaskUpdate } from '@/test/testSyncClient';
 import { createTestApi, createTestClass, createTestTask, pullClassChanges } from '../support/testData';
 import { runProgram } from './runProgram';
 import { test as base } from './systemFixtures';
+
+/** Returns the URL of a new database that holds a restored backup of `databaseUrl`. */
+async function createRestoredDatabase(cluster, databaseUrl, testInfo) {
+  const backupPath = testInfo.outputPath('ranzen.dump');
+  const restoredUrl = await cluster.createDatabase(randomUUID());
+  await runProgram('deploy/backup', [databaseUrl, backupPath]);
+  await runProgram('deploy/restore', [restoredUrl, backupPath]);
+  return restoredUrl;
+}
 
 const test = base.extend({
   /** A server on the restored backup of a class with one task, a signed-in phone and a calendar subscription. */
@@ -17,18 +29,24 @@ const test = base.extend({
     const { data: subscription } = await testClass.admin.api.PUT('/classes/{classId}/calendar-subscription', {
       params: { path: { classId: testClass.classId } },
     });
-    const backupPath = testInfo.outputPath('ranzen.dump');
-    const restoredUrl = await cluster.createDatabase(randomUUID());
-    await runProgram('deploy/backup', [databaseUrl, backupPath]);
-    await runProgram('deploy/restore', [restoredUrl, backupPath]);
+    const restoredUrl = await createRestoredDatabase(cluster, databaseUrl, testInfo);
     await provide({ testClass, subscription, server: await startServer({ databaseUrl: restoredUrl }) });
   },
 });
 
-test('a restored backup serves old and new writes', async ({ restoredSystem: { testClass, server } }) => {
-  const { email, password } = testClass.admin;
+async function createSession(server, { userId, email, password }) {
   const { data } = await createTestApi(server).POST('/auth/sign-in', { body: { email, password } });
-  const admin = { api: createTestApi(server, data.token) };
+  return { userId, token: data.token, api: createTestApi(server, data.token) };
+}
+
+async function sendTitle(client, taskId, title) {
+  await client.enqueueMutation(buildTaskUpdate(taskId, 1, { title }));
+  await client.synchronizeScopes();
+  await client.stop();
+}
+
+test('a restored backup serves old and new writes', async ({ restoredSystem: { testClass, server } }) => {
+  const admin = await createSession(server, testClass.admin);
 
   await createTestTask(admin, testClass, { title: 'After' });
 
@@ -44,6 +62,28 @@ test('a restored backup has no calendar subscriptions', async ({ restoredSystem:
   const response = await fetch(server.apiUrl + new URL(subscription.icsUrl).pathname);
 
   expect(response.status).toBe(404);
+});
+
+test('a device edits a task again whose earlier edit a restore has undone', async ({
+  cluster,
+  databaseUrl,
+  startClient,
+  startServer,
+}, testInfo) => {
+  const storage = createMemoryStorage();
+  const server = await startServer();
+  const testClass = await createTestClass(server);
+  const task = await createTestTask(testClass.admin, testClass);
+  const restoredServer = await startServer({
+    databaseUrl: await createRestoredDatabase(cluster, databaseUrl, testInfo),
+  });
+  await sendTitle(await startClient(server, testClass.admin, { storage }), task.id, 'After the backup');
+  await removeKeys(storage, CACHE_PREFIX);
+  const admin = await createSession(restoredServer, testClass.admin);
+
+  await sendTitle(await startClient(restoredServer, admin, { storage }), task.id, 'After the restore');
+
+  expect((await pullClassChanges(admin, testClass.classId)).tasks).toMatchObject([{ title: 'After the restore' }]);
 });
 
 test('a failed backup keeps the previous file', async ({ databaseUrl }, testInfo) => {
