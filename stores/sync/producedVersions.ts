@@ -42,8 +42,10 @@ export class ProducedVersions {
     await this.saveRanges([...this.ranges.filter((other) => other !== range), newRange].slice(-MAX_RECORD_COUNT));
   }
 
-  removeVersions(recordId: string): Promise<void> {
-    return this.saveRanges(this.ranges.filter((range) => range.recordId !== recordId));
+  async removeVersions(matchesRecord: (recordId: string) => boolean): Promise<void> {
+    if (this.ranges.length > 0) {
+      await this.saveRanges(this.ranges.filter(({ recordId }) => !matchesRecord(recordId)));
+    }
   }
 
   private async saveRanges(ranges: VersionRange[]): Promise<void> {

@@ -1,4 +1,5 @@
 import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
+import { CACHE_PREFIX, removeKeys } from '@/services/storage';
 import { buildTask, CLASS_ID } from '@/test/builders';
 import { buildClass, buildMembership } from '@/test/classBuilders';
 import { createTestDevice } from '@/test/testDevice';
@@ -131,6 +132,18 @@ describe('versions', () => {
     await enqueueMutations(client, buildTaskUpdate('a', 1, { title: 'After the restore' }));
 
     expect(listServerTitles(server)).toEqual(['After the restore']);
+  });
+
+  it("does not advance across a classmate's edit that reuses a version after a restore", async () => {
+    const device = await startWithTask();
+    await enqueueMutations(device.client, buildTaskUpdate('a', 1, { title: 'After the backup' }));
+    await device.client.stop();
+    await removeKeys(device.storage, CACHE_PREFIX);
+    device.server.putRecord('tasks', buildTask({ id: 'a', title: 'Classmate', version: 2 }));
+
+    await enqueueMutations(await startSyncClient(device), buildTaskUpdate('a', 1, { title: 'Stale' }));
+
+    expect(listServerTitles(device.server)).toEqual(['Classmate']);
   });
 
   it("does not advance across a classmate's edit", async () => {

@@ -134,7 +134,7 @@ export class QueueSender {
       const serverVersion = result.currentRecord?.version ?? version;
       if (version > baseVersion && version > serverVersion) {
         // The server was restored from a backup that lacks the versions which this device produced.
-        await producedVersions.removeVersions(recordId);
+        await producedVersions.removeVersions((id) => id === recordId);
         return this.sendMutation(mutation);
       }
       if (!result.currentRecord || !isAlreadyApplied(mutation, result.currentRecord)) {

@@ -39,16 +39,19 @@ export class RecordCache {
   }
 
   /** Only a pull advances the cursor. */
-  applyPage(scopeId: string, { cursor, revision, hasMore, reset, ...recordsByCollection }: ChangesPage): void {
-    if (reset) {
-      this.dropScope(scopeId);
+  applyPages(scopeId: string, pages: ChangesPage[]): void {
+    for (const { cursor, revision, hasMore, reset, ...recordsByCollection } of pages) {
+      if (reset) {
+        this.dropScope(scopeId);
+      }
+      const scope = this.getScope(scopeId);
+      this.mergeRecords(
+        scopeId,
+        { ...scope, cursor, revision, isComplete: scope.isComplete || !hasMore },
+        recordsByCollection,
+      );
     }
-    const scope = this.getScope(scopeId);
-    this.mergeRecords(
-      scopeId,
-      { ...scope, cursor, revision, isComplete: scope.isComplete || !hasMore },
-      recordsByCollection,
-    );
+    this.onChange();
   }
 
   applyRecords(scopeId: string, collection: string, records: SyncedRecord[]): void {
@@ -57,6 +60,7 @@ export class RecordCache {
     const changedRecords = records.filter((record) => !shallow(record, scope.collections[collection]?.[record.id]));
     if (changedRecords.length > 0) {
       this.mergeRecords(scopeId, scope, { [collection]: changedRecords });
+      this.onChange();
     }
   }
 
@@ -73,6 +77,7 @@ export class RecordCache {
       { ...scope, collections },
       ids.map((id) => getShardName(collection, id)),
     );
+    this.onChange();
   }
 
   clearScope(scopeId: string): void {
@@ -106,6 +111,5 @@ export class RecordCache {
   private setScope(scopeId: string, scope: ScopeData, changedShardNames: Iterable<string>): void {
     this.scopes = { ...this.scopes, [scopeId]: scope };
     this.writer.markChanged(scopeId, changedShardNames);
-    this.onChange();
   }
 }

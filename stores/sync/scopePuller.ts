@@ -54,7 +54,7 @@ export function createScopePuller(
     if (isStopped || epoch !== cache.epoch) {
       return true;
     }
-    pages.forEach((page) => cache.applyPage(scope.id, page));
+    cache.applyPages(scope.id, pages);
     if (pages.some(({ reset }) => reset)) {
       onAccessChange();
     }

@@ -141,6 +141,10 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
     return runExclusively(async () => {
       await Promise.all([queue.load(), producedVersions.load()]);
       await cache.load({ isLeader });
+      if (isLeader && !(userId in cache.scopes)) {
+        // A new session can follow a restore, after which classmates may produce the same version numbers.
+        await producedVersions.removeVersions((id) => queue.mutations.every(({ recordId }) => recordId !== id));
+      }
       if (isLeader) {
         sender.start();
         void synchronizeScopes();
