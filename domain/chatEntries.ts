@@ -28,13 +28,17 @@ interface ChatEntrySources {
   hasPreviousPage: boolean;
 }
 
+export function buildSentEntry(message: Schemas['ChatMessage']): MessageEntry {
+  return { ...message, type: 'message', delivery: 'sent' };
+}
+
 export function buildChatEntries({
   messages,
   unsentEntries,
   newMessages,
   hasPreviousPage,
 }: ChatEntrySources): ChatEntry[] {
-  const sentEntries = messages.map((message): MessageEntry => ({ ...message, type: 'message', delivery: 'sent' }));
+  const sentEntries = messages.map(buildSentEntry);
   const entries: ChatEntry[] = [];
   let latestDate = '';
   for (const entry of [...sentEntries, ...unsentEntries]) {

@@ -18,6 +18,13 @@ function markChatRead({ api, classId }, lastReadSequence) {
   return api.PUT('/classes/{classId}/chat/read-state', { params: { path: { classId } }, body: { lastReadSequence } });
 }
 
+function setVisibilityState(page, visibilityState) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
+
 async function sendPicture(page) {
   await pressButton(page, 'Attach');
   const fileChooser = page.waitForEvent('filechooser');
@@ -160,28 +167,28 @@ test("jumping to the latest message clears the count on the user's other device"
   await expect(otherPage.getByRole('tab', { name: 'Chat', exact: true })).toBeVisible();
 });
 
-/** Opens the chat with one message, and reconnects after messages 2 to `lastNumber` were sent. */
-async function reconnectAfterMessages(server, openApp, lastNumber) {
+/** Opens the chat with one message, and reconnects after messages 2 to 70 were sent. */
+async function reconnectAfterMessages(server, openApp) {
   const testClass = await createTestClass(server);
   await sendNumberedMessages(testClass, 1, 1);
   const page = await openApp(testClass.member, '/chat');
   await expect(getMessage(page, 1)).toBeVisible();
   await page.context().setOffline(true);
   await expect(getVisibleText(page, 'You can send again when you are back online.')).toBeVisible();
-  await sendNumberedMessages(testClass, 2, lastNumber);
+  await sendNumberedMessages(testClass, 2, 70);
   await page.context().setOffline(false);
   return page;
 }
 
 test('after a reconnect the chat shows the first missed message', async ({ server, openApp }) => {
-  const page = await reconnectAfterMessages(server, openApp, 40);
+  const page = await reconnectAfterMessages(server, openApp);
 
   await expect(page.getByRole('button', { name: /^Jump to latest/ })).toBeVisible();
   await expect(getMessage(page, 2)).toBeInViewport();
 });
 
 test('after a reconnect no message is missing', async ({ server, openApp }) => {
-  const page = await reconnectAfterMessages(server, openApp, 70);
+  const page = await reconnectAfterMessages(server, openApp);
 
   await expect(async () => {
     await page.mouse.move(200, 400);
@@ -190,6 +197,20 @@ test('after a reconnect no message is missing', async ({ server, openApp }) => {
   }).toPass();
 
   expect((await collectNumbersToTop(page)).size).toBe(70);
+});
+
+test('after a hidden browser tab the chat shows the first missed message', async ({ server, openApp }) => {
+  const testClass = await createTestClass(server);
+  await sendNumberedMessages(testClass, 1, 1);
+  const page = await openApp(testClass.member, '/chat');
+  await expect(getMessage(page, 1)).toBeVisible();
+  await setVisibilityState(page, 'hidden');
+  await sendNumberedMessages(testClass, 2, 30);
+  await expect(page.getByRole('tab', { name: /^Chat, (29|30) unread/ })).toBeVisible();
+
+  await setVisibilityState(page, 'visible');
+
+  await expect(getMessage(page, 2)).toBeInViewport();
 });
 
 test('after a reconnect a deleted message is gone', async ({ server, openApp }) => {

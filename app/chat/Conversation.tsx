@@ -1,5 +1,5 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ErrorState, LoadingState } from '@/components/ui/EmptyState';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -7,7 +7,6 @@ import { buildChatEntries } from '@/domain/chatEntries';
 import { useChatWindow } from '@/stores/chat';
 import { getErrorMessage } from '../shell/errorMessages';
 import { MessageList } from './list/MessageList';
-import { MessageSheet } from './safety/MessageSheet';
 import { useLatestPage } from './useLatestPage';
 import { useNewMessages } from './useNewMessages';
 import type { Outbox } from './useOutbox';
@@ -30,9 +29,14 @@ function EmptyConversation(): ReactElement {
   );
 }
 
-export function Conversation({ outbox }: { outbox: Outbox }): ReactElement {
+export function Conversation({
+  outbox,
+  onSelect,
+}: {
+  outbox: Outbox;
+  onSelect: (messageId: string) => void;
+}): ReactElement {
   const { messages, previousPageCursor } = useChatWindow();
-  const [selectedId, setSelectedId] = useState<string>();
   const unsentEntries = outbox.entries;
   const isSending = unsentEntries.some(({ delivery }) => delivery === 'sending');
   const newMessages = useNewMessages(messages, isSending);
@@ -45,23 +49,13 @@ export function Conversation({ outbox }: { outbox: Outbox }): ReactElement {
   if (entries.length === 0 && !hasPreviousPage) {
     return <EmptyConversation />;
   }
-  const selectedEntry = entries.find(({ id }) => id === selectedId);
   return (
-    <>
-      <MessageList
-        entries={entries}
-        previousPageCursor={previousPageCursor}
-        isSending={isSending}
-        onSelect={setSelectedId}
-        onRetry={outbox.retryMessage}
-      />
-      {selectedEntry?.type === 'message' && (
-        <MessageSheet
-          message={selectedEntry}
-          onDiscard={outbox.discardMessage}
-          onClose={() => setSelectedId(undefined)}
-        />
-      )}
-    </>
+    <MessageList
+      entries={entries}
+      previousPageCursor={previousPageCursor}
+      isSending={isSending}
+      onSelect={onSelect}
+      onRetry={outbox.retryMessage}
+    />
   );
 }

@@ -1,12 +1,24 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { buildErrorResponse } from '@/dev/fakes/inMemoryServer';
+import { fetchNotifications } from '@/stores/push/delivery';
 import { buildSyncedFields, CLASS_ID, USER_ID } from '@/test/builders';
 import { createChatDevice, FIELD_LABEL, renderChat, sendFailingMessage, sendMessage } from '@/test/chatActions';
 import { buildChatMessage } from '@/test/chatBuilders';
 import { actAndSettle, fillField, pressButton, pressControl, renderApp } from '@/test/renderApp';
 
 const listStoredMessages = ({ storage }) => [...storage.entries.values()].join().match(/"Message \d+"/g);
+
+async function receiveMessages(messageCount) {
+  const device = createChatDevice();
+  await renderApp(device, '/more');
+  await actAndSettle(() => {
+    for (let sequence = 1; sequence <= messageCount; sequence++) {
+      device.server.putRecord('chatMessages', buildChatMessage({ sequence }));
+    }
+  });
+  return device;
+}
 
 async function restartApp(device, path = '/chat') {
   await screen.unmount();
@@ -52,8 +64,7 @@ describe('the history', () => {
   });
 
   it('keeps 300 messages on the device after a restart', async () => {
-    const device = createChatDevice(Array.from({ length: 320 }, () => ({})));
-    await renderApp(device, '/more');
+    const device = await receiveMessages(320);
 
     await restartApp(device, '/more');
 
@@ -61,10 +72,17 @@ describe('the history', () => {
   });
 
   it('keeps 300 messages on the device when the app stays open past midnight', async () => {
-    const device = createChatDevice(Array.from({ length: 320 }, () => ({})));
-    await renderApp(device, '/more');
+    const device = await receiveMessages(320);
 
     await actAndSettle(() => device.clock.advanceTime(24 * 60 * 60 * 1000));
+
+    expect(listStoredMessages(device)).toHaveLength(300);
+  });
+
+  it('keeps 300 messages on the device after a background fetch', async () => {
+    const device = await receiveMessages(320);
+
+    await actAndSettle(() => fetchNotifications(device.services));
 
     expect(listStoredMessages(device)).toHaveLength(300);
   });

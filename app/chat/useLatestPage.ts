@@ -12,7 +12,7 @@ export function useLatestPage(): RequestState<unknown> {
   const { classId, membership } = useActiveClass();
   const isConnected = useIsSocketConnected(classId);
   const messagesById = useRecordsById('chatMessages', classId);
-  const request = useRequest(`${classId}/${membership.revision}/${isConnected}`, () => loadChatPage(session, classId));
+  const request = useRequest(`${classId}/${membership.revision}`, () => loadChatPage(session, classId));
 
   // A reset or reload of the cache drops paged messages, and the pull does not bring them back.
   const latestRecord = request.data?.at(-1);
@@ -23,6 +23,14 @@ export function useLatestPage(): RequestState<unknown> {
       reloadPage();
     }
   }, [isPageLost]);
+
+  // A page that has loaded is not fetched again: it would overtake the pull, and the missed messages before it.
+  const retryFailedPage = useEffectEvent(() => request.error !== undefined && request.retry());
+  useEffect(() => {
+    if (isConnected) {
+      retryFailedPage();
+    }
+  }, [isConnected]);
 
   return request;
 }

@@ -25,6 +25,17 @@ it("offers a member no moderation of another's message", async () => {
   expect(screen.queryByText(/Delete for everyone|Mute/)).toBeNull();
 });
 
+it("keeps a message's options open when missed messages arrive", async () => {
+  const { server } = await renderChat([{}]);
+  await pressButton(/message options/);
+
+  await actAndSettle(() =>
+    [2, 3, 4].forEach((sequence) => server.putRecord('chatMessages', buildChatMessage({ sequence }))),
+  );
+
+  expect(screen.getByRole('button', { name: /^Hide Jonas/ })).toBeOnTheScreen();
+});
+
 it("hides a member's messages", async () => {
   await renderChat([{ text: 'Annoying' }]);
 
