@@ -184,7 +184,9 @@ describe('undoing an import', () => {
 
     await undoImport(await importIcs(BOOK_FAIR));
 
-    expect((await pullClassChanges(member, id)).events).toMatchObject([{ deleted: true, purged: true, title: '' }]);
+    expect((await pullClassChanges(member, id)).events).toMatchObject([
+      { deleted: true, purged: true, title: '', createdBy: null, updatedBy: null },
+    ]);
   });
 
   it.each([

@@ -40,7 +40,9 @@ export async function saveEvents(
         deleted = excluded.deleted, purged = excluded.purged,
         ics_uid = excluded.ics_uid, ics_recurrence_id = excluded.ics_recurrence_id, import_id = excluded.import_id,
         revision = excluded.revision, version = ${events.version} + 1,
-        updated_by = excluded.updated_by, updated_at = excluded.updated_at`);
+        created_by = case when excluded.purged then null when ${events.purged} then excluded.created_by
+          else ${events.createdBy} end,
+        updated_by = case when not excluded.purged then excluded.updated_by end, updated_at = excluded.updated_at`);
     const isInBatch = sql`${events.id} = any(${sql.param(batch.map(({ id }) => id))})`;
     savedRows.push(...(await selectRows(write.tx, eventCollection, and(eq(events.scopeId, scopeId), isInBatch))));
   }

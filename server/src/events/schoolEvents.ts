@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import { classCollection } from '../classes/collections.ts';
 import { selectRows } from '../sync/collection.ts';
+import { PURGED_FIELDS } from '../sync/purge.ts';
 import { defineTrigger } from '../sync/trigger.ts';
 import type { Write } from '../sync/write.ts';
 import { ERASED_EVENT_FIELDS, eventCollection } from './collections.ts';
@@ -11,11 +12,7 @@ import { events, type EventRow } from './tables.ts';
 async function withdrawSchoolEvents(write: Write, classId: string, schoolId: string): Promise<EventRow[]> {
   const isPostedByClass = and(eq(events.scopeId, schoolId), eq(events.classId, classId), eq(events.purged, false));
   const postedEvents = await selectRows(write.tx, eventCollection, isPostedByClass);
-  await write.updateWhere(eventCollection, schoolId, isPostedByClass, {
-    ...ERASED_EVENT_FIELDS,
-    deleted: true,
-    purged: true,
-  });
+  await write.updateWhere(eventCollection, schoolId, isPostedByClass, { ...ERASED_EVENT_FIELDS, ...PURGED_FIELDS });
   return postedEvents;
 }
 
