@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardStickyView } from '@/components/common/keyboard/keyboardViews';
@@ -19,6 +19,8 @@ export function ToastHost(): ReactElement | null {
   const { clock } = useServices();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  // The change that a toast reports is on screen first.
+  const deferredToast = useDeferredValue(toast);
   const bottomOffset = useTabBarStore(({ isVisible }) => (isVisible ? TAB_BAR_OFFSET : ACTION_BAR_OFFSET));
   const marginLeft = useHasSidebar() ? SIDEBAR_WIDTH : 0;
 
@@ -32,7 +34,7 @@ export function ToastHost(): ReactElement | null {
     toast?.action?.onPress();
   }
 
-  if (!toast) {
+  if (!toast || toast !== deferredToast) {
     return null;
   }
   return (
