@@ -14,13 +14,13 @@ export function SignOutButton(): ReactElement {
   const session = useSession();
   const signOutAction = useAsyncAction(async () => {
     const unsentCount = session.sync.store.getState().mutations.length;
-    const losesDrafts = await hasDrafts(services.storage, session.userId);
+    const hasUnsentDrafts = await hasDrafts(services.storage, session.userId);
     const message = t('auth.signOutMessage', { count: unsentCount });
     const isConfirmed = await requestConfirmation({
       title: t('auth.signOutTitle'),
-      message: losesDrafts ? `${message}\n\n${t('auth.signOutDraftWarning')}` : message,
+      message: hasUnsentDrafts ? `${message}\n\n${t('auth.signOutDraftWarning')}` : message,
       confirmLabel: t('auth.signOut'),
-      isDestructive: unsentCount > 0 || losesDrafts,
+      isDestructive: unsentCount > 0 || hasUnsentDrafts,
     });
     if (isConfirmed) {
       await signOut(services, session);

@@ -39,7 +39,7 @@ async function createSession(server, { userId, email, password }) {
   return { userId, token: data.token, api: createTestApi(server, data.token) };
 }
 
-async function sendTitle(client, taskId, title) {
+async function sendTitleAndStop(client, taskId, title) {
   await client.enqueueMutation(buildTaskUpdate(taskId, 1, { title }));
   await client.synchronizeScopes();
   await client.stop();
@@ -77,11 +77,11 @@ test('a device edits a task again whose earlier edit a restore has undone', asyn
   const restoredServer = await startServer({
     databaseUrl: await createRestoredDatabase(cluster, databaseUrl, testInfo),
   });
-  await sendTitle(await startClient(server, testClass.admin, { storage }), task.id, 'After the backup');
+  await sendTitleAndStop(await startClient(server, testClass.admin, { storage }), task.id, 'After the backup');
   await removeKeys(storage, CACHE_PREFIX);
   const admin = await createSession(restoredServer, testClass.admin);
 
-  await sendTitle(await startClient(restoredServer, admin, { storage }), task.id, 'After the restore');
+  await sendTitleAndStop(await startClient(restoredServer, admin, { storage }), task.id, 'After the restore');
 
   expect((await pullClassChanges(admin, testClass.classId)).tasks).toMatchObject([{ title: 'After the restore' }]);
 });

@@ -18,7 +18,7 @@ import { AttachmentField } from '../../attachments/AttachmentField';
 import { useAttachmentDraft } from '../../attachments/useAttachmentDraft';
 import { useDeferredSubmission } from '../../attachments/useDeferredSubmission';
 import { useAsyncAction } from '../../shell/useAsyncAction';
-import { EMPTY_LETTER_DRAFT, type LetterDraft } from './letterDraft';
+import { EMPTY_LETTER_DRAFT, isLetterEmpty, type LetterDraft } from './letterDraft';
 import { ReviewSheet } from './ReviewSheet';
 
 interface LetterFormProps {
@@ -84,7 +84,7 @@ export function LetterForm({ initialDraft, onDraftChange }: LetterFormProps): Re
     }
   });
 
-  const hasContent = title !== '' || body !== '' || attachment !== null;
+  const hasContent = !isLetterEmpty({ title, body, needsConfirm, attachment });
   return (
     <FormScreen
       title={t('letters.newTitle')}

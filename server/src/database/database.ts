@@ -7,7 +7,7 @@ export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 /** Builds the text of a query without a connection. */
 export const queryBuilder: NodePgDatabase = drizzle.mock(DRIZZLE_OPTIONS);
 
-/** The keep-alive probes detect a host that has vanished without closing its connections. */
+/** The keep-alive probes detect a host that became unreachable without closing its connections. */
 export const CONNECTION_OPTIONS = {
   connectionTimeoutMillis: 10_000,
   keepAlive: true,
