@@ -14,8 +14,11 @@ test('chat', async ({ openApp, getDemoUser, captureScreen, t }) => {
   await captureScreen(page, 'chat-report');
   await pressButton(page, t('common.close'));
   await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, -550);
-  await expect(getVisibleText(page, t('chat.jumpToLatest'))).toBeVisible();
+  // The last change of the viewport can still scroll the list back to its end.
+  await expect(async () => {
+    await page.mouse.wheel(0, -550);
+    await expect(getVisibleText(page, t('chat.jumpToLatest'))).toBeVisible({ timeout: 2000 });
+  }).toPass();
   await captureScreen(page, 'chat-history');
 });
 
@@ -47,4 +50,13 @@ test('chat states', async ({ server, openApp, captureScreen, t }) => {
   });
   await expect(getVisibleText(page, t('chat.unhide'))).toBeVisible();
   await captureScreen(page, 'chat-safety');
+});
+
+test('signing out with a draft', async ({ openApp, getDemoUser, captureScreen, t }) => {
+  const page = await openApp(await getDemoUser('member'), '/chat');
+  await page.getByRole('textbox').fill('Wer hat meinen Stift?');
+  await page.getByRole('tab', { name: t('shell.tabs.More') }).click();
+  await pressButton(page, t('auth.signOut'));
+  await expect(getVisibleText(page, t('auth.signOutDraftWarning'))).toBeVisible();
+  await captureScreen(page, 'sign-out-draft');
 });

@@ -1,4 +1,4 @@
-import { fillField, getVisibleText, pressButton } from '../support/pageActions';
+import { blockApi, fillField, getVisibleText, pressButton } from '../support/pageActions';
 import { expect, test } from '../support/screenshotFixtures';
 import { createTestClass, createTestUser } from '../support/testData';
 
@@ -57,4 +57,14 @@ test("a parent's class switcher", async ({ openApp, getDemoUser, captureScreen, 
   await page.getByRole('button', { name: t('classes.switchClass', { name: '' }) }).click();
   await expect(getVisibleText(page.getByRole('dialog'), /5a$/)).toBeVisible();
   await captureScreen(page, 'class-switcher');
+});
+
+test('a class that is not stored, offline', async ({ server, openApp, captureScreen, t }) => {
+  const { classId, member } = await createTestClass(server);
+  const page = await openApp(member, '/classes');
+  await blockApi(page, server.apiUrl);
+  await page.addInitScript((key) => localStorage.removeItem(key), `cache/scopes/${classId}/cursor`);
+  await page.reload();
+  await expect(getVisibleText(page, t('classes.notStoredTitle'))).toBeVisible();
+  await captureScreen(page, 'class-picker-not-stored');
 });
