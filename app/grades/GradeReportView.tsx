@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsWideLayout } from '@/components/common/useLayout';
 import { Columns } from '@/components/ui/Columns';
-import { DeferredContent } from '@/components/ui/DeferredContent';
+import { DeferredContent, DeferredRows } from '@/components/ui/DeferredContent';
 import { EmptyRow } from '@/components/ui/EmptyRow';
 import { NoSearchResults } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
@@ -16,8 +16,6 @@ import { ReportHeader } from './ReportHeader';
 import { SubjectResultRow } from './SubjectResultRow';
 import { TargetSuggestion } from './TargetSuggestion';
 import { TrendChart } from './trend/TrendChart';
-
-const FIRST_FRAME_ROW_COUNT = 6;
 
 export const GradeReportView = memo(function GradeReportView({
   filter,
@@ -74,8 +72,7 @@ export const GradeReportView = memo(function GradeReportView({
       <>
         {gradedSubjects.length > 0 && (
           <Section {...subjectsHeader}>
-            {gradedSubjects.slice(0, FIRST_FRAME_ROW_COUNT).map(renderResult)}
-            <DeferredContent>{gradedSubjects.slice(FIRST_FRAME_ROW_COUNT).map(renderResult)}</DeferredContent>
+            <DeferredRows>{gradedSubjects.map(renderResult)}</DeferredRows>
           </Section>
         )}
         <DeferredContent>

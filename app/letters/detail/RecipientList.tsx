@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/common/Chip';
 import { HStack } from '@/components/common/Stack';
+import { DeferredRows } from '@/components/ui/DeferredContent';
 import { EmptyRow } from '@/components/ui/EmptyRow';
 import { Section } from '@/components/ui/Section';
 import { SPACING } from '@/constants/layout';
@@ -49,9 +50,11 @@ export function RecipientList({ letter }: { letter: SentLetter }): ReactElement 
           />
         ))}
       </HStack>
-      {sortRecipients(recipients).map((recipient) => (
-        <RecipientRow key={recipient.id} {...recipient} />
-      ))}
+      <DeferredRows>
+        {sortRecipients(recipients).map((recipient) => (
+          <RecipientRow key={recipient.id} {...recipient} />
+        ))}
+      </DeferredRows>
       {recipients.length === 0 && <EmptyRow icon={Users} message={t('letters.nobody')} />}
     </Section>
   );
