@@ -6,7 +6,7 @@ import type { paths } from './schema.generated';
 import type { SyncedRecord } from './types';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-// A full page of a pull takes about 40 s on a mobile plan that is throttled to 32 kbit/s.
+// A mobile plan that is throttled to 32 kbit/s loads only 60 kB in 15 s, less than a full page of a pull.
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 export type Fetch = (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
