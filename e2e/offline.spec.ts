@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { blockApi, getVisibleText, pressButton, signIn } from './support/pageActions';
-import { createTestApi, createTestClass, createTestTask, pullUserChanges } from './support/testData';
+import { createTestClass, createTestSession, createTestTask, pullUserChanges } from './support/testData';
 
 async function openClassWithHomework(server, openApp) {
   const testClass = await createTestClass(server);
@@ -8,10 +8,8 @@ async function openClassWithHomework(server, openApp) {
   await createTestTask(testClass.admin, testClass);
   const page = await openApp(member);
   // A second session, which outlives the page's.
-  const { data } = await createTestApi(server).POST('/auth/sign-in', {
-    body: { email: member.email, password: member.password },
-  });
-  const pullStatuses = async () => (await pullUserChanges({ api: createTestApi(server, data.token) })).taskStatuses;
+  const secondSession = await createTestSession(server, member);
+  const pullStatuses = async () => (await pullUserChanges(secondSession)).taskStatuses;
   await expect(getCheckbox(page)).toBeVisible();
   return { page, member, pullStatuses };
 }

@@ -4,10 +4,9 @@ import { createInstance, type TFunction } from 'i18next';
 import { DEMO_LOGINS } from '@/dev/demoLogins';
 import { de } from '@/locales/de';
 import { en } from '@/locales/en';
-import { unwrapData } from '@/services/api/apiClient';
 import type { Schemas } from '@/services/api/types';
 import { test as base, expect } from './fixtures';
-import { createTestApi, pullUserChanges, type TestUser } from './testData';
+import { createTestSession, pullUserChanges, type TestUser } from './testData';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const VIEWPORTS = [PHONE_VIEWPORT, { width: 320, height: 640 }, { width: 1360, height: 850 }];
@@ -59,14 +58,10 @@ export const test = base.extend<ScreenshotFixtures>({
   getDemoUser: async ({ server }, provide) => {
     await server.seedDemoClass();
     await provide(async (role) => {
-      const { email, password } = DEMO_LOGINS[role];
-      const { token, user } = await unwrapData(
-        createTestApi(server).POST('/auth/sign-in', { body: { email, password } }),
-      );
-      const api = createTestApi(server, token);
-      const { memberships } = await pullUserChanges({ api });
+      const user = await createTestSession(server, DEMO_LOGINS[role]);
+      const { memberships } = await pullUserChanges(user);
       const [firstMembership] = memberships.sort((first, second) => first.joinedAt.localeCompare(second.joinedAt));
-      return { email, password, token, userId: user.id, api, classId: firstMembership?.classId };
+      return { ...user, classId: firstMembership?.classId };
     });
   },
 

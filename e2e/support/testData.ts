@@ -38,6 +38,15 @@ export async function createTestUser(server: ServerUrls, displayName: string): P
   return { ...login, token, userId: user.id, api: createTestApi(server, token) };
 }
 
+/** Signs in to an existing account. */
+export async function createTestSession(
+  server: ServerUrls,
+  { email, password }: Pick<TestUser, 'email' | 'password'>,
+): Promise<TestUser> {
+  const { token, user } = await unwrapData(createTestApi(server).POST('/auth/sign-in', { body: { email, password } }));
+  return { email, password, token, userId: user.id, api: createTestApi(server, token) };
+}
+
 export async function createJoinedUser(server: ServerUrls, displayName: string, code: string): Promise<TestUser> {
   const user = await createTestUser(server, displayName);
   const { classId } = await unwrapData(user.api.POST('/memberships', { body: { code } }));

@@ -4,7 +4,13 @@ import { expect } from '@playwright/test';
 import { createMemoryStorage } from '@/dev/fakes/memoryStorage';
 import { CACHE_PREFIX, removeKeys } from '@/services/storage';
 import { buildTaskUpdate } from '@/test/testSyncClient';
-import { createTestApi, createTestClass, createTestTask, pullClassChanges } from '../support/testData';
+import {
+  createTestApi,
+  createTestClass,
+  createTestSession,
+  createTestTask,
+  pullClassChanges,
+} from '../support/testData';
 import { runProgram } from './runProgram';
 import { test as base } from './systemFixtures';
 
@@ -34,11 +40,6 @@ const test = base.extend({
   },
 });
 
-async function createSession(server, { userId, email, password }) {
-  const { data } = await createTestApi(server).POST('/auth/sign-in', { body: { email, password } });
-  return { userId, token: data.token, api: createTestApi(server, data.token) };
-}
-
 async function sendTitleAndStop(client, taskId, title) {
   await client.enqueueMutation(buildTaskUpdate(taskId, 1, { title }));
   await client.synchronizeScopes();
@@ -46,7 +47,7 @@ async function sendTitleAndStop(client, taskId, title) {
 }
 
 test('a restored backup serves old and new writes', async ({ restoredSystem: { testClass, server } }) => {
-  const admin = await createSession(server, testClass.admin);
+  const admin = await createTestSession(server, testClass.admin);
 
   await createTestTask(admin, testClass, { title: 'After' });
 
@@ -79,7 +80,7 @@ test('a device edits a task again whose earlier edit a restore has undone', asyn
   });
   await sendTitleAndStop(await startClient(server, testClass.admin, { storage }), task.id, 'After the backup');
   await removeKeys(storage, CACHE_PREFIX);
-  const admin = await createSession(restoredServer, testClass.admin);
+  const admin = await createTestSession(restoredServer, testClass.admin);
 
   await sendTitleAndStop(await startClient(restoredServer, admin, { storage }), task.id, 'After the restore');
 
