@@ -26,6 +26,7 @@ export async function saveEvents(
   const now = write.now.toISOString();
   const savedRows: EventRow[] = [];
   for (const batch of splitIntoBatches(savedEvents, BATCH_SIZE)) {
+    // A purged event has no authors, so importing it again makes the importing user its creator.
     await write.tx.execute(sql`
       insert into ${events} (
         id, title, description, location, all_day, start, "end", deleted, purged, ics_uid, ics_recurrence_id, import_id,
@@ -40,9 +41,13 @@ export async function saveEvents(
         deleted = excluded.deleted, purged = excluded.purged,
         ics_uid = excluded.ics_uid, ics_recurrence_id = excluded.ics_recurrence_id, import_id = excluded.import_id,
         revision = excluded.revision, version = ${events.version} + 1,
-        created_by = case when excluded.purged then null when ${events.purged} then excluded.created_by
-          else ${events.createdBy} end,
-        updated_by = case when not excluded.purged then excluded.updated_by end, updated_at = excluded.updated_at`);
+        created_by = case
+          when excluded.purged then null
+          when ${events.purged} then excluded.created_by
+          else ${events.createdBy}
+        end,
+        updated_by = case when excluded.purged then null else excluded.updated_by end,
+        updated_at = excluded.updated_at`);
     const isInBatch = sql`${events.id} = any(${sql.param(batch.map(({ id }) => id))})`;
     savedRows.push(...(await selectRows(write.tx, eventCollection, and(eq(events.scopeId, scopeId), isInBatch))));
   }

@@ -32,11 +32,11 @@ export function connectDatabase(connectionString: string, logger: Logger): Datab
     pipeline: true,
   });
   const logConnectionError = (error: unknown): void => logger.warn({ error }, 'Database connection lost');
-  // Without these listeners a dropped connection, idle or checked out, terminates the process.
+  // Without the error listeners a dropped connection, idle or checked out, terminates the process.
   pool.on('error', (error) => logger.debug({ error }, 'Idle database connection removed from the pool'));
-  pool.on('connect', (client) => client.on('error', logConnectionError));
-  // Otherwise a machine that loses power during a write keeps its scope locked for hours.
   pool.on('connect', (client) => {
+    client.on('error', logConnectionError);
+    // Without this timeout, a machine that loses power during a write keeps its scope locked for hours.
     client.query("set idle_in_transaction_session_timeout = '30s'").catch(logConnectionError);
   });
   return drizzle(pool, DRIZZLE_OPTIONS);
